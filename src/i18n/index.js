@@ -1,0 +1,3 @@
+export * from './formatters';
+export { i18n, LANGUAGES, resolveLanguage } from './i18n';
+export { translateError } from './translateError';
