@@ -1,0 +1,19 @@
+// A Jest environment with a global `setTimeZone(name)`.
+// A test file sees a copy of `process.env`, so assigning TZ there has no effect on Date.
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = timeZone => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
