@@ -69,6 +69,18 @@ module.exports = [
     languageOptions: { globals: declareGlobals([...NODE_GLOBALS, ...BROWSER_GLOBALS]) },
   },
   {
+    files: ['dev/preview/**'],
+    languageOptions: {
+      globals: declareGlobals([
+        'caches',
+        'createImageBitmap',
+        'crypto',
+        'OffscreenCanvas',
+        'Response',
+      ]),
+    },
+  },
+  {
     files: ['src/testing/**'],
     languageOptions: { globals: declareGlobals(['jest', 'expect', 'beforeEach', 'afterEach']) },
   },
