@@ -1,0 +1,77 @@
+// Command staffnook runs the server and the operator's commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"strconv"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"staffnook/server/internal/app"
+	"staffnook/server/internal/config"
+	"staffnook/server/internal/postgres"
+)
+
+var errUsage = errors.New(`expected a command:
+  migrate  apply pending database migrations
+  serve    run the API and the background workers`)
+
+func main() {
+	if err := runCommand(os.Args[1:], env.ToMap(os.Environ())); err != nil {
+		fmt.Fprintln(os.Stderr, "staffnook:", err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(arguments []string, environment map[string]string) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	if len(arguments) == 0 {
+		return errUsage
+	}
+	switch arguments[0] {
+	case "migrate":
+		return runMigrations(environment)
+	case "serve":
+		return runServer(ctx, environment)
+	default:
+		return errUsage
+	}
+}
+
+func runMigrations(environment map[string]string) error {
+	settings, err := config.LoadDatabase(environment)
+	if err != nil {
+		return err
+	}
+	return postgres.Migrate(settings.DatabaseURL)
+}
+
+func runServer(ctx context.Context, environment map[string]string) error {
+	settings, err := config.Load(environment)
+	if err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", ":"+strconv.Itoa(settings.Port))
+	if err != nil {
+		return fmt.Errorf("listen on PORT %d: %w", settings.Port, err)
+	}
+	defer listener.Close()
+
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	instance, err := app.New(ctx, settings, logger, time.Now)
+	if err != nil {
+		return err
+	}
+	logger.InfoContext(ctx, "server started", "port", settings.Port)
+	return instance.Serve(ctx, listener)
+}

@@ -1,0 +1,63 @@
+package access
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/apperror"
+	"staffnook/server/internal/dates"
+	"staffnook/server/internal/db"
+	"staffnook/server/internal/postgres"
+)
+
+// Authenticator turns an access token into a Principal.
+type Authenticator struct {
+	queries *db.Queries
+	tokens  *Tokens
+	now     func() time.Time
+}
+
+// NewAuthenticator returns an Authenticator that reads employees from pool.
+func NewAuthenticator(pool *pgxpool.Pool, tokens *Tokens, now func() time.Time) *Authenticator {
+	return &Authenticator{queries: db.New(pool), tokens: tokens, now: now}
+}
+
+// Authenticate verifies accessToken and runs the authorization query. Role, status and modules
+// come from the database, not from the token, so a change applies to the next request.
+func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (*Principal, error) {
+	token, err := a.tokens.Verify(accessToken)
+	if err != nil {
+		return nil, err
+	}
+	row, err := a.queries.GetPrincipal(ctx, token.EmployeeID)
+	if postgres.IsNoRows(err) {
+		return nil, apperror.ErrUnauthenticated
+	}
+	if err != nil {
+		return nil, fmt.Errorf("get principal: %w", err)
+	}
+	location, err := dates.LoadLocation(row.TimeZone)
+	if err != nil {
+		return nil, err
+	}
+	modules := make([]api.Module, len(row.EnabledModules))
+	for index, module := range row.EnabledModules {
+		modules[index] = api.Module(module)
+	}
+	return &Principal{
+		EmployeeID:     token.EmployeeID,
+		CompanyID:      row.CompanyID,
+		SignInID:       token.SignInID,
+		Role:           api.Role(row.Role),
+		ManagerID:      row.ManagerID,
+		Locale:         api.Locale(row.Locale),
+		Modules:        modules,
+		Location:       location,
+		Today:          dates.FromInstant(a.now(), location),
+		TokenExpiresAt: token.ExpiresAt,
+	}, nil
+}

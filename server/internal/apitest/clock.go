@@ -1,0 +1,34 @@
+package apitest
+
+import (
+	"sync"
+	"time"
+)
+
+// DefaultNow is the time at which a test starts: Monday 1 March 2027, 09:00 UTC.
+var DefaultNow = time.Date(2027, time.March, 1, 9, 0, 0, 0, time.UTC)
+
+// Clock is the server's clock. It moves only when a test moves it.
+type Clock struct {
+	mutex sync.Mutex
+	now   time.Time
+}
+
+// Now returns the current time.
+func (c *Clock) Now() time.Time {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	return c.now
+}
+
+// Set moves the clock to now.
+func (c *Clock) Set(now time.Time) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	c.now = now
+}
+
+// Advance moves the clock forward by duration.
+func (c *Clock) Advance(duration time.Duration) {
+	c.Set(c.Now().Add(duration))
+}

@@ -1,0 +1,61 @@
+// Package health answers liveness and readiness probes.
+package health
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"sync"
+	"time"
+
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/apperror"
+)
+
+const checkTimeout = 2 * time.Second
+
+// Checks maps a dependency's name to a function that contacts it.
+type Checks map[string]func(context.Context) error
+
+// Handler serves the health operations.
+type Handler struct {
+	checks Checks
+}
+
+// NewHandler returns a Handler that is ready when every check passes.
+func NewHandler(checks Checks) *Handler {
+	return &Handler{checks: checks}
+}
+
+// GetHealth reports that the process is running.
+func (h *Handler) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	return api.GetHealth204Response{}, nil
+}
+
+// GetReadiness runs the checks concurrently and names those that fail.
+func (h *Handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
+	ctx, cancel := context.WithTimeout(ctx, checkTimeout)
+	defer cancel()
+
+	var (
+		group sync.WaitGroup
+		mutex sync.Mutex
+	)
+	failure := apperror.Unavailable(nil)
+	for name, check := range h.checks {
+		group.Go(func() {
+			if err := check(ctx); err != nil {
+				mutex.Lock()
+				defer mutex.Unlock()
+				failure = failure.WithField(name)
+				failure.Cause = errors.Join(failure.Cause, fmt.Errorf("check %s: %w", name, err))
+			}
+		})
+	}
+	group.Wait()
+
+	if failure.Cause != nil {
+		return nil, failure
+	}
+	return api.GetReadiness204Response{}, nil
+}
