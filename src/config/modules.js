@@ -1,0 +1,45 @@
+// The module registry. It drives Home's tiles and the guards of routes and deep links.
+
+export const ALL_ROLES = ['employee', 'manager', 'hr_admin'];
+export const APPROVER_ROLES = ['manager', 'hr_admin'];
+
+/**
+ * - `key` names the title, `modules.<key>` in common.json, and is a route's `module`.
+ * - `requires` lists company modules, one of which must be on; without it, it is always on.
+ * - `badge` is a key of `badges` in the Home response.
+ */
+export const MODULES = [
+  {
+    key: 'leave',
+    icon: 'umbrella-beach-outline',
+    route: 'Leave',
+    roles: ALL_ROLES,
+    requires: ['leave'],
+  },
+  {
+    key: 'approvals',
+    icon: 'check-decagram-outline',
+    route: 'Approvals',
+    roles: APPROVER_ROLES,
+    requires: ['leave', 'expenses', 'sickness'],
+    badge: 'approvals',
+  },
+  {
+    key: 'teamCalendar',
+    icon: 'calendar-account-outline',
+    route: 'TeamCalendar',
+    roles: APPROVER_ROLES,
+    requires: ['leave'],
+  },
+];
+
+export const getModule = key => MODULES.find(module => module.key === key);
+
+export const isModuleEnabled = ({ requires }, home) =>
+  requires?.some(name => home.modules.includes(name)) ?? true;
+
+/** Returns the modules that the company has on and the employee's role may open. */
+export const listAvailableModules = home =>
+  MODULES.filter(
+    module => isModuleEnabled(module, home) && module.roles.includes(home.employee.role),
+  );

@@ -1,0 +1,53 @@
+// The query client's defaults, and invalidation by topic. A query key starts with its topic.
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+export const HOME_TOPIC = 'home';
+const STALE_TIME_MS = 30_000;
+
+/** Refetches the queries of `topics`, and Home, which summarises every module. */
+export const invalidateTopics = (queryClient, topics) =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey: [topic] }) => topic === HOME_TOPIC || topics.includes(topic),
+  });
+
+/** @param {(error: Error) => void} onError Receives every failed query and mutation. */
+export const createQueryClient = onError => {
+  const queryCache = new QueryCache({
+    onError: (error, query) => {
+      onError(error);
+      // The role or the enabled modules have changed since Home was loaded.
+      if (error.status === 403 && query.queryKey[0] !== HOME_TOPIC) {
+        invalidateTopics(queryClient, []);
+      }
+    },
+  });
+
+  const mutationCache = new MutationCache({
+    onError: error => onError(error),
+    onSettled: (data, error, variables, onMutateResult, { meta }) => {
+      // A 409 means that the cached record is out of date.
+      if (meta?.invalidates && (!error || error.status === 409)) {
+        invalidateTopics(queryClient, meta.invalidates);
+      }
+    },
+  });
+
+  // With networkMode `always`, an offline call fails at once in the API client and never pauses.
+  const queryClient = new QueryClient({
+    queryCache,
+    mutationCache,
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        // A collected query would also leave the offline copy.
+        gcTime: Infinity,
+      },
+      // Variables may hold a password, so a finished mutation is dropped at once.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  return queryClient;
+};

@@ -1,0 +1,100 @@
+// The session's life cycle: restore, sign-in, sign-out and expiry. Each session has its own API
+// client and query cache, so nothing of one employee reaches the next.
+import { createApiClient, createPublicApiClient } from '../services/apiClient';
+import { signOut as revokeSignIn } from '../services/auth.service';
+import { createTokenStore } from '../services/tokenStore';
+import { createTransport } from '../services/transport';
+import { getIsOnline } from './deviceState';
+import { createQueryClient } from './queryClient';
+import { createQueryPersistence } from './queryPersistence';
+
+// Being offline and being refused with a 4xx are normal use, not faults.
+const isFault = error => error.kind !== 'offline' && !(error.status < 500);
+
+export const createSessionStore = platform => {
+  const { config, crashReporter, storage, uploads } = platform;
+  const transport = createTransport({ apiUrl: config.apiUrl, uploads, isOnline: getIsOnline });
+  const publicApi = createPublicApiClient(transport);
+  const tokenStore = createTokenStore(platform);
+  const listeners = new Set();
+  let session = null;
+  let persistence = null;
+
+  const reportError = error => {
+    if (isFault(error)) {
+      crashReporter.recordError(error);
+    }
+  };
+
+  const publishSession = nextSession => {
+    session = { ...nextSession, key: (session?.key ?? 0) + 1 };
+    crashReporter.setEmployeeId(session.employeeId);
+    listeners.forEach(listener => listener());
+  };
+
+  const publishSignedOut = ({ hasExpired = false } = {}) =>
+    publishSession({
+      employeeId: null,
+      api: null,
+      queryClient: createQueryClient(reportError),
+      hasExpired,
+    });
+
+  const clearSessionData = () =>
+    Promise.all([tokenStore.clearTokens(), persistence?.clear()]).catch(reportError);
+
+  const expireSession = async () => {
+    await clearSessionData();
+    publishSignedOut({ hasExpired: true });
+  };
+
+  const openSession = async ({ employeeId }) => {
+    const api = createApiClient({
+      transport,
+      tokenStore,
+      employeeId,
+      onSessionExpired: expireSession,
+    });
+    const queryClient = createQueryClient(reportError);
+    persistence = createQueryPersistence({ queryClient, storage, employeeId });
+    // Restoring before the first render gives that frame the company's brand and cached content.
+    await persistence.start().catch(reportError);
+    publishSession({ employeeId, api, queryClient, hasExpired: false });
+  };
+
+  const closeSession = async () => {
+    const tokens = tokenStore.getTokens();
+    if (tokens) {
+      // Not awaited: signing out works offline, and the refresh token is deleted either way.
+      revokeSignIn(publicApi, tokens).catch(reportError);
+      await clearSessionData();
+    }
+  };
+
+  return {
+    publicApi,
+    /** Returns null until `restoreSession` has finished. */
+    getSession: () => session,
+
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    restoreSession: async () => {
+      const tokens = await tokenStore.loadTokens().catch(reportError);
+      return tokens ? openSession(tokens) : publishSignedOut();
+    },
+
+    startSession: async tokens => {
+      await closeSession();
+      await tokenStore.saveTokens(tokens).catch(reportError);
+      await openSession(tokens);
+    },
+
+    signOut: async () => {
+      await closeSession();
+      publishSignedOut();
+    },
+  };
+};

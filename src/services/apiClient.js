@@ -1,0 +1,87 @@
+// The two API clients: a public one with no access to tokens, and one bound to an employee.
+import { ApiError } from './ApiError';
+import { refreshTokens } from './auth.service';
+
+/**
+ * Methods resolve to the response body and reject with an ApiError.
+ * @typedef {ReturnType<typeof createPublicApiClient>} ApiClient
+ */
+export const createPublicApiClient = ({ sendRequest, sendUpload, resolveUrl }) => ({
+  get: (path, { params } = {}) => sendRequest({ method: 'GET', path, params }),
+  post: (path, body) => sendRequest({ method: 'POST', path, body }),
+  put: (path, body) => sendRequest({ method: 'PUT', path, body }),
+  patch: (path, body) => sendRequest({ method: 'PATCH', path, body }),
+  delete: path => sendRequest({ method: 'DELETE', path }),
+  /** `options` is `{ method?, fields?, files: [{ fieldName, uri, type }], onProgress? }`. */
+  upload: (path, options) => sendUpload({ ...options, path }),
+  resolveUrl,
+});
+
+/**
+ * Adds the bearer token of `employeeId`, and refreshes it once after a 401. The client stops
+ * working when that employee's session ends, so late work is never sent under another account.
+ */
+export const createApiClient = ({ transport, tokenStore, employeeId, onSessionExpired }) => {
+  const publicApi = createPublicApiClient(transport);
+  let pendingRefresh = null;
+
+  const getTokens = () => {
+    const tokens = tokenStore.getTokens();
+    if (tokens?.employeeId !== employeeId) {
+      throw new ApiError({ status: 401, code: 'unauthenticated' });
+    }
+    return tokens;
+  };
+
+  const rotateTokens = async tokens => {
+    // A sign-out or a new sign-in during the request makes its result obsolete.
+    const isCurrent = () => tokenStore.getTokens() === tokens;
+    try {
+      const nextTokens = await refreshTokens(publicApi, { refreshToken: tokens.refreshToken });
+      if (isCurrent()) {
+        await tokenStore.saveTokens(nextTokens);
+      }
+    } catch (error) {
+      if (error.status === 401 && isCurrent()) {
+        onSessionExpired();
+      }
+      throw error;
+    }
+  };
+
+  /** Resolves to a replacement for `rejectedToken`. Concurrent callers share one request. */
+  const refreshAccessToken = async rejectedToken => {
+    const tokens = getTokens();
+    if (tokens.accessToken === rejectedToken) {
+      pendingRefresh ??= rotateTokens(tokens).finally(() => {
+        pendingRefresh = null;
+      });
+      await pendingRefresh;
+    }
+    return getTokens().accessToken;
+  };
+
+  const withAuthorization = send => async request => {
+    const sendWithToken = token =>
+      send({ ...request, headers: { Authorization: `Bearer ${token}` } });
+    const { accessToken } = getTokens();
+    try {
+      return await sendWithToken(accessToken);
+    } catch (error) {
+      if (error.status !== 401) {
+        throw error;
+      }
+      return sendWithToken(await refreshAccessToken(accessToken));
+    }
+  };
+
+  return {
+    ...createPublicApiClient({
+      sendRequest: withAuthorization(transport.sendRequest),
+      sendUpload: withAuthorization(transport.sendUpload),
+      resolveUrl: transport.resolveUrl,
+    }),
+    getAccessToken: () => getTokens().accessToken,
+    refreshAccessToken,
+  };
+};
