@@ -49,15 +49,16 @@ func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (*
 		modules[index] = api.Module(module)
 	}
 	return &Principal{
-		EmployeeID:     token.EmployeeID,
-		CompanyID:      row.CompanyID,
-		SignInID:       token.SignInID,
-		Role:           api.Role(row.Role),
-		ManagerID:      row.ManagerID,
-		Locale:         api.Locale(row.Locale),
-		Modules:        modules,
-		Location:       location,
-		Today:          dates.FromInstant(a.now(), location),
-		TokenExpiresAt: token.ExpiresAt,
+		EmployeeID:          token.EmployeeID,
+		CompanyID:           row.CompanyID,
+		SignInID:            token.SignInID,
+		Role:                api.Role(row.Role),
+		ManagerID:           row.ManagerID,
+		Locale:              api.Locale(row.Locale),
+		Modules:             modules,
+		Location:            location,
+		LeaveYearStartMonth: time.Month(row.LeaveYearStartMonth),
+		Today:               dates.FromInstant(a.now(), location),
+		TokenExpiresAt:      token.ExpiresAt,
 	}, nil
 }

@@ -21,6 +21,8 @@ type Principal struct {
 	ManagerID *uuid.UUID
 	Locale    api.Locale
 	Modules   []api.Module
+	// LeaveYearStartMonth is the month in which the company's leave year starts.
+	LeaveYearStartMonth time.Month
 	// Location is the company's time zone, and Today the current date there.
 	Location       *time.Location
 	Today          time.Time

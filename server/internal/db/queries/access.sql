@@ -1,5 +1,5 @@
 -- name: GetPrincipal :one
-SELECT e.company_id, e.role, e.manager_id, e.locale, c.enabled_modules, c.time_zone
+SELECT e.company_id, e.role, e.manager_id, e.locale, c.enabled_modules, c.time_zone, c.leave_year_start_month
 FROM employees e
 JOIN companies c ON c.id = e.company_id
 WHERE e.id = @employee_id AND e.status = 'active';
