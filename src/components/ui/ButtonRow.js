@@ -1,0 +1,28 @@
+// Lays buttons side by side at equal widths, and stacks them when large text needs the room.
+import { Children } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { spacing } from '../../theme';
+
+const MINIMUM_BUTTON_WIDTH = 130;
+
+export const ButtonRow = ({ children }) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map(button => (
+        <View
+          key={button.key}
+          style={[styles.cell, { flexBasis: MINIMUM_BUTTON_WIDTH * fontScale }]}
+        >
+          {button}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1 },
+});

@@ -1,0 +1,56 @@
+// A tinted notice inside a page. `action` is `{ label, onPress }`; a danger message is announced.
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useAppTheme } from '../../theme';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { TextLink } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS = {
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  info: 'information-outline',
+  neutral: 'information-outline',
+  brand: 'information-outline',
+};
+
+export const InlineMessage = ({
+  tone = 'info',
+  icon = ICONS[tone],
+  title,
+  message,
+  action,
+  style,
+}) => {
+  const { background, text } = useAppTheme().tones[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+  return (
+    <View style={[styles.notice, { backgroundColor: background }, style]}>
+      {icon && <AppIcon name={icon} size={18} color={text} />}
+      <AppText
+        role={isError ? 'alert' : undefined}
+        variant="secondary"
+        color={text}
+        style={styles.message}
+      >
+        {Boolean(title) && <AppText variant="label" color={text}>{`${title} `}</AppText>}
+        {message}
+      </AppText>
+      {action && <TextLink color={text} {...action} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+// A list row. `subtitle` and `trailing` take text or an element; `children` go under the row.
+import { StyleSheet, View } from 'react-native';
+
+import { heights, spacing } from '../../theme';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { PressableArea } from './PressableArea';
+
+const renderSecondary = content =>
+  typeof content === 'string' ? (
+    <AppText variant="secondary" color="textSecondary">
+      {content}
+    </AppText>
+  ) : (
+    content
+  );
+
+export const ListItem = ({
+  title,
+  titleColor = 'text',
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  children,
+  ...pressableProps
+}) => (
+  <PressableArea onPress={onPress} {...pressableProps}>
+    <View style={[styles.row, Boolean(subtitle) && styles.twoLineRow]}>
+      {icon ? (
+        <AppIcon name={icon} color={titleColor === 'text' ? 'textSecondary' : titleColor} />
+      ) : (
+        leading
+      )}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
+            {title}
+          </AppText>
+          {renderSecondary(subtitle || null)}
+        </View>
+        {Boolean(trailing) && <View style={styles.trailing}>{renderSecondary(trailing)}</View>}
+      </View>
+      {hasChevron && (
+        <AppIcon name="chevron-right" size={20} color="caption" style={styles.chevron} />
+      )}
+    </View>
+    {children && <View style={[styles.below, leading && styles.belowLeading]}>{children}</View>}
+  </PressableArea>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: heights.singleLineRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  twoLineRow: { minHeight: heights.row },
+  // The trailing content wraps under the texts when it would leave them less than their basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+  chevron: { marginLeft: -spacing.xs, marginRight: -6 },
+  below: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  belowLeading: { paddingLeft: 68 },
+});

@@ -1,0 +1,73 @@
+// Switches between a few views. An option is `{ value, label, count?, badgeCount? }`.
+import { StyleSheet, View } from 'react-native';
+
+import { heights, radii, shadows, spacing, useAppTheme } from '../../theme';
+import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
+import { PressableArea } from './PressableArea';
+
+const TRACK_PADDING = 3;
+
+export const SegmentedControl = ({ options, value, onChange, label }) => {
+  const { colors, dark } = useAppTheme();
+  const selectedStyle = [
+    shadows.segment,
+    { backgroundColor: dark ? colors.background : colors.surface },
+  ];
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.track }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <PressableArea
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={TRACK_PADDING}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && selectedStyle]}
+            contentStyle={styles.content}
+          >
+            <AppText
+              variant={isSelected ? 'label' : 'status'}
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+            {option.count !== undefined && (
+              <AppText variant="secondary" color="textSecondary">
+                {option.count}
+              </AppText>
+            )}
+            <CountBadge count={option.badgeCount} isMuted={!isSelected} />
+          </PressableArea>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: {
+    minHeight: heights.touchTarget,
+    flexDirection: 'row',
+    padding: TRACK_PADDING,
+    borderRadius: radii.card,
+  },
+  segment: { flex: 1, justifyContent: 'center', borderRadius: radii.card - TRACK_PADDING },
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    padding: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});

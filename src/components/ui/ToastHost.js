@@ -1,0 +1,29 @@
+// Where toasts appear. The app mounts one, and each sheet its own, since a modal covers the app's.
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { heights, spacing } from '../../theme';
+import { restoreToast } from './showToast';
+import { ToastMessage } from './ToastMessage';
+
+// Clears a pinned footer, so that a toast never covers the screen's main action.
+const FOOTER_CLEARANCE = heights.button + spacing.xxl;
+
+const renderToast = ({ type, text1, isVisible, hide }) =>
+  isVisible && <ToastMessage tone={type} message={text1} onPress={() => hide()} />;
+
+const TOAST_RENDERERS = { success: renderToast, danger: renderToast, info: renderToast };
+
+export const ToastHost = () => {
+  const insets = useSafeAreaInsets();
+  // A save often shows a toast and closes its sheet at once; the next host takes the toast over.
+  useEffect(() => restoreToast, []);
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position="bottom"
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+    />
+  );
+};

@@ -1,0 +1,27 @@
+// Shows and announces a short confirmation or failure. `tone` is success, danger or info.
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const VISIBILITY_TIME_MS = 4000;
+
+let visibleToast = null;
+
+export const showToast = (message, { tone = 'success' } = {}) => {
+  visibleToast = {
+    type: tone,
+    text1: message,
+    visibilityTime: VISIBILITY_TIME_MS,
+    onHide: () => {
+      visibleToast = null;
+    },
+  };
+  Toast.show(visibleToast);
+  AccessibilityInfo.announceForAccessibility(message);
+};
+
+/** Shows the visible toast again in the topmost host, after its own host has unmounted. */
+export const restoreToast = () => {
+  if (visibleToast) {
+    Toast.show(visibleToast);
+  }
+};

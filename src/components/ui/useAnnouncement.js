@@ -1,0 +1,11 @@
+// Has the screen reader say `message` whenever it appears or changes.
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const useAnnouncement = message => {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+};
