@@ -1,0 +1,10 @@
+// Phone entry point: runs the app with the native platform.
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import App from './src/App';
+import { createNativePlatform } from './src/platform/createNativePlatform';
+
+const platform = createNativePlatform();
+const NativeApp = () => <App platform={platform} />;
+
+AppRegistry.registerComponent(appName, () => NativeApp);
