@@ -33,7 +33,7 @@ func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (*
 	if err != nil {
 		return nil, err
 	}
-	row, err := a.queries.GetPrincipal(ctx, token.EmployeeID)
+	row, err := a.queries.GetPrincipal(ctx, db.GetPrincipalParams{EmployeeID: token.EmployeeID, SignInID: token.SignInID})
 	if postgres.IsNoRows(err) {
 		return nil, apperror.ErrUnauthenticated
 	}

@@ -29,7 +29,9 @@ type Server struct {
 	Clock    *Clock
 	// Pool lets a test arrange and inspect rows.
 	Pool *pgxpool.Pool
+	*MailServices
 
+	app    *app.App
 	t      testing.TB
 	client *http.Client
 	log    *logBuffer
@@ -46,7 +48,9 @@ func NewServer(t testing.TB, overrides ...map[string]string) *Server {
 		"S3_BUCKET":            bucketName,
 		"S3_ACCESS_KEY_ID":     "test",
 		"S3_SECRET_ACCESS_KEY": "test",
+		"BCRYPT_COST":          "4",
 	}
+	mailServices := startMailServices(t, environment)
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
@@ -56,7 +60,7 @@ func NewServer(t testing.TB, overrides ...map[string]string) *Server {
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 
-	server := &Server{Settings: settings, Clock: &Clock{now: DefaultNow}, Pool: pool, t: t, log: &logBuffer{}}
+	server := &Server{Settings: settings, Clock: &Clock{now: DefaultNow}, Pool: pool, MailServices: mailServices, t: t, log: &logBuffer{}}
 	server.start()
 	return server
 }
@@ -105,6 +109,7 @@ func (s *Server) start() {
 	require.NoError(s.t, err)
 	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(s.t, err)
+	s.app = instance
 	s.URL = "http://" + listener.Addr().String()
 	s.client = &http.Client{
 		Transport:     &http.Transport{},

@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"staffnook/server/internal/config"
+	"staffnook/server/internal/ratelimit"
 	"staffnook/server/internal/spec"
 )
 
@@ -40,7 +41,12 @@ func New(ctx context.Context, settings config.Config, logger *slog.Logger, now f
 	}
 	router := newRouter(operations, deps.authenticator, logger)
 	registerFeatures(router, deps)
-	return &App{dependencies: deps, handler: router}, nil
+	return &App{dependencies: deps, handler: ratelimit.WithClientAddress(settings.TrustedProxies, router)}, nil
+}
+
+// RunJob runs a periodic job to completion, outside its schedule.
+func (a *App) RunJob(ctx context.Context, name string) error {
+	return a.dependencies.runner.RunNow(ctx, name)
 }
 
 // Serve handles requests on listener and runs the workers until ctx is cancelled or one of them fails.

@@ -8,9 +8,14 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"staffnook/server/internal/access"
+	"staffnook/server/internal/auth"
 	"staffnook/server/internal/config"
+	"staffnook/server/internal/db"
 	"staffnook/server/internal/health"
+	"staffnook/server/internal/jobs"
+	"staffnook/server/internal/mail"
 	"staffnook/server/internal/postgres"
+	"staffnook/server/internal/ratelimit"
 )
 
 // dependencies is the infrastructure that features share. Each feature receives only the parts that it uses.
@@ -21,32 +26,58 @@ type dependencies struct {
 	pool          *pgxpool.Pool
 	tokens        *access.Tokens
 	authenticator *access.Authenticator
+	runner        *jobs.Runner
+	mailer        *mail.Mailer
+	limiter       *ratelimit.Limiter
+	passwords     *auth.Passwords
+	signIns       *auth.SignIns
 }
 
 // worker runs in the background, and returns nil once its context is cancelled.
 type worker func(context.Context) error
 
 func openDependencies(ctx context.Context, settings config.Config, logger *slog.Logger, now func() time.Time) (*dependencies, error) {
+	passwords, err := auth.NewPasswords(settings.BcryptCost)
+	if err != nil {
+		return nil, err
+	}
+	runner, err := jobs.NewRunner(settings.RedisURL, logger)
+	if err != nil {
+		return nil, err
+	}
 	pool, err := postgres.Open(ctx, settings.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}
-	deps := &dependencies{settings: settings, logger: logger, now: now, pool: pool}
+	deps := &dependencies{settings: settings, logger: logger, now: now, pool: pool, runner: runner, passwords: passwords}
 	deps.tokens = access.NewTokens(settings.TokenSecret, now)
 	deps.authenticator = access.NewAuthenticator(pool, deps.tokens, now)
+	deps.signIns = auth.NewSignIns(deps.tokens, settings.TokenSecret, now)
+	deps.limiter = ratelimit.NewLimiter(db.New(pool), runner, settings.TokenSecret, now)
+	deps.mailer, err = mail.NewMailer(db.New(pool), runner, settings.SMTP, settings.PublicURL)
+	if err != nil {
+		deps.close()
+		return nil, err
+	}
 	return deps, nil
 }
 
 func (d *dependencies) listHealthChecks() health.Checks {
 	return health.Checks{
 		"postgres": d.pool.Ping,
+		"redis":    d.runner.Ping,
 	}
 }
 
 func (d *dependencies) listWorkers() []worker {
-	return []worker{}
+	workers := []worker{d.runner.RunScheduler}
+	if d.settings.WorkersEnabled {
+		workers = append(workers, d.runner.RunWorkers)
+	}
+	return workers
 }
 
 func (d *dependencies) close() {
+	d.runner.Close()
 	d.pool.Close()
 }

@@ -1,21 +1,31 @@
 package app
 
 import (
+	"staffnook/server/internal/applink"
+	"staffnook/server/internal/auth"
 	"staffnook/server/internal/health"
+	"staffnook/server/internal/profile"
 )
 
 // The aliases give each embedded Handler a distinct field name.
 type (
-	healthHandler = health.Handler
+	authHandler    = auth.Handler
+	profileHandler = profile.Handler
+	healthHandler  = health.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
 type handlers struct {
+	*authHandler
+	*profileHandler
 	*healthHandler
 }
 
 func registerFeatures(router *router, deps *dependencies) {
+	applink.NewHandler(deps.settings.AppLinks, deps.logger).RegisterRoutes(router.registerPublicRoute)
 	router.registerOperations(handlers{
-		healthHandler: health.NewHandler(deps.listHealthChecks()),
+		authHandler:    auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
+		profileHandler: profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
+		healthHandler:  health.NewHandler(deps.listHealthChecks()),
 	})
 }

@@ -4,6 +4,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net/netip"
 	"net/url"
 	"strings"
 
@@ -20,6 +21,15 @@ type Config struct {
 	TokenSecret string     `env:"TOKEN_SECRET,notEmpty"`
 	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	S3          S3         `envPrefix:"S3_"`
+
+	RedisURL string `env:"REDIS_URL,notEmpty"`
+	// WorkersEnabled is false on an instance that leaves background tasks to the others.
+	WorkersEnabled bool `env:"WORKERS_ENABLED" envDefault:"true"`
+	SMTP           SMTP `envPrefix:"SMTP_"`
+	BcryptCost     int  `env:"BCRYPT_COST" envDefault:"12"`
+	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	AppLinks       AppLinks
 }
 
 // Database is the only setting that the operator's commands need.
@@ -37,6 +47,25 @@ type S3 struct {
 	Bucket          string `env:"BUCKET,notEmpty"`
 	AccessKeyID     string `env:"ACCESS_KEY_ID,notEmpty"`
 	SecretAccessKey string `env:"SECRET_ACCESS_KEY,notEmpty"`
+}
+
+// SMTP locates the mail server.
+type SMTP struct {
+	Host string `env:"HOST,notEmpty"`
+	Port int    `env:"PORT" envDefault:"587"`
+	// TLS is starttls, implicit or none.
+	TLS      string `env:"TLS" envDefault:"starttls"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM,notEmpty"`
+}
+
+// AppLinks identifies the apps that may open PUBLIC_URL's links.
+type AppLinks struct {
+	IOSTeamID               string   `env:"IOS_TEAM_ID"`
+	IOSBundleID             string   `env:"IOS_BUNDLE_ID" envDefault:"com.staffnook.app"`
+	AndroidPackage          string   `env:"ANDROID_PACKAGE" envDefault:"com.staffnook.app"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
 }
 
 // Load parses and validates the settings in environment, a map of variable names to values.
