@@ -31,6 +31,7 @@ const buildBundle = platform => {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   runCommand(path.join(compilerDirectory, 'hermesc', HERMESC_PATHS[process.platform]), [
