@@ -1,15 +1,16 @@
 // The query hooks for a screen's content. Both take TanStack Query's options, refetch stale data
-// when the screen regains focus, and give the offline banner its last-updated time.
+// when the screen regains focus, and report to the banner under the header.
 import { useFocusEffect } from '@react-navigation/native';
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo } from 'react';
 
-import { UpdatedAtContext } from '../context/UpdatedAtContext';
+import { ScreenStatusContext } from '../context/ScreenStatusContext';
 
-const useScreenBinding = (queryKey, { dataUpdatedAt }) => {
+const useScreenBinding = (queryKey, { dataUpdatedAt, error, isRefetchError, refetch }) => {
   const queryClient = useQueryClient();
-  const reportUpdatedAt = useContext(UpdatedAtContext);
+  const reportStatus = useContext(ScreenStatusContext);
   const queryHash = hashKey(queryKey);
+  const hasRefreshFailed = isRefetchError && !error.isRefusal && error.kind !== 'offline';
 
   useFocusEffect(
     useCallback(() => {
@@ -21,8 +22,8 @@ const useScreenBinding = (queryKey, { dataUpdatedAt }) => {
   );
 
   useEffect(() => {
-    reportUpdatedAt(dataUpdatedAt);
-  }, [reportUpdatedAt, dataUpdatedAt]);
+    reportStatus({ updatedAt: dataUpdatedAt, hasRefreshFailed, refetch });
+  }, [reportStatus, dataUpdatedAt, hasRefreshFailed, refetch]);
 };
 
 export const useScreenQuery = options => {
@@ -33,7 +34,7 @@ export const useScreenQuery = options => {
 
 /**
  * Loads a `{ items, nextCursor }` list. `fetchPage(cursor)` replaces `queryFn`. The result adds
- * `items` (of all loaded pages), `firstPage` (for a list's summary) and `loadMore()`.
+ * `items` (of all loaded pages) and `firstPage` (for a list's summary).
  */
 export const usePagedQuery = ({ fetchPage, ...options }) => {
   const query = useInfiniteQuery({
@@ -46,10 +47,5 @@ export const usePagedQuery = ({ fetchPage, ...options }) => {
 
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  };
-  return { ...query, items, firstPage: pages?.[0], loadMore };
+  return { ...query, items, firstPage: pages?.[0] };
 };

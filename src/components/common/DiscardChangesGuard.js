@@ -1,0 +1,33 @@
+// Asks before a changed form is left by Back, Close or a swipe.
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../ui';
+
+/** Pass `isDirty={form.dirty && !form.isSubmitting}`, so that `onSubmit` can leave the screen. */
+export const DiscardChangesGuard = ({ isDirty }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+
+  const discardChanges = () => {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  };
+
+  return (
+    <ConfirmSheet
+      visible={blockedAction !== null}
+      isDestructive
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onConfirm={discardChanges}
+      onDismiss={() => setBlockedAction(null)}
+    />
+  );
+};

@@ -1,0 +1,48 @@
+// The app's one stack: the signed-in routes or the signed-out routes.
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useSession } from '../context/SessionContext';
+import { createNavigationTheme, useAppTheme } from '../theme';
+import { RouteFrame } from './RouteFrame';
+import { signedInRoutes, signedOutRoutes } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+// PageLayout draws the header.
+const SCREEN_OPTIONS = { headerShown: false };
+
+export const RootNavigator = ({ pendingRoutes, onRouteOpened }) => {
+  const { isSignedIn } = useSession();
+  const navigationRef = useNavigationContainerRef();
+  const appTheme = useAppTheme();
+  const theme = useMemo(() => createNavigationTheme(appTheme), [appTheme]);
+  const [isReady, setIsReady] = useState(false);
+  const routes = isSignedIn ? signedInRoutes : signedOutRoutes;
+  const routeToOpen = pendingRoutes.find(({ name }) => routes.some(route => route.name === name));
+
+  useEffect(() => {
+    if (isReady && routeToOpen) {
+      navigationRef.navigate(routeToOpen.name, routeToOpen.params);
+      onRouteOpened(routeToOpen);
+    }
+  }, [isReady, routeToOpen, navigationRef, onRouteOpened]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {routes.map(route => (
+          <Stack.Screen
+            key={route.name}
+            name={route.name}
+            getComponent={route.getComponent}
+            options={route.options}
+            initialParams={route.initialParams}
+            layout={({ children }) => <RouteFrame route={route}>{children}</RouteFrame>}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

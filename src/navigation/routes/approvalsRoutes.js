@@ -1,0 +1,2 @@
+// The routes of the approvals module.
+export const approvalsRoutes = [];

@@ -1,0 +1,2 @@
+// The hub. Its first route is where the app opens after sign-in.
+export const homeRoutes = [];

@@ -1,0 +1,17 @@
+// Every route of the app. See "Add a screen" in docs/app.md for the fields of a route.
+import { approvalsRoutes } from './approvalsRoutes';
+import { authLinkRoutes, authRoutes } from './authRoutes';
+import { homeRoutes } from './homeRoutes';
+import { leaveRoutes } from './leaveRoutes';
+import { profileRoutes } from './profileRoutes';
+
+// The first route of each list is its initial screen.
+export const signedInRoutes = [
+  ...homeRoutes,
+  ...profileRoutes,
+  ...leaveRoutes,
+  ...approvalsRoutes,
+  ...authLinkRoutes,
+];
+
+export const signedOutRoutes = [...authRoutes, ...authLinkRoutes];

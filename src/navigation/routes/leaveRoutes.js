@@ -1,0 +1,2 @@
+// The routes of the leave module.
+export const leaveRoutes = [];

@@ -1,0 +1,2 @@
+// The routes of the profile module.
+export const profileRoutes = [];

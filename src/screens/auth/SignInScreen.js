@@ -1,0 +1,109 @@
+// Sign-in by password, and the way to a magic link, a password reset or an invite code.
+import { FormikProvider } from 'formik';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FormEmailInput } from '../../components/auth/authInputs';
+import { AuthPage } from '../../components/auth/AuthPage';
+import { MagicLinkOption } from '../../components/auth/MagicLinkOption';
+import { SubmitError } from '../../components/common';
+import {
+  AppButton,
+  AppText,
+  FormPasswordInput,
+  InlineMessage,
+  StaffnookMark,
+  TextLink,
+} from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
+import { useForm } from '../../hooks/useForm';
+import { useRequestMagicLink, useSignIn } from '../../hooks/useSignIn';
+import { linkRequestSchema, signInSchema } from '../../rules/authForms';
+import { spacing } from '../../theme';
+
+const Wordmark = () => (
+  <View style={styles.wordmark}>
+    <StaffnookMark size={52} />
+    <AppText variant="display">Staffnook</AppText>
+  </View>
+);
+
+export const SignInScreen = ({ navigation }) => {
+  const { t } = useTranslation('auth');
+  const { hasExpired } = useSession();
+  const signIn = useSignIn();
+  const requestLink = useRequestMagicLink();
+  const passwordInputRef = useRef(null);
+  const form = useForm({
+    initialValues: { email: '', password: '' },
+    schema: signInSchema,
+    onSubmit: values => signIn.mutateAsync(values),
+  });
+
+  const sendLink = () => {
+    const { data: request } = linkRequestSchema.safeParse(form.values);
+    if (!request) {
+      form.setFieldTouched('email', true, true);
+      return;
+    }
+    requestLink.mutate(request, { onSuccess: () => navigation.navigate('CheckMail', request) });
+  };
+
+  return (
+    <FormikProvider value={form}>
+      <AuthPage
+        leading="none"
+        illustration={<Wordmark />}
+        heading={t('signIn.title')}
+        subtitle={t('signIn.subtitle')}
+      >
+        {hasExpired && <InlineMessage message={t('signIn.sessionExpired')} />}
+        <FormEmailInput
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInputRef.current.focus()}
+        />
+        <FormPasswordInput
+          ref={passwordInputRef}
+          name="password"
+          label={t('fields.password')}
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+        <View style={styles.forgotPassword}>
+          <TextLink
+            label={t('signIn.forgotPassword')}
+            onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
+          />
+        </View>
+        <SubmitError />
+        <AppButton
+          label={t('signIn.submit')}
+          loading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        <MagicLinkOption
+          isSending={requestLink.isPending}
+          error={requestLink.error}
+          onPress={sendLink}
+        />
+        <AppButton
+          variant="text"
+          label={t('signIn.inviteCode')}
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
+      </AuthPage>
+    </FormikProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  wordmark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: spacing.xl,
+  },
+  forgotPassword: { alignItems: 'flex-end', marginTop: -spacing.xs },
+});

@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './createFakePlatform';
+export * from './render';
+export * from './stubServer';
