@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGoHome } from '../../hooks/useGoHome';
 import { translateError } from '../../i18n';
 import { AccessDeniedState, ErrorState, ListSkeleton, ModuleOffState, StateMessage } from '../ui';
+import { NotFoundState } from './NotFoundState';
 
 const QueryError = ({ error, title, onRetry }) => {
   const { t } = useTranslation();
@@ -16,14 +17,7 @@ const QueryError = ({ error, title, onRetry }) => {
     return <AccessDeniedState onGoHome={goHome} />;
   }
   if (error.status === 404) {
-    return (
-      <StateMessage
-        icon="magnify"
-        title={t('states.notFoundTitle')}
-        message={t('states.notFoundHint')}
-        action={{ label: t('actions.backToHome'), variant: 'secondary', onPress: goHome }}
-      />
-    );
+    return <NotFoundState />;
   }
   if (error.kind === 'offline') {
     return (

@@ -2,6 +2,7 @@
 export { ConnectionBanner } from './ConnectionBanner';
 export { DateField, FormDateField } from './DateField';
 export { DiscardChangesGuard } from './DiscardChangesGuard';
+export { NotFoundState } from './NotFoundState';
 export { QueryContent } from './QueryContent';
 export { FormSelectField, SelectField } from './SelectField';
 export { SubmitError } from './SubmitError';

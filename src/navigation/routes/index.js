@@ -1,13 +1,15 @@
 // Every route of the app. See "Add a screen" in docs/app.md for the fields of a route.
+import { NotFoundScreen } from '../../screens/NotFoundScreen';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
 import { homeRoutes } from './homeRoutes';
 import { leaveRoutes } from './leaveRoutes';
 import { profileRoutes } from './profileRoutes';
 
-// The first route of each list is its initial screen.
+// The first route of each list is its initial screen. `*` matches only what no other path does.
 export const signedInRoutes = [
   ...homeRoutes,
+  { name: 'NotFound', getComponent: () => NotFoundScreen, path: '*' },
   ...profileRoutes,
   ...leaveRoutes,
   ...approvalsRoutes,
