@@ -91,6 +91,130 @@ components:
           format: uuid
         fullName:
           type: string
+    ApprovalKind:
+      type: string
+      enum:
+        - leave
+    ApprovalState:
+      type: string
+      enum:
+        - pending
+        - decided
+    ApprovalScope:
+      type: string
+      enum:
+        - mine
+        - company
+    Approval:
+      type: object
+      description: Holds the one optional property that `kind` names.
+      required:
+        - id
+        - kind
+        - employee
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ApprovalKind"
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        createdAt:
+          type: string
+          format: date-time
+        leave:
+          $ref: "#/components/schemas/LeaveApproval"
+    LeaveApproval:
+      type: object
+      required:
+        - request
+        - balance
+        - overlaps
+      properties:
+        request:
+          $ref: "#/components/schemas/LeaveRequest"
+        balance:
+          $ref: "#/components/schemas/LeaveBalance"
+        overlaps:
+          type: array
+          description: Up to 20 pending or approved requests of colleagues with the same manager.
+          items:
+            $ref: "#/components/schemas/TeamLeave"
+    ApprovalCounts:
+      type: object
+      description: Pending requests in the scope, by kind.
+      required:
+        - leave
+      properties:
+        leave:
+          type: integer
+    ApprovalList:
+      type: object
+      required:
+        - items
+        - counts
+        - today
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Approval"
+        nextCursor:
+          type: string
+        counts:
+          $ref: "#/components/schemas/ApprovalCounts"
+        today:
+          type: string
+          format: date
+    ApprovalDetail:
+      type: object
+      required:
+        - approval
+        - canDecide
+        - today
+      properties:
+        approval:
+          $ref: "#/components/schemas/Approval"
+        canDecide:
+          type: boolean
+        today:
+          type: string
+          format: date
+    ApprovalDecision:
+      type: object
+      additionalProperties: false
+      required:
+        - decision
+      properties:
+        decision:
+          type: string
+          enum:
+            - approve
+            - reject
+        reason:
+          type: string
+          maxLength: 2000
+          description: Required to reject.
+          x-go-type-skip-optional-pointer: true
+    ApprovalResult:
+      type: object
+      required:
+        - id
+        - kind
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ApprovalKind"
+        status:
+          type: string
+          enum:
+            - approved
+            - rejected
     Tokens:
       type: object
       required:
@@ -159,6 +283,505 @@ components:
         refreshToken:
           type: string
           maxLength: 2000
+    Home:
+      type: object
+      required:
+        - today
+        - employee
+        - company
+        - modules
+        - badges
+        - summary
+        - away
+      properties:
+        today:
+          type: string
+          format: date
+        employee:
+          $ref: "#/components/schemas/HomeEmployee"
+        company:
+          $ref: "#/components/schemas/HomeCompany"
+        modules:
+          type: array
+          items:
+            $ref: "#/components/schemas/Module"
+        badges:
+          $ref: "#/components/schemas/HomeBadges"
+        summary:
+          $ref: "#/components/schemas/HomeSummary"
+        away:
+          type: array
+          description: Up to 20 absences of colleagues and reports, from this Monday to Sunday.
+          items:
+            $ref: "#/components/schemas/AwayPeriod"
+    HomeEmployee:
+      type: object
+      required:
+        - id
+        - fullName
+        - email
+        - role
+        - locale
+        - hasApprover
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        locale:
+          $ref: "#/components/schemas/Locale"
+        jobTitle:
+          type: string
+        manager:
+          $ref: "#/components/schemas/EmployeeRef"
+        hasApprover:
+          type: boolean
+          description: False for the only HR admin when they have no manager.
+    HomeCompany:
+      type: object
+      required:
+        - id
+        - name
+        - primaryColor
+        - accentColor
+        - timeZone
+        - currencyDefault
+        - leaveYearStartMonth
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        primaryColor:
+          type: string
+        accentColor:
+          type: string
+        logoUrl:
+          type: string
+          description: A path relative to the API's address.
+        timeZone:
+          type: string
+        currencyDefault:
+          type: string
+        leaveYearStartMonth:
+          type: integer
+    HomeBadges:
+      type: object
+      description: The number of items that need the caller's action, by tile.
+      required:
+        - approvals
+      properties:
+        approvals:
+          type: integer
+    HomeSummary:
+      type: object
+      description: A property is absent when its module is off or the caller's role does not have it.
+      properties:
+        leave:
+          $ref: "#/components/schemas/HomeLeaveSummary"
+        approvals:
+          $ref: "#/components/schemas/HomeApprovalsSummary"
+        team:
+          $ref: "#/components/schemas/HomeTeamSummary"
+    HomeLeaveSummary:
+      type: object
+      required:
+        - remainingDays
+        - totalDays
+        - bookedDays
+        - pendingCount
+      properties:
+        remainingDays:
+          $ref: "#/components/schemas/LeaveDays"
+        totalDays:
+          $ref: "#/components/schemas/LeaveDays"
+        bookedDays:
+          $ref: "#/components/schemas/LeaveDays"
+        pendingCount:
+          type: integer
+          description: Pending requests in any leave year.
+        nextStartDate:
+          type: string
+          format: date
+          description: Of the next approved request after today.
+    HomeApprovalsSummary:
+      type: object
+      required:
+        - leaveCount
+        - requesters
+      properties:
+        leaveCount:
+          type: integer
+        requesters:
+          type: array
+          description: The three employees who have waited longest.
+          items:
+            $ref: "#/components/schemas/EmployeeRef"
+    HomeTeamSummary:
+      type: object
+      required:
+        - awayTodayCount
+      properties:
+        awayTodayCount:
+          type: integer
+    LeaveStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+        - cancelled
+    LeaveDays:
+      type: number
+      format: double
+      description: A number of days in steps of 0.5.
+    WorkingDays:
+      type: array
+      description: Days of the week, where 0 is Sunday.
+      items:
+        type: integer
+        format: int32
+        minimum: 0
+        maximum: 6
+    NewLeaveRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - clientId
+        - startDate
+        - endDate
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfStart:
+          type: boolean
+          description: The first day starts at noon.
+          x-go-type-skip-optional-pointer: true
+        halfEnd:
+          type: boolean
+          description: The last day ends at noon.
+          x-go-type-skip-optional-pointer: true
+        note:
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+    LeaveRequest:
+      type: object
+      required:
+        - id
+        - employeeId
+        - startDate
+        - endDate
+        - halfStart
+        - halfEnd
+        - days
+        - status
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfStart:
+          type: boolean
+        halfEnd:
+          type: boolean
+        days:
+          $ref: "#/components/schemas/LeaveDays"
+        note:
+          type: string
+        status:
+          $ref: "#/components/schemas/LeaveStatus"
+        decidedBy:
+          type: string
+          format: uuid
+        decidedByName:
+          type: string
+        decisionReason:
+          type: string
+        decidedAt:
+          type: string
+          format: date-time
+        cancelledAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    LeaveBalance:
+      type: object
+      description: Approved days are taken once their request has started, and booked until then.
+      required:
+        - yearStart
+        - yearEnd
+        - entitledDays
+        - carriedDays
+        - takenDays
+        - bookedDays
+        - pendingDays
+        - remainingDays
+      properties:
+        yearStart:
+          type: string
+          format: date
+        yearEnd:
+          type: string
+          format: date
+        entitledDays:
+          $ref: "#/components/schemas/LeaveDays"
+        carriedDays:
+          $ref: "#/components/schemas/LeaveDays"
+        takenDays:
+          $ref: "#/components/schemas/LeaveDays"
+        bookedDays:
+          $ref: "#/components/schemas/LeaveDays"
+        pendingDays:
+          $ref: "#/components/schemas/LeaveDays"
+        remainingDays:
+          $ref: "#/components/schemas/LeaveDays"
+    LeaveRequestList:
+      type: object
+      required:
+        - items
+        - balance
+        - yearStarts
+        - today
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaveRequest"
+        nextCursor:
+          type: string
+        balance:
+          $ref: "#/components/schemas/LeaveBalance"
+        yearStarts:
+          type: array
+          description: The selectable leave years, earliest first. Includes this year and the next.
+          items:
+            type: string
+            format: date
+        today:
+          type: string
+          format: date
+    LeaveRequestDetail:
+      type: object
+      required:
+        - request
+        - employee
+        - balance
+        - returnDate
+        - canCancel
+        - today
+      properties:
+        request:
+          $ref: "#/components/schemas/LeaveRequest"
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        approver:
+          $ref: "#/components/schemas/EmployeeRef"
+        balance:
+          $ref: "#/components/schemas/LeaveBalance"
+        returnDate:
+          type: string
+          format: date
+        canCancel:
+          type: boolean
+        today:
+          type: string
+          format: date
+    PublicHoliday:
+      type: object
+      required:
+        - date
+        - name
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+    AwayPeriod:
+      type: object
+      description: What a colleague may see of an absence.
+      required:
+        - employee
+        - startDate
+        - endDate
+        - halfStart
+        - halfEnd
+      properties:
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfStart:
+          type: boolean
+        halfEnd:
+          type: boolean
+        returnDate:
+          type: string
+          format: date
+          description: Present on Home only.
+    PlannedLeave:
+      type: object
+      required:
+        - id
+        - startDate
+        - endDate
+        - halfStart
+        - halfEnd
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfStart:
+          type: boolean
+        halfEnd:
+          type: boolean
+        status:
+          $ref: "#/components/schemas/LeaveStatus"
+    LeavePlanner:
+      type: object
+      required:
+        - today
+        - workingDays
+        - leaveYearStartMonth
+        - employmentStartDate
+        - publicHolidays
+        - balances
+        - requests
+        - colleaguesAway
+      properties:
+        today:
+          type: string
+          format: date
+        workingDays:
+          $ref: "#/components/schemas/WorkingDays"
+        leaveYearStartMonth:
+          type: integer
+        employmentStartDate:
+          type: string
+          format: date
+        employmentEndDate:
+          type: string
+          format: date
+        publicHolidays:
+          type: array
+          items:
+            $ref: "#/components/schemas/PublicHoliday"
+        balances:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaveBalance"
+        requests:
+          type: array
+          description: The caller's pending and approved requests.
+          items:
+            $ref: "#/components/schemas/PlannedLeave"
+        colleaguesAway:
+          type: array
+          description: The next 500 periods, from today.
+          items:
+            $ref: "#/components/schemas/AwayPeriod"
+    TeamLeave:
+      type: object
+      description: What an approver sees of a request in a list of other people's leave.
+      required:
+        - id
+        - employee
+        - startDate
+        - endDate
+        - halfStart
+        - halfEnd
+        - days
+        - status
+        - workingDays
+      properties:
+        id:
+          type: string
+          format: uuid
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfStart:
+          type: boolean
+        halfEnd:
+          type: boolean
+        days:
+          $ref: "#/components/schemas/LeaveDays"
+        status:
+          $ref: "#/components/schemas/LeaveStatus"
+        workingDays:
+          $ref: "#/components/schemas/WorkingDays"
+    TeamCalendar:
+      type: object
+      required:
+        - month
+        - today
+        - teamSize
+        - leave
+        - publicHolidays
+      properties:
+        month:
+          type: string
+        today:
+          type: string
+          format: date
+        teamSize:
+          type: integer
+        leave:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeamLeave"
+        publicHolidays:
+          type: array
+          description: From the caller's calendar.
+          items:
+            $ref: "#/components/schemas/PublicHoliday"
     ProfileInput:
       type: object
       additionalProperties: false
@@ -193,6 +816,83 @@ components:
         password:
           type: string
 paths:
+  /approvals:
+    get:
+      operationId: listApprovals
+      summary: Lists requests of one kind that wait for the caller, or that the caller has decided.
+      description: Refuses a kind whose module is off with 403 `module_disabled`.
+      x-roles:
+        - manager
+        - hr_admin
+      parameters:
+        - name: kind
+          in: query
+          description: Defaults to `leave`.
+          schema:
+            $ref: "#/components/schemas/ApprovalKind"
+        - name: state
+          in: query
+          description: Defaults to `pending`.
+          schema:
+            $ref: "#/components/schemas/ApprovalState"
+        - name: scope
+          in: query
+          description: Defaults to `mine`. `company`, for HR admins, lists everyone else's pending requests.
+          schema:
+            $ref: "#/components/schemas/ApprovalScope"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Pending leave starts soonest first; decided requests are latest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApprovalList"
+        default:
+          $ref: "#/components/responses/Error"
+  /approvals/{id}:
+    get:
+      operationId: getApproval
+      summary: Returns a request of any kind to its approver, its decider or an HR admin.
+      x-roles:
+        - manager
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The request, with what is needed to decide it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApprovalDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /approvals/{id}/decide:
+    post:
+      operationId: decideApproval
+      summary: Approves or rejects a pending request of any kind.
+      description: Refuses with 403 `own_request` or `access_denied`, 409 `already_decided`, or 422 `reason_required`.
+      x-roles:
+        - manager
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ApprovalDecision"
+      responses:
+        "200":
+          description: The request's new status.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApprovalResult"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/login:
     post:
       operationId: signIn
@@ -357,6 +1057,156 @@ paths:
       responses:
         "204":
           description: Every dependency responds.
+        default:
+          $ref: "#/components/responses/Error"
+  /home:
+    get:
+      operationId: getHome
+      summary: Returns the caller, their company and everything that Home shows.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      responses:
+        "200":
+          description: The content of Home.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Home"
+        default:
+          $ref: "#/components/responses/Error"
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      summary: Lists the caller's requests in one leave year, latest start date first.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: leave
+      parameters:
+        - name: yearStart
+          in: query
+          description: Any date in the leave year. Defaults to today.
+          schema:
+            type: string
+            format: date
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of requests, with the balance of their leave year.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequestList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createLeaveRequest
+      summary: Books leave for the caller.
+      description: Refuses with 422 `end_before_start`, `invalid_half_day`, `crosses_leave_year` (`params.boundaryDate` is the first day of the next leave year), `no_working_days`, `outside_employment`, `leave_overlap` or `insufficient_allowance`.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: leave
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewLeaveRequest"
+      responses:
+        "201":
+          description: The new request, or the one that already has this `clientId`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /leave-requests/{id}:
+    get:
+      operationId: getLeaveRequest
+      summary: Returns a request to its owner, the owner's approver or an HR admin.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: leave
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The request, with the balance of its leave year.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequestDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /leave-requests/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      summary: Cancels the caller's pending request, or an approved one before its start date.
+      description: Refuses any other request with 409 `not_cancellable`.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: leave
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The cancelled request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /leave-planner:
+    get:
+      operationId: getLeavePlanner
+      summary: Returns everything that the app needs to preview a request offline.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: leave
+      responses:
+        "200":
+          description: The caller's schedule for the previous, current and next leave year.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeavePlanner"
+        default:
+          $ref: "#/components/responses/Error"
+  /team-calendar:
+    get:
+      operationId: getTeamCalendar
+      summary: Returns one month of leave of the employees whose requests go to the caller.
+      x-roles:
+        - manager
+        - hr_admin
+      x-module: leave
+      parameters:
+        - name: month
+          in: query
+          description: YYYY-MM. Defaults to the current month.
+          schema:
+            type: string
+            pattern: ^(19|20|21)\d\d-(0[1-9]|1[0-2])$
+      responses:
+        "200":
+          description: Pending and approved leave that touches the month.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamCalendar"
         default:
           $ref: "#/components/responses/Error"
   /me:

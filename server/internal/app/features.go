@@ -2,16 +2,22 @@ package app
 
 import (
 	"staffnook/server/internal/applink"
+	"staffnook/server/internal/approval"
 	"staffnook/server/internal/auth"
 	"staffnook/server/internal/health"
+	"staffnook/server/internal/home"
+	"staffnook/server/internal/leave"
 	"staffnook/server/internal/profile"
 )
 
 // The aliases give each embedded Handler a distinct field name.
 type (
-	authHandler    = auth.Handler
-	profileHandler = profile.Handler
-	healthHandler  = health.Handler
+	authHandler     = auth.Handler
+	profileHandler  = profile.Handler
+	healthHandler   = health.Handler
+	homeHandler     = home.Handler
+	leaveHandler    = leave.Handler
+	approvalHandler = approval.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -19,13 +25,19 @@ type handlers struct {
 	*authHandler
 	*profileHandler
 	*healthHandler
+	*homeHandler
+	*leaveHandler
+	*approvalHandler
 }
 
 func registerFeatures(router *router, deps *dependencies) {
 	applink.NewHandler(deps.settings.AppLinks, deps.logger).RegisterRoutes(router.registerPublicRoute)
 	router.registerOperations(handlers{
-		authHandler:    auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
-		profileHandler: profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
-		healthHandler:  health.NewHandler(deps.listHealthChecks()),
+		authHandler:     auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
+		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
+		healthHandler:   health.NewHandler(deps.listHealthChecks()),
+		homeHandler:     home.NewHandler(deps.pool),
+		leaveHandler:    leave.NewHandler(deps.pool, deps.now),
+		approvalHandler: approval.NewHandler(deps.pool, deps.now),
 	})
 }

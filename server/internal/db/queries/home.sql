@@ -1,0 +1,22 @@
+-- name: GetHome :one
+-- Each summary is one line. CASE skips the call, and with it the start-up of the function's plan.
+SELECT e.full_name, e.email, e.job_title,
+       e.manager_id, manager.full_name AS manager_name,
+       (e.role <> 'hr_admin' OR cardinality(approver_ids(e.id)) > 0)::boolean AS has_approver,
+       c.name AS company_name, c.primary_color, c.accent_color, c.logo_id, c.currency_default,
+       (CASE WHEN 'leave' = ANY (c.enabled_modules)
+             THEN colleagues_away_json(e, @week_start::date, @week_end::date, 20, true)
+             ELSE '[]' END)::json AS away,
+       json_build_object(
+           'approvals', CASE WHEN e.role <> 'employee' THEN home_approvals_json(team.ids, c.enabled_modules) END,
+           'team', CASE WHEN e.role <> 'employee' AND 'leave' = ANY (c.enabled_modules) THEN home_team_json(team.ids, @today::date) END,
+           'leave', CASE WHEN 'leave' = ANY (c.enabled_modules) THEN home_leave_json(e, @year_start::date, @today::date) END
+       )::json AS summary
+FROM employees e
+JOIN companies c ON c.id = e.company_id
+LEFT JOIN employees manager ON manager.id = e.manager_id
+-- OFFSET 0 keeps the subquery, so that the team is resolved once for all summaries.
+CROSS JOIN LATERAL (
+    SELECT CASE WHEN e.role <> 'employee' THEN routed_employee_ids(e.id) END AS ids OFFSET 0
+) team
+WHERE e.id = @employee_id;

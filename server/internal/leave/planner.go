@@ -1,0 +1,75 @@
+package leave
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"staffnook/server/internal/access"
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/dates"
+	"staffnook/server/internal/db"
+)
+
+// GetLeavePlanner returns what the app needs to preview a request in the previous, current or next leave year.
+func (h *Handler) GetLeavePlanner(ctx context.Context, _ api.GetLeavePlannerRequestObject) (api.GetLeavePlannerResponseObject, error) {
+	principal := access.GetPrincipal(ctx)
+	currentYear := FindYear(principal.Today, principal.LeaveYearStartMonth)
+	previousYear, nextYear := currentYear.AddYears(-1), currentYear.AddYears(1)
+
+	row, err := h.queries.GetLeavePlanner(ctx, db.GetLeavePlannerParams{
+		EmployeeID: principal.EmployeeID,
+		Today:      principal.Today,
+		YearStarts: []time.Time{previousYear.Start, currentYear.Start, nextYear.Start},
+		FirstDate:  previousYear.Start,
+		LastDate:   nextYear.End,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("get leave planner: %w", err)
+	}
+	requests, err := h.listPlannedLeave(ctx, principal.EmployeeID, previousYear.Start)
+	if err != nil {
+		return nil, err
+	}
+
+	planner := api.GetLeavePlanner200JSONResponse{
+		Today:               dates.ToAPI(principal.Today),
+		WorkingDays:         row.WorkingDays,
+		LeaveYearStartMonth: int(principal.LeaveYearStartMonth),
+		EmploymentStartDate: dates.ToAPI(row.StartDate),
+		EmploymentEndDate:   dates.ToOptionalAPI(row.EndDate),
+		Requests:            requests,
+	}
+	if err := errors.Join(
+		json.Unmarshal(row.PublicHolidays, &planner.PublicHolidays),
+		json.Unmarshal(row.Balances, &planner.Balances),
+		json.Unmarshal(row.ColleaguesAway, &planner.ColleaguesAway),
+	); err != nil {
+		return nil, fmt.Errorf("decode leave planner: %w", err)
+	}
+	return planner, nil
+}
+
+func (h *Handler) listPlannedLeave(ctx context.Context, employeeID uuid.UUID, firstDate time.Time) ([]api.PlannedLeave, error) {
+	rows, err := h.queries.ListPlannedLeave(ctx, db.ListPlannedLeaveParams{EmployeeID: employeeID, FirstDate: firstDate})
+	if err != nil {
+		return nil, fmt.Errorf("list planned leave: %w", err)
+	}
+	requests := make([]api.PlannedLeave, len(rows))
+	for index, row := range rows {
+		requests[index] = api.PlannedLeave{
+			ID:        row.ID,
+			ClientID:  row.ClientID,
+			StartDate: dates.ToAPI(row.StartDate),
+			EndDate:   dates.ToAPI(row.EndDate),
+			HalfStart: row.HalfStart,
+			HalfEnd:   row.HalfEnd,
+			Status:    api.LeaveStatus(row.Status),
+		}
+	}
+	return requests, nil
+}
