@@ -1,0 +1,52 @@
+// Creates an isolated company through the development server's control listener.
+import { resolveDate } from '../../dev/demo/dates';
+import demoSeed from '../../dev/seed.json';
+import { getDateInTimeZone } from '../../src/rules/dates';
+import { controlUrl } from './settings';
+
+export { demoSeed };
+
+const DEMO_PASSWORD = demoSeed.employees[0].password;
+
+/** Resolves a seed date (-3, 'wed+2') to YYYY-MM-DD in the demo company's time zone. */
+export const getDate = value =>
+  resolveDate(value, getDateInTimeZone(new Date(), demoSeed.company.timeZone));
+
+/** Builds a seed entry for an employee whose key is the name in lower case: 'maya.okafor'. */
+export const buildEmployee = (fullName, overrides) => ({
+  fullName,
+  email: `${fullName.toLowerCase().replaceAll(' ', '.')}@fernhill.example`,
+  password: DEMO_PASSWORD,
+  startDate: -800,
+  ...overrides,
+});
+
+/** Builds Maya, her manager Daniel and the HR admin Chloe. The overrides apply to Maya. */
+export const buildTeam = overrides => {
+  const manager = buildEmployee('Daniel Reid', { role: 'manager' });
+  return [
+    buildEmployee('Maya Okafor', { managerEmail: manager.email, ...overrides }),
+    manager,
+    buildEmployee('Chloe Whitmore', { role: 'hr_admin' }),
+  ];
+};
+
+/**
+ * Takes any keys of dev/seed.json. The defaults are the demo company's settings, no public
+ * holidays and buildTeam(). Returns { id, employees: { 'maya.okafor': { id, email, password } } }.
+ */
+export const createCompany = async (seed = {}) => {
+  const response = await fetch(`${controlUrl}/companies`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({
+      employees: buildTeam(),
+      ...seed,
+      company: { ...demoSeed.company, holidayCalendar: undefined, ...seed.company },
+    }),
+  });
+  if (!response.ok) {
+    throw new Error(`POST /companies returned ${response.status}: ${await response.text()}`);
+  }
+  return response.json();
+};

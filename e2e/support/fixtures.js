@@ -1,0 +1,27 @@
+// Playwright's `test` with the openApp fixture.
+import { test as baseTest, expect } from '@playwright/test';
+import { buildStorageState, openLink } from './phone';
+
+export const test = baseTest.extend({
+  /**
+   * openApp(employee, { link, device }) returns a page on a new phone, signed in unless `employee`
+   * is null. `device` takes browser context options. An uncaught error on any phone fails the test.
+   */
+  openApp: async ({ browser }, provideFixture) => {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provideFixture(async (employee, { link = '/', device, hasInsets } = {}) => {
+      const storageState = await buildStorageState(employee, { hasInsets });
+      const context = await browser.newContext({ ...device, storageState });
+      contexts.push(context);
+      context.on('weberror', webError => pageErrors.push(webError.error().stack));
+      const page = await context.newPage();
+      await openLink(page, link);
+      return page;
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+});

@@ -1,0 +1,8 @@
+// Everything that a browser test or a screenshot script imports.
+export { expect } from '@playwright/test';
+export { createApiClient } from './api';
+export { buildEmployee, buildTeam, createCompany, demoSeed, getDate } from './company';
+export { test } from './fixtures';
+export { listMail, waitForMail } from './mail';
+export { failRequests, openLink, relaunchApp, setOffline, stallRequests } from './phone';
+export { defineScreenshots } from './screenshots';
