@@ -1,0 +1,39 @@
+// The in-memory API. A module adds its router to one of the two lists.
+import express from 'express';
+import { ApiError } from './ApiError';
+import { createApprovalRouter } from './routes/approvals';
+import { authenticate, createAuthRouter } from './routes/auth';
+import { createHomeRouter } from './routes/home';
+import { createLeaveRouter } from './routes/leave';
+import { createProfileRouter } from './routes/profile';
+import { createTeamCalendarRouter } from './routes/teamCalendar';
+import { createSwitchRouter } from './switches';
+
+const PUBLIC_ROUTERS = [createAuthRouter];
+
+const SIGNED_IN_ROUTERS = [
+  createApprovalRouter,
+  createHomeRouter,
+  createLeaveRouter,
+  createProfileRouter,
+  createTeamCalendarRouter,
+];
+
+const refuseUnknownRoute = ({ method, path }) => {
+  const message = `The in-memory API does not implement ${method} ${path}. Use npm run dev.`;
+  throw new ApiError(501, 'not_implemented', { message });
+};
+
+const sendError = (error, request, response, next) =>
+  error instanceof ApiError ? response.status(error.status).json(error.body) : next(error);
+
+export const createApp = state =>
+  express()
+    .get('/healthz', (request, response) => response.status(204).end())
+    .use(express.json({ limit: '1mb' }))
+    .use(createSwitchRouter())
+    .use(PUBLIC_ROUTERS.map(createRouter => createRouter(state)))
+    .use(authenticate(state))
+    .use(SIGNED_IN_ROUTERS.map(createRouter => createRouter(state)))
+    .use(refuseUnknownRoute)
+    .use(sendError);

@@ -1,0 +1,80 @@
+// Everything that Home shows.
+import { Router } from 'express';
+import { addDays, getWeekStart } from '../../../src/rules/dates';
+import { findEmployee, isApprover, toEmployeeRef } from '../employees';
+import { getBalance, listAwayPeriods, listOwnRequests, listTeamLeave } from '../leaveRequests';
+import { listPendingRequests } from './approvals';
+
+const MAX_REQUESTER_COUNT = 3;
+const EMPLOYEE_FIELDS = ['id', 'fullName', 'email', 'role', 'locale', 'jobTitle'];
+const COMPANY_FIELDS = [
+  'id',
+  'name',
+  'primaryColor',
+  'accentColor',
+  'timeZone',
+  'currencyDefault',
+  'leaveYearStartMonth',
+];
+
+const pickFields = (object, names) => Object.fromEntries(names.map(name => [name, object[name]]));
+
+const summarizeLeave = (state, employee) => {
+  const balance = getBalance(state, employee, state.today);
+  const requests = listOwnRequests(state, employee);
+  return {
+    remainingDays: balance.remainingDays,
+    totalDays: balance.entitledDays + balance.carriedDays,
+    bookedDays: balance.bookedDays,
+    pendingCount: requests.filter(({ status }) => status === 'pending').length,
+    nextStartDate: requests.find(
+      ({ status, startDate }) => status === 'approved' && startDate > state.today,
+    )?.startDate,
+  };
+};
+
+const summarizeApprovals = (state, approver) => {
+  const requests = listPendingRequests(state, approver);
+  const requesterIds = [...new Set(requests.map(({ employeeId }) => employeeId))];
+  return {
+    leaveCount: requests.length,
+    requesters: requesterIds
+      .slice(0, MAX_REQUESTER_COUNT)
+      .map(id => toEmployeeRef(findEmployee(state, id))),
+  };
+};
+
+const summarizeTeam = (state, approver) => {
+  const leave = listTeamLeave(
+    state,
+    other => isApprover(approver, other),
+    state.today,
+    state.today,
+  );
+  return { awayTodayCount: leave.filter(({ status }) => status === 'approved').length };
+};
+
+export const createHomeRouter = state =>
+  Router().get('/home', ({ employee }, response) => {
+    const weekStart = getWeekStart(state.today);
+    const summary = {
+      leave: summarizeLeave(state, employee),
+      ...(employee.role !== 'employee' && {
+        approvals: summarizeApprovals(state, employee),
+        team: summarizeTeam(state, employee),
+      }),
+    };
+    response.json({
+      today: state.today,
+      employee: {
+        ...pickFields(employee, EMPLOYEE_FIELDS),
+        manager: toEmployeeRef(employee.manager),
+        hasApprover: state.employees.some(other => isApprover(other, employee)),
+      },
+      company: pickFields(state.company, COMPANY_FIELDS),
+      modules: state.company.enabledModules,
+      badges: { approvals: summary.approvals?.leaveCount ?? 0 },
+      summary,
+      away: listAwayPeriods(state, employee, weekStart, addDays(weekStart, 6)),
+    });
+  });

@@ -1,0 +1,41 @@
+// Builds the in-memory API's data from a seed in the format of dev/seed.json.
+import { randomUUID } from 'node:crypto';
+import { getDateInTimeZone } from '../../src/rules/dates';
+import { resolveDate } from '../demo/dates';
+import { listEnglandHolidays } from '../demo/englandHolidays';
+import { seedLeaveRequests } from './leaveRequests';
+
+const seedEmployees = (entries, today) => {
+  const employees = entries.map(entry => ({
+    id: randomUUID(),
+    key: entry.email.split('@')[0],
+    status: 'active',
+    locale: 'en',
+    workingDays: [1, 2, 3, 4, 5],
+    ...entry,
+    startDate: resolveDate(entry.startDate, today),
+    endDate: entry.endDate && resolveDate(entry.endDate, today),
+  }));
+  for (const employee of employees) {
+    employee.manager = employees.find(({ email }) => email === employee.managerEmail);
+  }
+  return employees;
+};
+
+/** `sendMail(text)` receives the codes that the real server would email. */
+export const createState = (seed, { sendMail, now = new Date() }) => {
+  const today = getDateInTimeZone(now, seed.company.timeZone);
+  const year = Number(today.slice(0, 4));
+  const state = {
+    today,
+    sendMail,
+    company: { id: randomUUID(), ...seed.company },
+    employees: seedEmployees(seed.employees, today),
+    publicHolidays: [year - 1, year, year + 1].flatMap(listEnglandHolidays),
+    employeesByAccessToken: new Map(),
+    employeesByRefreshToken: new Map(),
+    linkCodes: new Map(),
+  };
+  state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);
+  return state;
+};
