@@ -26,6 +26,16 @@ const DATE_FNS_INDEX = {
   regex: '^date-fns(/locale)?$',
   message: 'Metro does not tree-shake; import date-fns/<function> or date-fns/locale/<code>.',
 };
+const ZOD_INDEX = {
+  regex: '^zod(/(v4|mini).*)?$',
+  message: "Import { z } from 'zod/v3'; the other entry points add 0.5 MB of bytecode.",
+};
+const PAPER_INDEX = {
+  regex: '^react-native-paper$',
+  importNamePattern: '^MD[23](Light|Dark)Theme$',
+  message: 'react-native-paper/babel cannot rewrite this import, so it bundles all of Paper.',
+};
+const LARGE_IMPORTS = [DATE_FNS_INDEX, PAPER_INDEX, ZOD_INDEX];
 const REACT_LIBRARIES = {
   regex: '^(react|react-native)$',
   message: 'src/rules holds pure functions and schemas.',
@@ -43,7 +53,7 @@ const banDirectories = directories => ({
 const restrictImports = (files, patterns) => ({
   files: [files],
   ignores: TEST_FILES,
-  rules: { 'no-restricted-imports': ['error', { patterns: [DATE_FNS_INDEX, ...patterns] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [...LARGE_IMPORTS, ...patterns] }] },
 });
 
 const restrictLayer = (files, bannedLayers, extraPatterns = []) =>

@@ -1,5 +1,5 @@
 // Input rules of the Reject sheet.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const MAX_REASON_LENGTH = 2000;
 

@@ -1,5 +1,5 @@
 // Input rules of the sign-in and account forms. The messages are error codes.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_BYTE_COUNT = 72;

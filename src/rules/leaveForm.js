@@ -1,5 +1,5 @@
 // Values of the New request form and their transitions.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const MAX_NOTE_LENGTH = 2000;
 

@@ -1,5 +1,5 @@
 // Builds the Paper theme for a company's colours and the device's colour scheme.
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as paperTheme } from 'react-native-paper';
 
 import { mixColors } from '../rules/color';
 import { deriveBrandColors } from './brandColors';
@@ -26,7 +26,16 @@ const mapMaterialRoles = (colors, tones) => ({
   surfaceDisabled: colors.track,
   onSurfaceDisabled: colors.textSecondary,
   backdrop: colors.scrim,
+  elevation: {
+    level0: 'transparent',
+    level1: colors.surface,
+    level2: colors.surface,
+    level3: colors.surface,
+    level4: colors.surface,
+    level5: colors.surface,
+  },
   error: tones.danger.text,
+  onError: colors.surface,
   errorContainer: tones.danger.background,
   onErrorContainer: tones.danger.text,
 });
@@ -41,7 +50,6 @@ export const createTheme = ({
   accentColor = DEFAULT_ACCENT_COLOR,
   isDark = false,
 } = {}) => {
-  const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { colors: neutralColors, tones } = isDark ? darkPalette : lightPalette;
   const colors = {
     ...neutralColors,
@@ -60,6 +68,7 @@ export const createTheme = ({
 
   return {
     ...paperTheme,
+    dark: isDark,
     colors: { ...paperTheme.colors, ...mapMaterialRoles(colors, tones), ...colors },
     fonts: { ...paperTheme.fonts, ...typography },
     tones: {
