@@ -11,11 +11,14 @@ import (
 	"staffnook/server/internal/auth"
 	"staffnook/server/internal/config"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
+	"staffnook/server/internal/files"
 	"staffnook/server/internal/health"
 	"staffnook/server/internal/jobs"
 	"staffnook/server/internal/mail"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/ratelimit"
+	"staffnook/server/internal/storage"
 )
 
 // dependencies is the infrastructure that features share. Each feature receives only the parts that it uses.
@@ -31,6 +34,10 @@ type dependencies struct {
 	limiter       *ratelimit.Limiter
 	passwords     *auth.Passwords
 	signIns       *auth.SignIns
+	bucket        *storage.Bucket
+	files         *files.Store
+	publisher     *events.Publisher
+	hub           *events.Hub
 }
 
 // worker runs in the background, and returns nil once its context is cancelled.
@@ -54,6 +61,11 @@ func openDependencies(ctx context.Context, settings config.Config, logger *slog.
 	deps.authenticator = access.NewAuthenticator(pool, deps.tokens, now)
 	deps.signIns = auth.NewSignIns(deps.tokens, settings.TokenSecret, now)
 	deps.limiter = ratelimit.NewLimiter(db.New(pool), runner, settings.TokenSecret, now)
+	deps.bucket = storage.NewBucket(settings.S3)
+	deps.files = files.NewStore(pool, deps.bucket, now)
+	runner.RunEvery(files.CleanupJobName, time.Hour, deps.files.DeleteUnused)
+	deps.publisher = events.NewPublisher(pool, logger)
+	deps.hub = events.NewHub(pool, deps.authenticator, logger, now)
 	deps.mailer, err = mail.NewMailer(db.New(pool), runner, settings.SMTP, settings.PublicURL)
 	if err != nil {
 		deps.close()
@@ -66,11 +78,12 @@ func (d *dependencies) listHealthChecks() health.Checks {
 	return health.Checks{
 		"postgres": d.pool.Ping,
 		"redis":    d.runner.Ping,
+		"s3":       d.bucket.Ping,
 	}
 }
 
 func (d *dependencies) listWorkers() []worker {
-	workers := []worker{d.runner.RunScheduler}
+	workers := []worker{d.hub.Run, d.runner.RunScheduler}
 	if d.settings.WorkersEnabled {
 		workers = append(workers, d.runner.RunWorkers)
 	}

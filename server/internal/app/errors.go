@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
-	"fmt"
 	"math"
 	"net/http"
 	"strconv"
@@ -32,10 +31,6 @@ var statusByKind = map[apperror.Kind]int{
 func classifyError(err error) *apperror.Error {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError
-	}
-	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return apperror.TooLarge("body_too_large", fmt.Sprintf("request body exceeds %d bytes", sizeError.Limit)).
-			WithParam("maxBytes", strconv.FormatInt(sizeError.Limit, 10))
 	}
 	switch {
 	case postgres.IsNoRows(err):
@@ -76,6 +71,6 @@ func (rt *router) writeError(w http.ResponseWriter, r *http.Request, err error) 
 }
 
 // writeBindingError replaces the generated handlers, whose messages quote the submitted value.
-func (rt *router) writeBindingError(w http.ResponseWriter, r *http.Request, _ error) {
-	rt.writeError(w, r, apperror.Malformed("request parameters or body cannot be decoded"))
+func (rt *router) writeBindingError(w http.ResponseWriter, r *http.Request, err error) {
+	rt.writeError(w, r, apperror.FromBodyError(err, "request parameters or body cannot be decoded"))
 }

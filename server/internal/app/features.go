@@ -4,6 +4,7 @@ import (
 	"staffnook/server/internal/applink"
 	"staffnook/server/internal/approval"
 	"staffnook/server/internal/auth"
+	"staffnook/server/internal/files"
 	"staffnook/server/internal/health"
 	"staffnook/server/internal/home"
 	"staffnook/server/internal/leave"
@@ -18,6 +19,7 @@ type (
 	homeHandler     = home.Handler
 	leaveHandler    = leave.Handler
 	approvalHandler = approval.Handler
+	filesHandler    = files.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -28,10 +30,12 @@ type handlers struct {
 	*homeHandler
 	*leaveHandler
 	*approvalHandler
+	*filesHandler
 }
 
 func registerFeatures(router *router, deps *dependencies) {
 	applink.NewHandler(deps.settings.AppLinks, deps.logger).RegisterRoutes(router.registerPublicRoute)
+	router.registerPublicRoute("GET /events", deps.hub)
 	router.registerOperations(handlers{
 		authHandler:     auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
 		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
@@ -39,5 +43,6 @@ func registerFeatures(router *router, deps *dependencies) {
 		homeHandler:     home.NewHandler(deps.pool),
 		leaveHandler:    leave.NewHandler(deps.pool, deps.now),
 		approvalHandler: approval.NewHandler(deps.pool, deps.now),
+		filesHandler:    files.NewHandler(deps.files),
 	})
 }

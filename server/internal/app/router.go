@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"io"
 	"log/slog"
 	"net/http"
 	"strings"
@@ -12,6 +13,8 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/spec"
 )
+
+const maxDiscardedBytes = 20_000_000
 
 // router is the generated code's BaseRouter. Wrapping each route as it is registered puts
 // authentication before parameter binding, which the generated Middlewares option cannot.
@@ -69,17 +72,18 @@ func (rt *router) enforceContract(operation *spec.Operation, next http.HandlerFu
 		ctx, cancel := context.WithDeadline(r.Context(), deadline)
 		defer cancel()
 
+		if operation.RequestBody != nil {
+			// Reading the body ignores ctx. This fails only on a closed connection, where the read fails too.
+			_ = http.NewResponseController(w).SetReadDeadline(deadline)
+			defer discardBody(r.Body)
+		}
 		ctx, err := rt.authorize(ctx, operation.Rule, r.Header.Get("Authorization"))
 		if err != nil {
 			rt.writeError(w, r, err)
 			return
 		}
 		r = r.WithContext(ctx)
-		if operation.RequestBody != nil {
-			r.Body = http.MaxBytesReader(w, r.Body, operation.MaxBodyBytes)
-			// Reading the body ignores ctx. This fails only on a closed connection, where the read fails too.
-			_ = http.NewResponseController(w).SetReadDeadline(deadline)
-		}
+		r.Body = http.MaxBytesReader(w, r.Body, operation.MaxBodyBytes)
 		if err := validateRequest(operation, r); err != nil {
 			rt.writeError(w, r, err)
 			return
@@ -105,4 +109,10 @@ func (rt *router) authorize(ctx context.Context, rule access.Rule, header string
 		return nil, err
 	}
 	return access.WithPrincipal(ctx, principal), nil
+}
+
+// discardBody reads the rest of a refused upload. Closing the connection on it instead would
+// show the phone a network error, which it retries, and not the refusal.
+func discardBody(body io.Reader) {
+	_, _ = io.CopyN(io.Discard, body, maxDiscardedBytes)
 }

@@ -3,7 +3,6 @@ package app
 import (
 	"errors"
 	"net/http"
-	"os"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -54,7 +53,7 @@ func validateRequest(operation *spec.Operation, r *http.Request) error {
 	if hasJSONBody {
 		if err := openapi3filter.ValidateRequestBody(r.Context(), input, operation.RequestBody.Value); err != nil {
 			if _, isSchemaError := errors.AsType[*openapi3.SchemaError](err); !isSchemaError {
-				return convertBodyError(err)
+				return apperror.FromBodyError(err, "request body must be JSON with Content-Type application/json")
 			}
 			collectFieldErrors(errors.Unwrap(err), fields)
 		}
@@ -63,14 +62,6 @@ func validateRequest(operation *spec.Operation, r *http.Request) error {
 		return apperror.InvalidFields(fields)
 	}
 	return nil
-}
-
-func convertBodyError(err error) error {
-	// A stalled upload must stay retryable: the app's outbox treats a 4xx as final.
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || errors.Is(err, os.ErrDeadlineExceeded) {
-		return err
-	}
-	return apperror.Malformed("request body must be JSON with Content-Type application/json")
 }
 
 // collectFieldErrors adds an entry such as "questions.0.text" to fields for each schema violation in err.

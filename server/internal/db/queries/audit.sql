@@ -1,0 +1,3 @@
+-- name: CreateAuditEntry :exec
+INSERT INTO audit_entries (company_id, actor_id, action, employee_id, record_id, details)
+VALUES (@company_id, @actor_id, @action, @employee_id, @record_id, @details);
