@@ -12,9 +12,8 @@ import { screenPrivacy } from './screenPrivacy';
 import { createStorage } from './storage';
 import { uploads } from './uploads';
 import { AndroidDatePicker } from './views/AndroidDatePicker';
-import { AndroidPicker } from './views/AndroidPicker';
 import { IosDatePicker } from './views/IosDatePicker';
-import { IosPicker } from './views/IosPicker';
+import { Picker } from './views/Picker';
 import { WebView } from './views/WebView';
 
 export const createNativePlatform = () => {
@@ -31,9 +30,10 @@ export const createNativePlatform = () => {
     clipboard: { setString: text => Clipboard.setString(text) },
     screenPrivacy,
     crashReporter: createCrashReporter(),
-    views:
-      Platform.OS === 'ios'
-        ? { DatePicker: IosDatePicker, Picker: IosPicker, WebView }
-        : { DatePicker: AndroidDatePicker, Picker: AndroidPicker, WebView },
+    views: {
+      DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+      Picker,
+      WebView,
+    },
   };
 };

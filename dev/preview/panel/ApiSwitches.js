@@ -20,6 +20,7 @@ const SWITCHES = [
       [null, 'Normal'],
       [500, '500 Server error'],
       [401, '401 Session expired'],
+      [403, '403 Access denied'],
       [422, '422 Refused'],
       [429, '429 Too many requests'],
     ],

@@ -14,7 +14,8 @@
 .picker {
   position: relative;
   display: flex;
-  flex-grow: 1;
+  border: 1px solid #8888;
+  border-radius: 10px;
 }
 .picker select {
   width: 100%;

@@ -1,12 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Picker } from '@react-native-picker/picker';
+import { Picker as NativePicker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import '../../i18n';
 import { AndroidDatePicker } from './AndroidDatePicker';
-import { AndroidPicker } from './AndroidPicker';
 import { IosDatePicker } from './IosDatePicker';
-import { IosPicker } from './IosPicker';
+import { Picker } from './Picker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -19,8 +18,8 @@ const METRICS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 const OPTIONS = [
-  { value: 'EUR', label: 'Euro' },
-  { value: 'GBP', label: 'Pound' },
+  { value: 1, label: 'January' },
+  { value: 2, label: 'February' },
 ];
 const onChange = jest.fn();
 const onDismiss = jest.fn();
@@ -79,22 +78,10 @@ describe('IosDatePicker', () => {
   });
 });
 
-describe('IosPicker', () => {
-  it('reports the option on the wheel on Done', () => {
-    renderView(
-      <IosPicker value="EUR" options={OPTIONS} accessibilityLabel="Currency" onChange={onChange} />,
-    );
-    fireEvent.press(screen.getByRole('combobox', { name: 'Currency' }));
-    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'GBP', 1);
-    pressButton('Done');
-    expect(onChange.mock.calls).toEqual([['GBP']]);
-  });
-});
-
-describe('AndroidPicker', () => {
-  it('lets the first option be chosen when value is empty', () => {
-    render(<AndroidPicker value={null} options={OPTIONS} onChange={onChange} />);
-    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'EUR', 1);
-    expect(onChange).toHaveBeenCalledWith('EUR');
+describe('Picker', () => {
+  it('reports the value of the option with its original type', () => {
+    render(<Picker value={1} options={OPTIONS} onChange={onChange} />);
+    fireEvent(screen.UNSAFE_getByType(NativePicker), 'valueChange', '2', 1);
+    expect(onChange).toHaveBeenCalledWith(2);
   });
 });
