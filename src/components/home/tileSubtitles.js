@@ -1,0 +1,16 @@
+// The line under each tile's title, by module key, from the Home summary.
+// A module that has no entry, or whose entry returns nothing, shows `tiles.<key>.idle`.
+const TILE_SUBTITLES = {
+  leave: ({ leave }, t) =>
+    formatCount(t, 'leave.pending', leave?.pendingCount) ??
+    formatCount(t, 'leave.booked', leave?.bookedDays),
+  approvals: ({ approvals }, t) =>
+    [formatCount(t, 'approvals.leave', approvals?.leaveCount)].filter(Boolean).join(', '),
+  teamCalendar: ({ team }, t) => formatCount(t, 'teamCalendar.away', team?.awayTodayCount),
+};
+
+const formatCount = (t, key, count) => (count > 0 ? t(`tiles.${key}`, { count }) : undefined);
+
+/** `t` translates the `home` namespace. */
+export const getTileSubtitle = (moduleKey, home, t) =>
+  TILE_SUBTITLES[moduleKey]?.(home.summary, t, home) || t(`tiles.${moduleKey}.idle`);

@@ -1,0 +1,53 @@
+// The first step of changing the email: the new address and the password.
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useForm } from '../../hooks/useForm';
+import { useRequestEmailChange } from '../../hooks/useProfile';
+import { createChangeEmailSchema } from '../../rules/profileForms';
+import { AppText, FormPasswordInput, FormTextInput } from '../ui';
+import { AccountFormPage } from './AccountFormPage';
+
+export const EmailRequestForm = ({ currentEmail, initialEmail, onSent }) => {
+  const { t } = useTranslation('profile');
+  const passwordRef = useRef(null);
+  const { mutateAsync: requestEmailChange } = useRequestEmailChange();
+  const form = useForm({
+    initialValues: { email: initialEmail, password: '' },
+    schema: createChangeEmailSchema(currentEmail),
+    fieldsByCode: { wrong_password: 'password', invalid_email: 'email', email_taken: 'email' },
+    onSubmit: async values => {
+      await requestEmailChange(values);
+      onSent(values.email);
+    },
+  });
+
+  return (
+    <AccountFormPage
+      form={form}
+      title={t('changeEmail.title')}
+      submitLabel={t('changeEmail.submit')}
+    >
+      <AppText color="textSecondary">{t('changeEmail.intro', { email: currentEmail })}</AppText>
+      <FormTextInput
+        name="email"
+        label={t('changeEmail.email')}
+        icon="email-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current.focus()}
+      />
+      <FormPasswordInput
+        ref={passwordRef}
+        name="password"
+        label={t('changeEmail.password')}
+        returnKeyType="send"
+        onSubmitEditing={form.submitForm}
+      />
+    </AccountFormPage>
+  );
+};

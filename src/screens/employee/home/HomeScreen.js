@@ -1,0 +1,55 @@
+// The hub: the company's header, the employee's figures, a tile per module and who is away.
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '../../../components/common';
+import { AwayThisWeek } from '../../../components/home/AwayThisWeek';
+import { BrandHeader } from '../../../components/home/BrandHeader';
+import { HomeLayout } from '../../../components/home/HomeLayout';
+import { HomeSkeleton } from '../../../components/home/HomeSkeleton';
+import { ModuleGrid } from '../../../components/home/ModuleGrid';
+import { ProfileButton } from '../../../components/home/ProfileButton';
+import { SummaryCard, listSummaryCells } from '../../../components/home/SummaryCard';
+import { SignOutButton } from '../../../components/profile/SignOutButton';
+import { PageLayout } from '../../../components/ui';
+import { useApi } from '../../../context/SessionContext';
+import { useHomeScreenQuery } from '../../../hooks/useHome';
+
+export const HomeScreen = () => {
+  const { t } = useTranslation('home');
+  const api = useApi();
+  const query = useHomeScreenQuery();
+  const home = query.data;
+
+  if (!home) {
+    // Profile cannot be reached from here, so a failed load offers Sign out itself.
+    return (
+      <PageLayout leading="none" scroll={false} footer={query.isError && <SignOutButton />}>
+        <QueryContent query={query} skeleton={<HomeSkeleton />} errorTitle={t('errorTitle')} />
+      </PageLayout>
+    );
+  }
+
+  const { company, employee, today } = home;
+  const hasSummary = listSummaryCells(home).length > 0;
+  const header = (
+    <>
+      <BrandHeader
+        companyName={company.name}
+        logoUri={company.logoUrl && api.resolveUrl(company.logoUrl)}
+        fullName={employee.fullName}
+        today={today}
+        hasOverlap={hasSummary}
+      >
+        <ProfileButton fullName={employee.fullName} />
+      </BrandHeader>
+      {hasSummary && <SummaryCard home={home} />}
+    </>
+  );
+
+  return (
+    <HomeLayout header={header} onRefresh={query.refetch}>
+      <ModuleGrid home={home} />
+      {home.modules.includes('leave') && <AwayThisWeek periods={home.away} today={today} />}
+    </HomeLayout>
+  );
+};
