@@ -56,7 +56,7 @@ CREATE UNIQUE INDEX leave_requests_client_idx ON leave_requests (client_id, empl
 CREATE INDEX leave_requests_employee_idx ON leave_requests (employee_id, start_date, id);
 -- Balances and calendars bound end_date from below, which skips the years of history.
 CREATE INDEX leave_requests_active_idx ON leave_requests (employee_id, end_date, start_date)
-    INCLUDE (status, half_days) WHERE status IN ('pending', 'approved');
+    INCLUDE (status, half_days, half_start, half_end) WHERE status IN ('pending', 'approved');
 CREATE INDEX leave_requests_pending_idx ON leave_requests (employee_id) WHERE status = 'pending';
 CREATE INDEX leave_requests_company_pending_idx ON leave_requests (company_id, start_date, id)
     WHERE status = 'pending';

@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"staffnook/server/internal/config"
+	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/ratelimit"
 	"staffnook/server/internal/spec"
 )
@@ -30,12 +31,12 @@ type App struct {
 }
 
 // New connects to the services in settings and registers every route. It does not migrate the database.
-func New(ctx context.Context, settings config.Config, logger *slog.Logger, now func() time.Time) (*App, error) {
+func New(ctx context.Context, settings config.Config, logger *slog.Logger, now func() time.Time, poolOptions ...postgres.Option) (*App, error) {
 	operations, err := spec.Load()
 	if err != nil {
 		return nil, err
 	}
-	deps, err := openDependencies(ctx, settings, logger, now)
+	deps, err := openDependencies(ctx, settings, logger, now, poolOptions)
 	if err != nil {
 		return nil, err
 	}

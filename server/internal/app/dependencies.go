@@ -43,7 +43,7 @@ type dependencies struct {
 // worker runs in the background, and returns nil once its context is cancelled.
 type worker func(context.Context) error
 
-func openDependencies(ctx context.Context, settings config.Config, logger *slog.Logger, now func() time.Time) (*dependencies, error) {
+func openDependencies(ctx context.Context, settings config.Config, logger *slog.Logger, now func() time.Time, poolOptions []postgres.Option) (*dependencies, error) {
 	passwords, err := auth.NewPasswords(settings.BcryptCost)
 	if err != nil {
 		return nil, err
@@ -52,7 +52,7 @@ func openDependencies(ctx context.Context, settings config.Config, logger *slog.
 	if err != nil {
 		return nil, err
 	}
-	pool, err := postgres.Open(ctx, settings.DatabaseURL)
+	pool, err := postgres.Open(ctx, settings.DatabaseURL, poolOptions...)
 	if err != nil {
 		return nil, err
 	}
