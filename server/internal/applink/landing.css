@@ -24,3 +24,9 @@ code {
   -webkit-user-select: all;
   user-select: all;
 }
+
+h1,
+h2,
+.caption {
+  text-wrap: balance;
+}

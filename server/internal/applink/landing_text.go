@@ -16,7 +16,7 @@ type landingText struct {
 
 var landingTextByLocale = map[string]landingText{
 	"en": {
-		HeadingByPurpose: map[string]string{
+		HeadingByPurpose: map[string]string{ //nolint:gosec // Headings, not credentials.
 			"sign-in":        "Sign in with the app",
 			"invite":         "Accept your invite",
 			"reset-password": "Choose a new password",
@@ -33,7 +33,7 @@ var landingTextByLocale = map[string]landingText{
 		InstallHint:    "No app yet? Your HR team can tell you where to get it.",
 	},
 	"de": {
-		HeadingByPurpose: map[string]string{
+		HeadingByPurpose: map[string]string{ //nolint:gosec // Headings, not credentials.
 			"sign-in":        "Mit der App anmelden",
 			"invite":         "Einladung annehmen",
 			"reset-password": "Neues Passwort wählen",

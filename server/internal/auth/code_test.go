@@ -27,5 +27,7 @@ func TestHashCode_IgnoresSpelling(t *testing.T) {
 }
 
 func TestHashCode_DistinguishesCodes(t *testing.T) {
-	assert.NotEqual(t, auth.HashCode(auth.GenerateCode()), auth.HashCode(auth.GenerateCode()))
+	firstCode, secondCode := auth.GenerateCode(), auth.GenerateCode()
+
+	assert.NotEqual(t, auth.HashCode(firstCode), auth.HashCode(secondCode))
 }

@@ -45,7 +45,7 @@ type Mailer struct {
 
 // NewMailer returns a Mailer and registers its tasks with runner.
 func NewMailer(queries *db.Queries, runner *jobs.Runner, settings config.SMTP, publicURL string) (*Mailer, error) {
-	sender, err := newSMTPSender(settings)
+	sender, err := newSMTPSender(settings, smtpTimeout)
 	if err != nil {
 		return nil, err
 	}

@@ -23,13 +23,13 @@ type smtpSender struct {
 	fromAddress string
 }
 
-func newSMTPSender(settings config.SMTP) (*smtpSender, error) {
+func newSMTPSender(settings config.SMTP, timeout time.Duration) (*smtpSender, error) {
 	from, err := netmail.ParseAddress(settings.From)
 	if err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM %q: %w", settings.From, err)
 	}
 
-	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(timeout)}
 	switch settings.TLS {
 	case "starttls":
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
