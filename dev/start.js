@@ -20,7 +20,11 @@ const ports = Object.fromEntries(
   Object.entries(defaultPorts).map(([name, port]) => [name, process.env[name] ?? String(port)]),
 );
 
-const getUrl = portName => `http://127.0.0.1:${ports[portName]}`;
+// The Go server listens on API_HOST alone; everything else stays on loopback.
+const apiHost = (!isFake && process.env.API_HOST) || '127.0.0.1';
+
+const getUrl = portName =>
+  `http://${portName === 'PORT' ? apiHost : '127.0.0.1'}:${ports[portName]}`;
 
 const checkPortIsFree = ([name, port]) =>
   new Promise((resolve, reject) => {

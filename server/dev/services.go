@@ -3,11 +3,14 @@ package main
 import (
 	"context"
 	"fmt"
+	"net"
+	"net/http"
 	"net/http/httptest"
 	"net/url"
 	"os"
 	"path/filepath"
 	"strconv"
+	"time"
 
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3afero"
@@ -29,7 +32,7 @@ func startFakeServices(ctx context.Context, opts options, databaseName string) (
 			return nil, fmt.Errorf("delete fake S3 files: %w", err)
 		}
 	}
-	s3, err := startS3(directory)
+	s3, err := startS3(ctx, opts.Host, directory)
 	if err != nil {
 		return nil, fmt.Errorf("start fake S3 in %s: %w", directory, err)
 	}
@@ -44,7 +47,8 @@ func startFakeServices(ctx context.Context, opts options, databaseName string) (
 	return &fakeServices{redis: redis, smtp: smtp, s3: s3}, nil
 }
 
-func startS3(directory string) (*httptest.Server, error) {
+// startS3 listens on the API's host, because a phone fetches presigned links directly.
+func startS3(ctx context.Context, host, directory string) (*httptest.Server, error) {
 	fileSystem, err := s3afero.FsPath(directory, s3afero.FsPathCreateAll)
 	if err != nil {
 		return nil, err
@@ -53,7 +57,14 @@ func startS3(directory string) (*httptest.Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	return httptest.NewServer(gofakes3.New(backend, gofakes3.WithAutoBucket(true)).Server()), nil
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(host, "0"))
+	if err != nil {
+		return nil, err
+	}
+	handler := gofakes3.New(backend, gofakes3.WithAutoBucket(true)).Server()
+	server := &httptest.Server{Listener: listener, Config: &http.Server{Handler: handler, ReadHeaderTimeout: time.Minute}}
+	server.Start()
+	return server, nil
 }
 
 // getEnvironment returns the production settings that point at the fakes.
