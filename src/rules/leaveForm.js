@@ -6,6 +6,12 @@ const MAX_NOTE_LENGTH = 2000;
 export const EMPTY_PERIOD = { startDate: '', endDate: '', halfStart: false, halfEnd: false };
 
 export const leaveFormSchema = z.object({
+  period: z.object({
+    startDate: z.string().date(),
+    endDate: z.string().date(),
+    halfStart: z.boolean(),
+    halfEnd: z.boolean(),
+  }),
   note: z.string().trim().max(MAX_NOTE_LENGTH, 'too_long'),
 });
 

@@ -1,2 +1,18 @@
 // The routes of the approvals module.
-export const approvalsRoutes = [];
+import { ApprovalScreen } from '../../screens/manager/ApprovalScreen';
+import { ApprovalsScreen } from '../../screens/manager/ApprovalsScreen';
+
+export const approvalsRoutes = [
+  {
+    name: 'Approvals',
+    getComponent: () => ApprovalsScreen,
+    path: 'approvals',
+    module: 'approvals',
+  },
+  {
+    name: 'Approval',
+    getComponent: () => ApprovalScreen,
+    path: 'approvals/:id',
+    module: 'approvals',
+  },
+];

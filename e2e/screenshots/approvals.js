@@ -1,0 +1,73 @@
+import {
+  defineScreenshots,
+  failRequests,
+  getDate,
+  openLink,
+  setOffline,
+  stallRequests,
+} from '../support';
+import { getButton, selectDates } from '../support/leave';
+
+const APPROVALS_LINK = '/open/approvals';
+
+defineScreenshots('approvals', async ({ openAs, capture, t }) => {
+  const page = await openAs('daniel.reid', APPROVALS_LINK);
+  const card = getButton(page, /^Maya Okafor/);
+  await card.waitFor();
+  await capture(page, 'approvals-list');
+
+  await card.click();
+  await capture(page, 'approvals-detail');
+
+  await setOffline(page, true);
+  await capture(page, 'approvals-offline');
+  await setOffline(page, false);
+
+  await getButton(page, t('approvals:reject')).click();
+  await capture(page, 'approvals-reject');
+
+  await page.getByRole('textbox').fill('The customer audit is that week.');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('approvals:reject') })
+    .click();
+  await page.getByText(t('approvals:leave.rejected', { name: 'Maya' })).waitFor();
+  await capture(page, 'approvals-toast');
+
+  await page.getByText(t('approvals:views.decided'), { exact: true }).click();
+  await card.first().waitFor();
+  await capture(page, 'approvals-decided');
+});
+
+defineScreenshots('team calendar', async ({ openAs, capture }) => {
+  const page = await openAs('daniel.reid', '/open/team-calendar');
+  await selectDates(page, [getDate('thu+2')]);
+  await getButton(page, /Ravi Shah/).waitFor();
+  await capture(page, 'team-calendar');
+});
+
+defineScreenshots(
+  'approvals states',
+  async ({ openAs, capture, t }) => {
+    const page = await openAs('chloe.whitmore', '/open/profile');
+    await stallRequests(page, '/approvals');
+    await openLink(page, APPROVALS_LINK);
+    await page.getByText(t('approvals:views.company')).waitFor();
+    await capture(page, 'approvals-loading');
+
+    await failRequests(page, '/approvals');
+    await openLink(page, APPROVALS_LINK);
+    await page.getByText(t('approvals:errorTitle')).waitFor();
+    await capture(page, 'approvals-error');
+
+    await page.unrouteAll();
+    await getButton(page, t('actions.retry')).click();
+    await page.getByText(t('approvals:empty.pending.title')).waitFor();
+    await capture(page, 'approvals-empty');
+
+    const employeePage = await openAs('maya.okafor', APPROVALS_LINK);
+    await employeePage.getByText(t('states.accessDeniedTitle')).waitFor();
+    await capture(employeePage, 'approvals-access-denied');
+  },
+  { leaveRequests: [] },
+);

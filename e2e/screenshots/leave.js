@@ -1,0 +1,74 @@
+import {
+  defineScreenshots,
+  failRequests,
+  getDate,
+  openLink,
+  setOffline,
+  stallRequests,
+} from '../support';
+import { getButton, selectDates } from '../support/leave';
+
+const HOLIDAYS_LINK = '/open/holidays';
+const FORM_LINK = '/open/holidays/new';
+
+defineScreenshots('holidays', async ({ openAs, capture, t }) => {
+  const page = await openAs('maya.okafor', HOLIDAYS_LINK);
+  await page.getByText(t('leave:list.upcoming')).waitFor();
+  await capture(page, 'holidays-list');
+
+  await setOffline(page, true);
+  await capture(page, 'holidays-offline');
+  await setOffline(page, false);
+
+  await getButton(page, t('leave:status.approved')).first().click();
+  await page.getByText(t('leave:timeline.requested'), { exact: true }).waitFor();
+  await capture(page, 'holidays-detail');
+
+  await getButton(page, t('leave:cancel.approved.action')).click();
+  await capture(page, 'holidays-cancel');
+});
+
+defineScreenshots('new holiday request', async ({ openAs, capture, t }) => {
+  const page = await openAs('maya.okafor', FORM_LINK);
+  await page.getByText(t('leave:form.prompt')).waitFor();
+  await capture(page, 'holidays-new-blank');
+
+  await selectDates(page, [getDate('wed+10'), getDate('wed+11')]);
+  await capture(page, 'holidays-new');
+
+  await openLink(page, FORM_LINK);
+  await selectDates(page, [getDate('tue+1')]);
+  await page.getByRole('switch').click();
+  await capture(page, 'holidays-new-half-day');
+
+  await openLink(page, FORM_LINK);
+  await selectDates(page, [getDate('mon+6'), getDate('fri+12')]);
+  await capture(page, 'holidays-new-refused');
+});
+
+defineScreenshots(
+  'holidays states',
+  async ({ openAs, capture, t }) => {
+    const page = await openAs('maya.okafor', '/open/profile');
+    await stallRequests(page, '/leave-requests');
+    await openLink(page, HOLIDAYS_LINK);
+    await page.getByRole('heading', { name: t('leave:title') }).waitFor();
+    await capture(page, 'holidays-loading');
+
+    await failRequests(page, '/leave-requests');
+    await openLink(page, HOLIDAYS_LINK);
+    await page.getByText(t('leave:list.errorTitle')).waitFor();
+    await capture(page, 'holidays-error');
+
+    await failRequests(page, '/leave-requests', 403, 'access_denied');
+    await getButton(page, t('actions.retry')).click();
+    await page.getByText(t('states.accessDeniedTitle')).waitFor();
+    await capture(page, 'holidays-access-denied');
+
+    await page.unrouteAll();
+    await openLink(page, HOLIDAYS_LINK);
+    await page.getByText(t('leave:list.emptyHint')).waitFor();
+    await capture(page, 'holidays-empty');
+  },
+  { leaveRequests: [] },
+);

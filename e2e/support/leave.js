@@ -1,0 +1,32 @@
+// Steps and data that the leave and approval tests share.
+import { addMonths, getMonth } from '../../src/rules/dates';
+import { buildTeam, createCompany, getDate } from './company';
+
+const NEXT_MONTH_PATTERN = /^(Next month|Nächster Monat)$/;
+
+/** Creates Maya's team. The leave year starts this month, so no test crosses its boundary. */
+export const createLeaveTeam = async (mayaOverrides, seed) => {
+  const { employees } = await createCompany({
+    company: { leaveYearStartMonth: Number(getDate(0).slice(5, 7)) },
+    employees: buildTeam({ entitledDays: 20, ...mayaOverrides }),
+    ...seed,
+  });
+  return {
+    maya: employees['maya.okafor'],
+    daniel: employees['daniel.reid'],
+    chloe: employees['chloe.whitmore'],
+  };
+};
+
+export const getButton = (page, name) => page.getByRole('button', { name });
+
+/** Taps `dates` in ascending order on a calendar that shows the current month. */
+export const selectDates = async (page, dates) => {
+  let month = getMonth(getDate(0));
+  for (const date of dates) {
+    for (; month < getMonth(date); month = addMonths(month, 1)) {
+      await getButton(page, NEXT_MONTH_PATTERN).click();
+    }
+    await page.getByTestId(`day-${date}`).click();
+  }
+};

@@ -1,0 +1,20 @@
+// The kinds of request that Approvals shows. Each has its texts under `<kind>` in approvals.json.
+import { LEAVE_TOPIC } from '../../hooks/useLeave';
+import { LeaveApprovalCard } from './LeaveApprovalCard';
+import { LeaveApprovalDetail } from './LeaveApprovalDetail';
+
+/**
+ * - `module` is the company module that must be on; `topic` the queries that a decision changes.
+ * - `Card` receives `{ approval, today, onOpen }`, and `Detail` receives `{ approval, today }`.
+ */
+export const APPROVAL_KINDS = {
+  leave: {
+    module: 'leave',
+    topic: LEAVE_TOPIC,
+    Card: LeaveApprovalCard,
+    Detail: LeaveApprovalDetail,
+  },
+};
+
+export const listEnabledKinds = modules =>
+  Object.keys(APPROVAL_KINDS).filter(kind => modules.includes(APPROVAL_KINDS[kind].module));

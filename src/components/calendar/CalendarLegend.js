@@ -1,0 +1,32 @@
+// The key under a calendar: `labels` maps a CalendarMark kind to its text.
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { AppText } from '../ui';
+import { CalendarMark } from './CalendarMark';
+
+export const CalendarLegend = ({ labels }) => (
+  <View style={styles.legend}>
+    {Object.entries(labels).map(([kind, label]) => (
+      <View key={kind} style={styles.item}>
+        <CalendarMark kind={kind} />
+        <AppText variant="caption" color="caption" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  item: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+// Approval queries and mutations, shared by every kind of request.
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from '../context/SessionContext';
+import { decideApproval, getApproval, listApprovals } from '../services/approval.service';
+import { useListedDetailQuery } from './useListedDetailQuery';
+import { usePagedQuery } from './useScreenQuery';
+
+const APPROVALS_TOPIC = 'approvals';
+const LIST_KEY = [APPROVALS_TOPIC, 'list'];
+
+/** `filter` is `{ kind, state, scope }`, as GET /approvals takes them. */
+export const useApprovals = filter => {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...LIST_KEY, filter],
+    fetchPage: cursor => listApprovals(api, { ...filter, cursor }),
+    meta: { persist: true },
+  });
+};
+
+export const useApproval = id => {
+  const api = useApi();
+  return useListedDetailQuery({
+    queryKey: [APPROVALS_TOPIC, 'detail', id],
+    queryFn: () => getApproval(api, id),
+    listKey: LIST_KEY,
+    id,
+    // A list of pending requests holds only those that the caller may decide.
+    toDetail: (approval, { today }, [, , filter]) => ({
+      approval,
+      today,
+      canDecide: filter.state === 'pending',
+    }),
+  });
+};
+
+const removeItem = (list, id) =>
+  list && {
+    ...list,
+    pages: list.pages.map(page => ({ ...page, items: page.items.filter(item => item.id !== id) })),
+  };
+
+/** `topic` is the query topic of the request's own module, which a decision also changes. */
+export const useDecideApproval = (id, topic) => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: decision => decideApproval(api, id, decision),
+    // The card leaves the list now, so that it cannot be opened again while the list is refetched.
+    onSuccess: () => {
+      queryClient.setQueriesData({ queryKey: [...LIST_KEY, { state: 'pending' }] }, list =>
+        removeItem(list, id),
+      );
+    },
+    meta: { invalidates: [APPROVALS_TOPIC, topic] },
+  });
+};

@@ -1,0 +1,2 @@
+// Parts of a person's name.
+export const getFirstName = fullName => fullName.trim().split(/\s+/)[0];
