@@ -3,10 +3,13 @@ package apitest
 import (
 	"cmp"
 	"net/http"
+	"testing"
+	"time"
 
 	"github.com/google/uuid"
 
 	"staffnook/server/internal/api"
+	"staffnook/server/internal/dates"
 )
 
 // Leave is a request to book. A zero field takes the default in its comment.
@@ -66,6 +69,13 @@ type Team struct {
 	Admin, Manager, Employee, Colleague *Employee
 }
 
+// NewTeam marks the test as parallel, and starts a server that holds one Team.
+func NewTeam(t *testing.T, company Company) *Team {
+	t.Helper()
+	t.Parallel()
+	return NewServer(t).CreateTeam(company)
+}
+
 // CreateTeam stores company with the employees of a Team.
 func (s *Server) CreateTeam(company Company) *Team {
 	s.t.Helper()
@@ -80,4 +90,14 @@ func (s *Server) CreateTeam(company Company) *Team {
 // Ref returns the employee as responses name them.
 func (e *Employee) Ref() api.EmployeeRef {
 	return api.EmployeeRef{ID: e.ID, FullName: e.FullName}
+}
+
+// CreateWeeklyLeave books count Mondays from 4 January 2027, and returns them earliest first.
+func (s *Server) CreateWeeklyLeave(employee *Employee, count int) []api.LeaveRequest {
+	s.t.Helper()
+	requests := make([]api.LeaveRequest, count)
+	for week := range requests {
+		requests[week] = s.CreateLeave(employee, Leave{StartDate: dates.Format(dates.New(2027, time.January, 4+7*week))})
+	}
+	return requests
 }

@@ -11,18 +11,12 @@ import (
 	"staffnook/server/internal/apitest"
 )
 
-func newTeam(t *testing.T, company apitest.Company) *apitest.Team {
-	t.Helper()
-	t.Parallel()
-	return apitest.NewServer(t).CreateTeam(company)
-}
-
 func getHome(team *apitest.Team, caller *apitest.Employee) api.Home {
 	return apitest.Decode[api.Home](team.Get(caller, "/home"), http.StatusOK)
 }
 
 func TestGetHome_DescribesCaller(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	assert.Equal(t, api.HomeEmployee{
 		ID: team.Employee.ID, FullName: team.Employee.FullName, Email: team.Employee.Email,
@@ -31,7 +25,7 @@ func TestGetHome_DescribesCaller(t *testing.T) {
 }
 
 func TestGetHome_DescribesCompany(t *testing.T) {
-	team := newTeam(t, apitest.Company{Name: "Fernhill", Currency: "EUR", TimeZone: "Europe/Berlin", LeaveYearStartMonth: 4})
+	team := apitest.NewTeam(t, apitest.Company{Name: "Fernhill", Currency: "EUR", TimeZone: "Europe/Berlin", LeaveYearStartMonth: 4})
 	team.Exec("UPDATE companies SET primary_color = '#0A7F5A', accent_color = '#112233'")
 
 	assert.Equal(t, api.HomeCompany{
@@ -41,20 +35,20 @@ func TestGetHome_DescribesCompany(t *testing.T) {
 }
 
 func TestGetHome_ReportsNoApproverForOnlyHRAdmin(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	assert.False(t, getHome(team, team.Admin).Employee.HasApprover)
 }
 
 func TestGetHome_ReportsApproverWhenSecondHRAdminExists(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateEmployee(team.Company, apitest.Employee{Role: api.RoleHrAdmin})
 
 	assert.True(t, getHome(team, team.Admin).Employee.HasApprover)
 }
 
 func TestGetHome_SummarizesLeave(t *testing.T) {
-	team := newTeam(t, apitest.Company{DefaultEntitledDays: 20})
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 20})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-01-04"})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-08-02"})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-06-07", EndDate: "2027-06-08"})
@@ -66,7 +60,7 @@ func TestGetHome_SummarizesLeave(t *testing.T) {
 }
 
 func TestGetHome_OmitsManagerSummariesForEmployee(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	summary := getHome(team, team.Employee).Summary
 
@@ -75,7 +69,7 @@ func TestGetHome_OmitsManagerSummariesForEmployee(t *testing.T) {
 }
 
 func TestGetHome_CountsApprovalsWithRequestersByWaitingTime(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateLeave(team.Colleague, apitest.Leave{})
 	team.Clock.Advance(time.Minute)
 	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2027-04-05"})
@@ -89,7 +83,7 @@ func TestGetHome_CountsApprovalsWithRequestersByWaitingTime(t *testing.T) {
 }
 
 func TestGetHome_CountsEachReportAwayTodayOnce(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-03-01", HalfEnd: true})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-03-01", HalfStart: true})
 	team.CreateLeave(team.Colleague, apitest.Leave{StartDate: "2027-03-01"})
@@ -98,7 +92,7 @@ func TestGetHome_CountsEachReportAwayTodayOnce(t *testing.T) {
 }
 
 func TestGetHome_ListsColleaguesAndReportsAwayThisWeek(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.Clock.Set(time.Date(2027, time.March, 7, 9, 0, 0, 0, time.UTC))
 	team.CreateApprovedLeave(team.Colleague, apitest.Leave{StartDate: "2027-02-26", EndDate: "2027-03-01"})
 	team.CreateApprovedLeave(team.Colleague, apitest.Leave{StartDate: "2027-03-08"})
@@ -112,7 +106,7 @@ func TestGetHome_ListsColleaguesAndReportsAwayThisWeek(t *testing.T) {
 }
 
 func TestGetHome_HidesOwnPendingAndOtherTeamsLeaveFromAway(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	outsider := team.CreateEmployee(team.Company, apitest.Employee{Manager: team.Admin})
 	thisWeek := apitest.Leave{StartDate: "2027-03-02"}
 	team.CreateApprovedLeave(team.Employee, thisWeek)
@@ -123,7 +117,7 @@ func TestGetHome_HidesOwnPendingAndOtherTeamsLeaveFromAway(t *testing.T) {
 }
 
 func TestGetHome_OmitsLeaveWhenModuleIsOff(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-03-01"})
 	team.CreateLeave(team.Employee, apitest.Leave{})
 	team.Exec("UPDATE companies SET enabled_modules = '{}'")

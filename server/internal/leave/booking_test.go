@@ -2,6 +2,7 @@ package leave_test
 
 import (
 	"net/http"
+	"slices"
 	"sync"
 	"testing"
 
@@ -13,12 +14,6 @@ import (
 )
 
 var weekInJune = apitest.Leave{StartDate: "2027-06-07", EndDate: "2027-06-11"}
-
-func newTeam(t *testing.T, company apitest.Company) *apitest.Team {
-	t.Helper()
-	t.Parallel()
-	return apitest.NewServer(t).CreateTeam(company)
-}
 
 func postLeave(team *apitest.Team, leave apitest.Leave) *apitest.Response {
 	return team.Post(team.Employee, "/leave-requests", leave.Body())
@@ -47,14 +42,6 @@ func countOutcomes(responses []*apitest.Response) map[string]int {
 	return counts
 }
 
-func repeatLeave(leave apitest.Leave, count int) []apitest.Leave {
-	requests := make([]apitest.Leave, count)
-	for index := range requests {
-		requests[index] = leave
-	}
-	return requests
-}
-
 func listLeave(team *apitest.Team, query string) api.LeaveRequestList {
 	return apitest.Decode[api.LeaveRequestList](team.Get(team.Employee, "/leave-requests"+query), http.StatusOK)
 }
@@ -65,7 +52,7 @@ func setAllowance(team *apitest.Team, yearStart string, entitledDays, carriedDay
 }
 
 func TestCreateLeaveRequest_DeductsWorkingDaysWithoutPublicHoliday(t *testing.T) {
-	team := newTeam(t, apitest.Company{DefaultEntitledDays: 20})
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 20})
 	team.CreatePublicHoliday(team.Company, "2027-06-09", "Founders' Day")
 
 	created := team.CreateLeave(team.Employee, weekInJune)
@@ -76,7 +63,7 @@ func TestCreateLeaveRequest_DeductsWorkingDaysWithoutPublicHoliday(t *testing.T)
 }
 
 func TestCreateLeaveRequest_CountsEmployeesOwnWorkingDays(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	partTimer := team.CreateEmployee(team.Company, apitest.Employee{WorkingDays: []int{2, 4}})
 
 	assert.Equal(t, 2.0, team.CreateLeave(partTimer, weekInJune).Days)
@@ -85,7 +72,7 @@ func TestCreateLeaveRequest_CountsEmployeesOwnWorkingDays(t *testing.T) {
 func TestCreateLeaveRequest_StoresDatesUnchangedInAnyTimeZone(t *testing.T) {
 	for _, timeZone := range []string{"America/Toronto", "Pacific/Auckland"} {
 		t.Run(timeZone, func(t *testing.T) {
-			team := newTeam(t, apitest.Company{TimeZone: timeZone})
+			team := apitest.NewTeam(t, apitest.Company{TimeZone: timeZone})
 
 			team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2027-06-07"})
 
@@ -96,19 +83,19 @@ func TestCreateLeaveRequest_StoresDatesUnchangedInAnyTimeZone(t *testing.T) {
 }
 
 func TestCreateLeaveRequest_OmitsBlankNote(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	assert.Nil(t, team.CreateLeave(team.Employee, apitest.Leave{Note: " \n"}).Note)
 }
 
 func TestCreateLeaveRequest_AcceptsPastDates(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	postLeave(team, apitest.Leave{StartDate: "2027-01-04"}).RequireStatus(http.StatusCreated)
 }
 
 func TestCreateLeaveRequest_Returns422ForInvalidDates(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	employee := team.CreateEmployee(team.Company, apitest.Employee{StartDate: "2027-02-02", EndDate: "2027-06-30"})
 	cases := map[string]struct {
 		leave        apitest.Leave
@@ -130,7 +117,7 @@ func TestCreateLeaveRequest_Returns422ForInvalidDates(t *testing.T) {
 }
 
 func TestCreateLeaveRequest_NamesBoundaryWhenCrossingLeaveYear(t *testing.T) {
-	team := newTeam(t, apitest.Company{LeaveYearStartMonth: 4})
+	team := apitest.NewTeam(t, apitest.Company{LeaveYearStartMonth: 4})
 
 	response := postLeave(team, apitest.Leave{StartDate: "2027-03-31", EndDate: "2027-04-01"})
 
@@ -139,7 +126,7 @@ func TestCreateLeaveRequest_NamesBoundaryWhenCrossingLeaveYear(t *testing.T) {
 }
 
 func TestCreateLeaveRequest_StoresNothingWhenAllowanceExceeded(t *testing.T) {
-	team := newTeam(t, apitest.Company{DefaultEntitledDays: 2})
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 2})
 
 	response := postLeave(team, apitest.Leave{StartDate: "2027-06-07", EndDate: "2027-06-09"})
 
@@ -148,7 +135,7 @@ func TestCreateLeaveRequest_StoresNothingWhenAllowanceExceeded(t *testing.T) {
 }
 
 func TestCreateLeaveRequest_SpendsCarriedDays(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	setAllowance(team, "2027-01-01", 2, 3)
 
 	team.CreateLeave(team.Employee, weekInJune)
@@ -157,7 +144,7 @@ func TestCreateLeaveRequest_SpendsCarriedDays(t *testing.T) {
 }
 
 func TestCreateLeaveRequest_ChargesNextYearWhenThisYearIsSpent(t *testing.T) {
-	team := newTeam(t, apitest.Company{DefaultEntitledDays: 20})
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 20})
 	setAllowance(team, "2027-01-01", 0, 0)
 
 	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2028-06-05", EndDate: "2028-06-09"})
@@ -167,7 +154,7 @@ func TestCreateLeaveRequest_ChargesNextYearWhenThisYearIsSpent(t *testing.T) {
 }
 
 func TestCreateLeaveRequest_Returns422WhenOverlappingApprovedLeave(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateApprovedLeave(team.Employee, weekInJune)
 
 	response := postLeave(team, apitest.Leave{StartDate: "2027-06-11", EndDate: "2027-06-14", HalfStart: true})
@@ -176,30 +163,30 @@ func TestCreateLeaveRequest_Returns422WhenOverlappingApprovedLeave(t *testing.T)
 }
 
 func TestCreateLeaveRequest_AcceptsMorningAndAfternoonOfOneDate(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateLeave(team.Employee, apitest.Leave{HalfEnd: true})
 
 	postLeave(team, apitest.Leave{HalfStart: true}).RequireStatus(http.StatusCreated)
 }
 
 func TestCreateLeaveRequest_AcceptsDatesOfRejectedRequest(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.Reject(team.Manager, team.CreateLeave(team.Employee, weekInJune).ID, "Stocktake").RequireStatus(http.StatusOK)
 
 	postLeave(team, weekInJune).RequireStatus(http.StatusCreated)
 }
 
 func TestCreateLeaveRequest_StoresOneOfConcurrentOverlappingRequests(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
-	responses := postLeaveConcurrently(team, repeatLeave(weekInJune, 20))
+	responses := postLeaveConcurrently(team, slices.Repeat([]apitest.Leave{weekInJune}, 20))
 
 	assert.Equal(t, map[string]int{"created": 1, "leave_overlap": 19}, countOutcomes(responses))
 	assert.Len(t, listLeave(team, "").Items, 1)
 }
 
 func TestCreateLeaveRequest_KeepsConcurrentRequestsWithinAllowance(t *testing.T) {
-	team := newTeam(t, apitest.Company{DefaultEntitledDays: 3})
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 3})
 
 	responses := postLeaveConcurrently(team, []apitest.Leave{
 		{StartDate: "2027-06-07"}, {StartDate: "2027-06-08"}, {StartDate: "2027-06-09"}, {StartDate: "2027-06-10"},
@@ -209,9 +196,9 @@ func TestCreateLeaveRequest_KeepsConcurrentRequestsWithinAllowance(t *testing.T)
 }
 
 func TestCreateLeaveRequest_ReturnsFirstResultToConcurrentReplays(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 
-	responses := postLeaveConcurrently(team, repeatLeave(apitest.Leave{ClientID: uuid.New()}, 20))
+	responses := postLeaveConcurrently(team, slices.Repeat([]apitest.Leave{{ClientID: uuid.New()}}, 20))
 
 	expectedID := listLeave(team, "").Items[0].ID
 	for _, response := range responses {
@@ -220,7 +207,7 @@ func TestCreateLeaveRequest_ReturnsFirstResultToConcurrentReplays(t *testing.T) 
 }
 
 func TestCreateLeaveRequest_ReturnsFirstResultToReplayThatIsNoLongerValid(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	leave := apitest.Leave{StartDate: "2027-06-07", ClientID: uuid.New()}
 	first := team.CreateLeave(team.Employee, leave)
 	team.CreatePublicHoliday(team.Company, "2027-06-07", "Founders' Day")
@@ -229,7 +216,7 @@ func TestCreateLeaveRequest_ReturnsFirstResultToReplayThatIsNoLongerValid(t *tes
 }
 
 func TestCreateLeaveRequest_DoesNotRebookCancelledRequestOnReplay(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	leave := apitest.Leave{ClientID: uuid.New()}
 	cancelLeave(team, team.Employee, team.CreateLeave(team.Employee, leave).ID).RequireStatus(http.StatusOK)
 
@@ -237,7 +224,7 @@ func TestCreateLeaveRequest_DoesNotRebookCancelledRequestOnReplay(t *testing.T) 
 }
 
 func TestCreateLeaveRequest_ScopesClientIDToEmployee(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	leave := apitest.Leave{ClientID: uuid.New()}
 	team.CreateLeave(team.Colleague, leave)
 

@@ -21,14 +21,14 @@ func getLeave(team *apitest.Team, caller *apitest.Employee, id uuid.UUID) api.Le
 }
 
 func TestGetLeaveRequest_NamesManagerAsApprover(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 
 	assert.Equal(t, new(team.Manager.Ref()), getLeave(team, team.Employee, id).Approver)
 }
 
 func TestGetLeaveRequest_OmitsApproverWhenManagerHasLeft(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 	team.Exec("UPDATE employees SET status = 'left' WHERE id = $1", team.Manager.ID)
 
@@ -36,7 +36,7 @@ func TestGetLeaveRequest_OmitsApproverWhenManagerHasLeft(t *testing.T) {
 }
 
 func TestGetLeaveRequest_ShowsRejectionReasonAndDecider(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 	team.Reject(team.Manager, id, "Stocktake").RequireStatus(http.StatusOK)
 
@@ -47,14 +47,14 @@ func TestGetLeaveRequest_ShowsRejectionReasonAndDecider(t *testing.T) {
 }
 
 func TestGetLeaveRequest_ReturnsBalanceOfRequestsLeaveYear(t *testing.T) {
-	team := newTeam(t, apitest.Company{LeaveYearStartMonth: 4})
+	team := apitest.NewTeam(t, apitest.Company{LeaveYearStartMonth: 4})
 	id := team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2028-03-31"}).ID
 
 	assert.Equal(t, "2027-04-01", getLeave(team, team.Employee, id).Balance.YearStart.String())
 }
 
 func TestGetLeaveRequest_ReturnsFirstDateBackAtWork(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreatePublicHoliday(team.Company, "2027-06-14", "Founders' Day")
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-07-06", EndDate: "2027-07-07"})
 	cases := map[string]struct {
@@ -73,7 +73,7 @@ func TestGetLeaveRequest_ReturnsFirstDateBackAtWork(t *testing.T) {
 }
 
 func TestGetLeaveRequest_OffersCancelToOwnerOnly(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 
 	assert.True(t, getLeave(team, team.Employee, id).CanCancel)
@@ -82,14 +82,14 @@ func TestGetLeaveRequest_OffersCancelToOwnerOnly(t *testing.T) {
 }
 
 func TestGetLeaveRequest_Returns403ToColleague(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 
 	team.Get(team.Colleague, "/leave-requests/"+id.String()).RequireError(http.StatusForbidden, "access_denied")
 }
 
 func TestCancelLeaveRequest_ReturnsApprovedDaysToBalance(t *testing.T) {
-	team := newTeam(t, apitest.Company{DefaultEntitledDays: 20})
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 20})
 	id := team.CreateApprovedLeave(team.Employee, weekInJune)
 
 	cancelled := apitest.Decode[api.LeaveRequest](cancelLeave(team, team.Employee, id), http.StatusOK)
@@ -99,14 +99,14 @@ func TestCancelLeaveRequest_ReturnsApprovedDaysToBalance(t *testing.T) {
 }
 
 func TestCancelLeaveRequest_AcceptsPendingRequestInThePast(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2027-01-04"}).ID
 
 	cancelLeave(team, team.Employee, id).RequireStatus(http.StatusOK)
 }
 
 func TestCancelLeaveRequest_Returns409OnceApprovedLeaveStartsInCompanyTimeZone(t *testing.T) {
-	team := newTeam(t, apitest.Company{TimeZone: "Pacific/Auckland"})
+	team := apitest.NewTeam(t, apitest.Company{TimeZone: "Pacific/Auckland"})
 	id := team.CreateApprovedLeave(team.Employee, weekInJune)
 	team.Clock.Set(time.Date(2027, time.June, 6, 12, 0, 0, 0, time.UTC))
 
@@ -114,7 +114,7 @@ func TestCancelLeaveRequest_Returns409OnceApprovedLeaveStartsInCompanyTimeZone(t
 }
 
 func TestCancelLeaveRequest_Returns409WhenRejected(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 	team.Reject(team.Manager, id, "Stocktake").RequireStatus(http.StatusOK)
 
@@ -122,7 +122,7 @@ func TestCancelLeaveRequest_Returns409WhenRejected(t *testing.T) {
 }
 
 func TestCancelLeaveRequest_Returns403ToManager(t *testing.T) {
-	team := newTeam(t, apitest.Company{})
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateLeave(team.Employee, weekInJune).ID
 
 	cancelLeave(team, team.Manager, id).RequireError(http.StatusForbidden, "access_denied")
