@@ -24,6 +24,7 @@ type Subscription struct {
 	server   *Server
 	employee *Employee
 	socket   *websocket.Conn
+	marker   string
 }
 
 // NewPublisher returns a publisher on the server's database.
@@ -42,38 +43,41 @@ func (s *Server) OpenEventSocket(employee *Employee) *Subscription {
 	s.t.Cleanup(func() { _ = socket.Close() })
 	require.NoError(s.t, socket.SetReadDeadline(time.Now().Add(eventTimeout)))
 	require.NoError(s.t, socket.WriteJSON(api.EventSubscription{AccessToken: s.SignAccessToken(employee)}))
-	return &Subscription{server: s, employee: employee, socket: socket}
+	return &Subscription{server: s, employee: employee, socket: socket, marker: markerPrefix + uuid.NewString()}
 }
 
-// Subscribe connects as employee and waits until the server is ready.
+// Subscribe connects as employee, and discards any event of an earlier write that is still in transit.
 func (s *Server) Subscribe(employee *Employee) *Subscription {
 	s.t.Helper()
 	subscription := s.OpenEventSocket(employee)
 	require.Equal(s.t, "ready", subscription.ReadEvent().Topic)
+	subscription.ReadTopics()
 	return subscription
 }
 
 // ReadEvent waits for the next event.
 func (s *Subscription) ReadEvent() api.Event {
 	s.server.t.Helper()
-	var event api.Event
-	require.NoError(s.server.t, s.socket.ReadJSON(&event))
-	return event
+	for {
+		var event api.Event
+		require.NoError(s.server.t, s.socket.ReadJSON(&event))
+		// The markers of the employee's other subscriptions arrive here too.
+		if event.Topic == s.marker || !strings.HasPrefix(event.Topic, markerPrefix) {
+			return event
+		}
+	}
 }
 
 // ReadTopics returns the topics published to the employee since the last read. It publishes a marker
 // and reads up to it, so it can show that nothing was published without waiting for a timeout.
 func (s *Subscription) ReadTopics() []string {
 	s.server.t.Helper()
-	marker := markerPrefix + uuid.NewString()
 	audience := events.Audience{EmployeeIDs: []uuid.UUID{s.employee.ID}}
-	s.server.NewPublisher().Publish(s.server.t.Context(), s.employee.CompanyID, audience, marker)
+	s.server.NewPublisher().Publish(s.server.t.Context(), s.employee.CompanyID, audience, s.marker)
 
 	var topics []string
-	for topic := s.ReadEvent().Topic; topic != marker; topic = s.ReadEvent().Topic {
-		if !strings.HasPrefix(topic, markerPrefix) {
-			topics = append(topics, topic)
-		}
+	for topic := s.ReadEvent().Topic; topic != s.marker; topic = s.ReadEvent().Topic {
+		topics = append(topics, topic)
 	}
 	return topics
 }

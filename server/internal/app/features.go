@@ -41,8 +41,8 @@ func registerFeatures(router *router, deps *dependencies) {
 		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
 		healthHandler:   health.NewHandler(deps.listHealthChecks()),
 		homeHandler:     home.NewHandler(deps.pool),
-		leaveHandler:    leave.NewHandler(deps.pool, deps.now),
-		approvalHandler: approval.NewHandler(deps.pool, deps.now),
+		leaveHandler:    leave.NewHandler(deps.pool, deps.publisher, deps.now),
+		approvalHandler: approval.NewHandler(deps.pool, deps.publisher, deps.now),
 		filesHandler:    files.NewHandler(deps.files),
 	})
 }

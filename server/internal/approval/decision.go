@@ -12,6 +12,7 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/text"
 )
@@ -72,6 +73,8 @@ func (h *Handler) DecideApproval(ctx context.Context, request api.DecideApproval
 	if err != nil {
 		return nil, fmt.Errorf("decide %s request: %w", stored.Kind, err)
 	}
+	requester := events.Requester{CompanyID: principal.CompanyID, EmployeeID: stored.EmployeeID, ManagerID: stored.ManagerID}
+	kind.publish(ctx, h.publisher, requester, status == api.ApprovalResultStatusApproved)
 	return api.DecideApproval200JSONResponse{ID: request.ID, Kind: api.ApprovalKind(stored.Kind), Status: status}, nil
 }
 

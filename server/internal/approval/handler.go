@@ -19,18 +19,20 @@ import (
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
 )
 
 // Handler implements the operations of openapi/approval.yaml.
 type Handler struct {
-	pool    *pgxpool.Pool
-	queries *db.Queries
-	now     func() time.Time
+	pool      *pgxpool.Pool
+	queries   *db.Queries
+	publisher *events.Publisher
+	now       func() time.Time
 }
 
 // NewHandler returns a Handler that reads and decides the requests in pool.
-func NewHandler(pool *pgxpool.Pool, now func() time.Time) *Handler {
-	return &Handler{pool: pool, queries: db.New(pool), now: now}
+func NewHandler(pool *pgxpool.Pool, publisher *events.Publisher, now func() time.Time) *Handler {
+	return &Handler{pool: pool, queries: db.New(pool), publisher: publisher, now: now}
 }
 
 var kinds = map[api.ApprovalKind]kind{
@@ -49,6 +51,8 @@ type kind struct {
 	get         func(ctx context.Context, queries *db.Queries, principal *access.Principal, id uuid.UUID) (api.Approval, error)
 	// decide runs in a transaction, and returns pgx.ErrNoRows if the request is no longer pending.
 	decide func(ctx context.Context, queries *db.Queries, principal *access.Principal, decision decision) error
+	// publish announces a committed decision.
+	publish func(ctx context.Context, publisher *events.Publisher, requester events.Requester, isApproved bool)
 }
 
 type listFunc func(ctx context.Context, queries *db.Queries, principal *access.Principal, encodedCursor *string) (page, error)

@@ -22,6 +22,7 @@ var leaveKind = kind{
 	listDecided: listDecidedLeave,
 	get:         getLeave,
 	decide:      decideLeave,
+	publish:     leave.PublishChange,
 }
 
 // leaveRow covers the queries' row types, which have identical fields.

@@ -11,6 +11,7 @@ import (
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/text"
 )
@@ -54,6 +55,7 @@ func (h *Handler) CreateLeaveRequest(ctx context.Context, request api.CreateLeav
 		return err
 	})
 	if err == nil {
+		PublishChange(ctx, h.publisher, events.NewRequester(principal), false)
 		return api.CreateLeaveRequest201JSONResponse(ToAPIRequest(created, nil)), nil
 	}
 

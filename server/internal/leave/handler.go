@@ -12,16 +12,18 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
 )
 
 // Handler implements the operations of openapi/leave.yaml.
 type Handler struct {
-	pool    *pgxpool.Pool
-	queries *db.Queries
-	now     func() time.Time
+	pool      *pgxpool.Pool
+	queries   *db.Queries
+	publisher *events.Publisher
+	now       func() time.Time
 }
 
 // NewHandler returns a Handler that stores leave in pool.
-func NewHandler(pool *pgxpool.Pool, now func() time.Time) *Handler {
-	return &Handler{pool: pool, queries: db.New(pool), now: now}
+func NewHandler(pool *pgxpool.Pool, publisher *events.Publisher, now func() time.Time) *Handler {
+	return &Handler{pool: pool, queries: db.New(pool), publisher: publisher, now: now}
 }

@@ -12,6 +12,7 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
 	"staffnook/server/internal/postgres"
 )
 
@@ -77,6 +78,8 @@ func (h *Handler) CancelLeaveRequest(ctx context.Context, request api.CancelLeav
 	if err != nil {
 		return nil, fmt.Errorf("cancel leave request: %w", err)
 	}
+	wasApproved := cancelled.DecidedAt != nil
+	PublishChange(ctx, h.publisher, events.NewRequester(principal), wasApproved)
 	return api.CancelLeaveRequest200JSONResponse(ToAPIRequest(cancelled, row.DecidedByName)), nil
 }
 

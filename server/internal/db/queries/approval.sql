@@ -1,7 +1,8 @@
 -- name: GetApprovalRequest :one
-SELECT kind, employee_id, is_pending, decided_by, approver_ids(employee_id)::uuid[] AS approvers
-FROM approval_requests
-WHERE company_id = @company_id AND id = @id;
+SELECT r.kind, r.employee_id, e.manager_id, r.is_pending, r.decided_by, approver_ids(r.employee_id)::uuid[] AS approvers
+FROM approval_requests r
+JOIN employees e ON e.id = r.employee_id
+WHERE r.company_id = @company_id AND r.id = @id;
 
 -- name: CountRoutedApprovals :one
 SELECT coalesce(json_object_agg(kind, pending_count), '{}')::json FROM (
