@@ -8,8 +8,10 @@ const API_PATTERN = `${previewUrl}/api/**`;
 /** Returns the preview's localStorage for a phone on which `employee`, if any, has signed in. */
 export const buildStorageState = async (employee, { hasInsets }) => {
   const values = {
-    [`storage.${INSTALL_MARKER_KEY}`]: 'true',
-    ...(employee && { [`keychain.${TOKENS_KEY}`]: JSON.stringify(await fetchTokens(employee)) }),
+    [`app.storage.${INSTALL_MARKER_KEY}`]: 'true',
+    ...(employee && {
+      [`app.keychain.${TOKENS_KEY}`]: JSON.stringify(await fetchTokens(employee)),
+    }),
     ...(hasInsets && { 'preview.device': 'iphone' }),
   };
   const entries = Object.entries(values).map(([name, value]) => ({ name, value }));
