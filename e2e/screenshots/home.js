@@ -23,11 +23,13 @@ defineScreenshots('home', async ({ openAs, capture, t }) => {
 
 // The stored copy of Home would hide both states, so each launch starts without it.
 const relaunchWithoutCache = async page => {
-  await page.addInitScript(() =>
-    Object.keys(localStorage)
+  await page.addInitScript(() => {
+    // The script also runs on about:blank, which has no storage.
+    const keys = location.host ? Object.keys(localStorage) : [];
+    keys
       .filter(key => localStorage.getItem(key).includes('"queryKey"'))
-      .forEach(key => localStorage.removeItem(key)),
-  );
+      .forEach(key => localStorage.removeItem(key));
+  });
   await relaunchApp(page);
 };
 

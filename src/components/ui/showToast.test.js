@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderInApp } from '../../testing';
+import { AppButton } from './AppButton';
+import { ConfirmSheet } from './ConfirmSheet';
+import { showToast } from './showToast';
+
+const SavingSheet = () => {
+  const [isVisible, setIsVisible] = useState(false);
+  const saveAndClose = () => {
+    showToast('Saved');
+    setIsVisible(false);
+  };
+  return (
+    <>
+      <AppButton label="Open" onPress={() => setIsVisible(true)} />
+      <ConfirmSheet
+        visible={isVisible}
+        title="Save?"
+        confirmLabel="Save"
+        onConfirm={saveAndClose}
+      />
+    </>
+  );
+};
+
+it('announces its message', async () => {
+  await renderInApp(null);
+
+  act(() => showToast('Holiday approved'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Holiday approved');
+});
+
+it('stays visible after the sheet that showed it closes', async () => {
+  await renderInApp(<SavingSheet />);
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getByRole('alert', { name: 'Saved' })).toBeOnTheScreen();
+});
