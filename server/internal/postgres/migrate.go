@@ -1,13 +1,13 @@
 package postgres
 
 import (
-	"database/sql"
 	"errors"
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4"
 	pgxmigrate "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/stdlib"
 
 	"staffnook/server/migrations"
 )
@@ -18,10 +18,11 @@ func Migrate(databaseURL string) error {
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	database, err := sql.Open("pgx/v5", databaseURL)
+	poolConfig, err := parseURL(databaseURL)
 	if err != nil {
-		return fmt.Errorf("open DATABASE_URL: %w", err)
+		return err
 	}
+	database := stdlib.OpenDB(*poolConfig.ConnConfig)
 	defer database.Close()
 
 	driver, err := pgxmigrate.WithInstance(database, &pgxmigrate.Config{})
