@@ -23,6 +23,7 @@ export const SessionProvider = ({ children }) => {
 
   useEffect(() => {
     store.restoreSession();
+    return store.stopSync;
   }, [store]);
 
   const value = useMemo(
@@ -32,6 +33,8 @@ export const SessionProvider = ({ children }) => {
         isSignedIn: session.employeeId !== null,
         hasExpired: session.hasExpired,
         api: session.api,
+        outbox: session.outbox,
+        drafts: session.drafts,
         publicApi: store.publicApi,
         startSession: store.startSession,
         signOut: store.signOut,

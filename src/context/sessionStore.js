@@ -5,8 +5,10 @@ import { signOut as revokeSignIn } from '../services/auth.service';
 import { createTokenStore } from '../services/tokenStore';
 import { createTransport } from '../services/transport';
 import { getIsOnline } from './deviceState';
+import { createOfflineData } from './offlineData';
 import { createQueryClient } from './queryClient';
 import { createQueryPersistence } from './queryPersistence';
+import { startSessionSync } from './sessionSync';
 
 // Being offline and being refused with a 4xx are normal use, not faults.
 const isFault = error => error.kind !== 'offline' && !(error.status < 500);
@@ -19,6 +21,8 @@ export const createSessionStore = platform => {
   const listeners = new Set();
   let session = null;
   let persistence = null;
+  let offlineData = null;
+  let stopSync = null;
 
   const reportError = error => {
     if (isFault(error)) {
@@ -40,8 +44,10 @@ export const createSessionStore = platform => {
       hasExpired,
     });
 
-  const clearSessionData = () =>
-    Promise.all([tokenStore.clearTokens(), persistence?.clear()]).catch(reportError);
+  const clearSessionData = () => {
+    stopSync?.();
+    return Promise.all([tokenStore.clearTokens(), persistence?.clear()]).catch(reportError);
+  };
 
   const expireSession = async () => {
     await clearSessionData();
@@ -57,9 +63,21 @@ export const createSessionStore = platform => {
     });
     const queryClient = createQueryClient(reportError);
     persistence = createQueryPersistence({ queryClient, storage, employeeId });
+    offlineData = createOfflineData({
+      platform,
+      employeeId,
+      api,
+      queryClient,
+      onError: reportError,
+    });
+    const { outbox, drafts } = offlineData;
     // Restoring before the first render gives that frame the company's brand and cached content.
-    await persistence.start().catch(reportError);
-    publishSession({ employeeId, api, queryClient, hasExpired: false });
+    await Promise.all([
+      persistence.start().catch(reportError),
+      offlineData.load().catch(reportError),
+    ]);
+    stopSync = startSessionSync({ api, queryClient, outbox });
+    publishSession({ employeeId, api, queryClient, outbox, drafts, hasExpired: false });
   };
 
   const closeSession = async () => {
@@ -73,6 +91,7 @@ export const createSessionStore = platform => {
 
   return {
     publicApi,
+    stopSync: () => stopSync?.(),
     /** Returns null until `restoreSession` has finished. */
     getSession: () => session,
 
@@ -94,6 +113,7 @@ export const createSessionStore = platform => {
 
     signOut: async () => {
       await closeSession();
+      await offlineData?.clear().catch(reportError);
       publishSignedOut();
     },
   };

@@ -1,4 +1,5 @@
 export * from './builders';
 export * from './createFakePlatform';
+export * from './FakeWebSocket';
 export * from './render';
 export * from './stubServer';
