@@ -1,3 +1,4 @@
+export * from './actions';
 export * from './builders';
 export * from './createFakePlatform';
 export * from './FakeWebSocket';

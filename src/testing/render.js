@@ -53,14 +53,14 @@ const renderWithStubs = async (
  * `{ platform, isSignedIn, home, routes }` and resolves to `{ platform, server }`.
  */
 export const renderApp = ({ url = null, ...options } = {}) => {
+  Linking.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(url);
   return renderWithStubs(platform => <App platform={platform} />, options);
 };
 
 /** Delivers a deep link to the app that `renderApp` launched. */
 export const openLink = async url => {
-  const [, listener] = Linking.addEventListener.mock.lastCall;
-  act(() => listener({ url }));
+  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
   await flushUpdates();
 };
 

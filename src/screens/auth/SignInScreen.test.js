@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildTokens,
   createFakePlatform,
   EMPLOYEE_ID,
-  flushUpdates,
+  enterText,
+  pressButton,
   renderApp,
   respondWith,
 } from '../../testing';
@@ -13,22 +14,16 @@ const EMAIL = 'maya@fernhill.example';
 const UNAUTHENTICATED = respondWith(401, { code: 'unauthenticated' });
 
 const renderSignIn = (routes, options) => renderApp({ isSignedIn: false, routes, ...options });
-const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
+const submitPassword = async () => {
+  await enterText('Work email', ` ${EMAIL} `);
+  await enterText('Password', 'correct horse');
+  await pressButton('Sign in');
 };
 
-const submitPassword = () => {
-  enterText('Work email', ` ${EMAIL} `);
-  enterText('Password', 'correct horse');
-  return pressButton('Sign in');
-};
-
-const requestLink = () => {
-  enterText('Work email', EMAIL);
-  return pressButton('Email me a link');
+const requestLink = async () => {
+  await enterText('Work email', EMAIL);
+  await pressButton('Email me a link');
 };
 
 const waitUntilSignedIn = platform =>
@@ -103,7 +98,7 @@ describe('magic link', () => {
     });
     await requestLink();
 
-    enterText('Code from the email', ' ABCD ');
+    await enterText('Code from the email', ' ABCD ');
     await pressButton('Sign in');
 
     await waitUntilSignedIn(platform);
@@ -117,7 +112,7 @@ describe('magic link', () => {
     });
     await requestLink();
 
-    enterText('Code from the email', 'ABCD');
+    await enterText('Code from the email', 'ABCD');
     await pressButton('Sign in');
 
     expect(await screen.findByText(/code is wrong, used or expired/)).toBeOnTheScreen();
@@ -141,12 +136,12 @@ it('resets a forgotten password with a pasted code', async () => {
     'POST /auth/forgot-password': {},
     'POST /auth/set-password': buildTokens(),
   });
-  enterText('Work email', EMAIL);
+  await enterText('Work email', EMAIL);
   await pressButton('Forgot password?');
   await pressButton('Send reset link');
 
-  enterText('Code from the email', 'ABCD');
-  enterText('New password', 'a new password');
+  await enterText('Code from the email', 'ABCD');
+  await enterText('New password', 'a new password');
   await pressButton('Set password');
 
   await waitUntilSignedIn(platform);

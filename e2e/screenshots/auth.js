@@ -1,0 +1,57 @@
+import { defineScreenshots, failRequests, openLink } from '../support';
+
+// The previous screen stays in the page, hidden, so a label can match more than one field.
+const fillField = (page, label, text) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+defineScreenshots('sign-in', async ({ openAs, capture, company, t }) => {
+  const page = await openAs(null);
+  await fillField(page, t('auth:fields.email'), company.employees['maya.okafor'].email);
+  await fillField(page, t('auth:fields.password'), 'not the password');
+  await capture(page, 'auth-sign-in');
+
+  await pressButton(page, t('auth:signIn.submit'));
+  await page.getByText(t('auth:errors.invalid_credentials')).waitFor();
+  await capture(page, 'auth-sign-in-refused');
+
+  await pressButton(page, t('auth:signIn.emailLink'));
+  await page.getByText(t('auth:checkMail.title')).waitFor();
+  await capture(page, 'auth-check-mail');
+
+  await pressButton(page, t('ui:back'));
+  await pressButton(page, t('auth:signIn.forgotPassword'));
+  await page.getByText(t('auth:resetPassword.subtitle')).waitFor();
+  await capture(page, 'auth-forgot-password');
+
+  await pressButton(page, t('auth:resetPassword.submit'));
+  await pressButton(page, t('auth:setPassword.submit'));
+  await page.getByText(t('auth:errors.code_required')).waitFor();
+  await capture(page, 'auth-reset-code');
+});
+
+defineScreenshots('mail links', async ({ openAs, capture, t }) => {
+  const page = await openAs(null, '/link/invite#EXPIRED');
+  await page.getByText(t('auth:setPassword.inviteSubtitle')).waitFor();
+  await capture(page, 'auth-set-password');
+
+  await openLink(page, '/link/sign-in#EXPIRED');
+  await page.getByText(t('auth:link.expiredTitle')).waitFor();
+  await capture(page, 'auth-link-expired');
+});
+
+defineScreenshots('session and guards', async ({ openAs, capture, t }) => {
+  const page = await openAs('maya.okafor', '/link/sign-in#EXPIRED');
+  await page.getByText(t('auth:link.signedInTitle')).waitFor();
+  await capture(page, 'auth-link-signed-in');
+
+  await openLink(page, '/open/approvals');
+  await page.getByText(t('ui:accessDenied.title')).waitFor();
+  await capture(page, 'auth-access-denied');
+
+  await failRequests(page, '/home', 401, 'unauthenticated');
+  await failRequests(page, '/auth/refresh', 401, 'unauthenticated');
+  await openLink(page, '/');
+  await page.getByText(t('auth:signIn.sessionExpired')).waitFor();
+  await capture(page, 'auth-session-expired');
+});
