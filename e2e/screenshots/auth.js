@@ -1,9 +1,4 @@
-import { defineScreenshots, failRequests, openLink } from '../support';
-
-// The previous screen stays in the page, hidden, so a label can match more than one field.
-const fillField = (page, label, text) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { defineScreenshots, failRequests, fillField, openLink, pressButton } from '../support';
 
 defineScreenshots('sign-in', async ({ openAs, capture, company, t }) => {
   const page = await openAs(null);

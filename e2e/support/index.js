@@ -1,5 +1,6 @@
 // Everything that a browser test or a screenshot script imports.
 export { expect } from '@playwright/test';
+export { fillField, pressButton } from './actions';
 export { createApiClient } from './api';
 export { buildEmployee, buildTeam, createCompany, demoSeed, getDate } from './company';
 export { test } from './fixtures';

@@ -31,7 +31,7 @@ export const useForm = ({ schema, onSubmit, fieldsByCode, ...options }) => {
           ([name]) => getIn(values, name) !== undefined,
         );
         helpers.setErrors(toFormikErrors(fieldErrors));
-        helpers.setStatus(fieldErrors.length === 0 ? error : undefined);
+        helpers.setStatus(fieldErrors.length === 0 ? { error, values } : undefined);
       }
     },
   });
@@ -46,5 +46,7 @@ export const useForm = ({ schema, onSubmit, fieldsByCode, ...options }) => {
     });
   };
 
-  return { ...formik, submitForm, handleSubmit: submitForm, submitError: formik.status };
+  // A failure describes the values that were sent, so an edit dismisses it.
+  const submitError = formik.status?.values === formik.values ? formik.status.error : undefined;
+  return { ...formik, submitForm, handleSubmit: submitForm, submitError };
 };

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { FormikProvider } from 'formik';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DiscardChangesGuard, SubmitError } from '../components/common';
 import { AppButton, FormTextInput, PageLayout } from '../components/ui';
@@ -89,6 +89,16 @@ it('shows a 422 for a field that the form lacks as the submit error', async () =
   await pressButton('Save');
 
   expect(screen.getByText(/Some details aren’t right/)).toBeOnTheScreen();
+});
+
+it('dismisses the submit error on the next edit', async () => {
+  await openChangedForm(respondWith(500, { code: 'internal' }));
+  await pressButton('Save');
+  await screen.findByRole('alert');
+
+  await enterText('Note', 'Hello again');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 describe('with DiscardChangesGuard', () => {

@@ -33,19 +33,22 @@ export const createApiClient = ({ transport, tokenStore, employeeId, onSessionEx
     return tokens;
   };
 
+  // A sign-out or a new sign-in during a request makes the token that it used obsolete.
+  const isCurrent = accessToken => tokenStore.getTokens()?.accessToken === accessToken;
+
+  const expireIfRefused = (error, accessToken) => {
+    if (error.status === 401 && isCurrent(accessToken)) {
+      onSessionExpired();
+    }
+    throw error;
+  };
+
   const rotateTokens = async tokens => {
-    // A sign-out or a new sign-in during the request makes its result obsolete.
-    const isCurrent = () => tokenStore.getTokens() === tokens;
-    try {
-      const nextTokens = await refreshTokens(publicApi, { refreshToken: tokens.refreshToken });
-      if (isCurrent()) {
-        await tokenStore.saveTokens(nextTokens);
-      }
-    } catch (error) {
-      if (error.status === 401 && isCurrent()) {
-        onSessionExpired();
-      }
-      throw error;
+    const nextTokens = await refreshTokens(publicApi, tokens).catch(error =>
+      expireIfRefused(error, tokens.accessToken),
+    );
+    if (isCurrent(tokens.accessToken)) {
+      await tokenStore.saveTokens(nextTokens);
     }
   };
 
@@ -71,8 +74,9 @@ export const createApiClient = ({ transport, tokenStore, employeeId, onSessionEx
       if (error.status !== 401) {
         throw error;
       }
-      return sendWithToken(await refreshAccessToken(accessToken));
     }
+    const nextToken = await refreshAccessToken(accessToken);
+    return sendWithToken(nextToken).catch(error => expireIfRefused(error, nextToken));
   };
 
   return {

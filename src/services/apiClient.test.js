@@ -101,6 +101,14 @@ describe('token refresh', () => {
     expect(server.getRequests('GET /items')).toHaveLength(2);
   });
 
+  it('expires the session when the refreshed token is refused too', async () => {
+    const { api, onSessionExpired } = await setUpClient({ 'GET /items': UNAUTHENTICATED });
+
+    await Promise.allSettled([api.get('/items')]);
+
+    expect(onSessionExpired).toHaveBeenCalledTimes(1);
+  });
+
   it('expires the session when the refresh token is refused', async () => {
     const { api, onSessionExpired } = await setUpClient({ 'POST /auth/refresh': UNAUTHENTICATED });
 

@@ -9,6 +9,9 @@ import (
 
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
+
+	"staffnook/server/internal/auth"
+	"staffnook/server/internal/db"
 )
 
 var defaultWorkingDays = []int32{1, 2, 3, 4, 5}
@@ -91,6 +94,11 @@ func (s *seeder) insertEmployee(ctx context.Context, entry employeeEntry) error 
 	}
 	if err := s.insertAccount(ctx, employee); err != nil {
 		return err
+	}
+	if entry.Status == "invited" {
+		if err := auth.IssueInvites(ctx, db.New(s.tx), employee.ID); err != nil {
+			return err
+		}
 	}
 	return s.insertAllowance(ctx, employee, entry)
 }
