@@ -62,7 +62,7 @@ it("prefers the employee's language to the device's", async () => {
 
 it('opens a link received while signed out after sign-in', async () => {
   await renderApp({
-    url: 'staffnook://open/approvals',
+    url: 'staffnook://open/profile',
     isSignedIn: false,
     routes: { 'POST /auth/login': buildTokens() },
   });
@@ -71,5 +71,5 @@ it('opens a link received while signed out after sign-in', async () => {
   await enterText('Password', 'correct horse');
   await pressButton('Sign in');
 
-  expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
 });
