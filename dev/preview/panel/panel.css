@@ -108,3 +108,6 @@ body {
 .workbench p {
   color: #b42318;
 }
+.workbench select {
+  text-align: right;
+}
