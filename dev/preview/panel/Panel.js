@@ -56,7 +56,7 @@ export const Panel = () => {
             <input
               name="link"
               aria-label="Link"
-              placeholder="/open/leave or a link from a mail"
+              placeholder="/open/holidays or a mailed link"
               required
             />
             <button>Open</button>
