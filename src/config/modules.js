@@ -31,6 +31,7 @@ export const MODULES = [
     roles: APPROVER_ROLES,
     requires: ['leave'],
   },
+  { key: 'admin', icon: 'cog-outline', route: 'Admin', roles: ['hr_admin'] },
 ];
 
 export const getModule = key => MODULES.find(module => module.key === key);

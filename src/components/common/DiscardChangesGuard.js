@@ -5,9 +5,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../ui';
 
+export const DiscardChangesSheet = sheetProps => {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      {...sheetProps}
+    />
+  );
+};
+
 /** Pass `isDirty={form.dirty && !form.isSubmitting}`, so that `onSubmit` can leave the screen. */
 export const DiscardChangesGuard = ({ isDirty }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -19,13 +32,8 @@ export const DiscardChangesGuard = ({ isDirty }) => {
   };
 
   return (
-    <ConfirmSheet
+    <DiscardChangesSheet
       visible={blockedAction !== null}
-      isDestructive
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
       onConfirm={discardChanges}
       onDismiss={() => setBlockedAction(null)}
     />

@@ -1,7 +1,7 @@
 // Shared components that need a context or the platform.
 export { ConnectionBanner } from './ConnectionBanner';
 export { DateField, FormDateField } from './DateField';
-export { DiscardChangesGuard } from './DiscardChangesGuard';
+export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard';
 export { NotFoundState } from './NotFoundState';
 export { QueryContent } from './QueryContent';
 export { FormSelectField, SelectField } from './SelectField';

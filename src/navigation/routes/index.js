@@ -1,5 +1,6 @@
 // Every route of the app. See "Add a screen" in docs/app.md for the fields of a route.
 import { NotFoundScreen } from '../../screens/NotFoundScreen';
+import { adminRoutes } from './adminRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
 import { homeRoutes } from './homeRoutes';
@@ -13,6 +14,7 @@ export const signedInRoutes = [
   ...profileRoutes,
   ...leaveRoutes,
   ...approvalsRoutes,
+  ...adminRoutes,
   ...authLinkRoutes,
 ];
 
