@@ -1,6 +1,7 @@
 package events
 
 import (
+	"encoding/json"
 	"slices"
 	"sync"
 	"time"
@@ -18,6 +19,17 @@ const (
 	pongTimeout  = 2*pingInterval + writeTimeout
 )
 
+// frame is an event that is encoded once for all of its recipients.
+type frame struct {
+	topic   string
+	content []byte
+}
+
+func encodeFrame(topic string, spreadMs *int) frame {
+	content, _ := json.Marshal(api.Event{Topic: topic, SpreadMs: spreadMs}) // A string and a number always encode.
+	return frame{topic: topic, content: content}
+}
+
 // connection is one authenticated websocket. To save memory, its only permanent goroutine is the reader:
 // a writer runs only while events are queued.
 type connection struct {
@@ -25,15 +37,15 @@ type connection struct {
 	principal *access.Principal
 
 	mutex     sync.Mutex
-	queue     []api.Event
+	queue     []frame
 	isWriting bool
 }
 
 // enqueue never blocks. A topic is queued once, so a slow reader cannot grow the queue.
-func (c *connection) enqueue(event api.Event) {
+func (c *connection) enqueue(event frame) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	if !slices.ContainsFunc(c.queue, func(queued api.Event) bool { return queued.Topic == event.Topic }) {
+	if !slices.ContainsFunc(c.queue, func(queued frame) bool { return queued.topic == event.topic }) {
 		c.queue = append(c.queue, event)
 	}
 	if !c.isWriting {
@@ -46,14 +58,14 @@ func (c *connection) writeQueue() {
 	for events := c.takeQueue(); len(events) > 0; events = c.takeQueue() {
 		_ = c.socket.SetWriteDeadline(time.Now().Add(writeTimeout)) // Always returns nil.
 		for _, event := range events {
-			if err := c.socket.WriteJSON(event); err != nil {
+			if err := c.socket.WriteMessage(websocket.TextMessage, event.content); err != nil {
 				_ = c.socket.Close() // Ends readUntilClosed.
 			}
 		}
 	}
 }
 
-func (c *connection) takeQueue() []api.Event {
+func (c *connection) takeQueue() []frame {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	events := c.queue

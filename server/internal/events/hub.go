@@ -11,7 +11,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"staffnook/server/internal/access"
-	"staffnook/server/internal/api"
 )
 
 const (
@@ -92,7 +91,7 @@ func (h *Hub) addConnection(client *connection) {
 		h.connectionsByCompany[companyID] = map[*connection]struct{}{}
 	}
 	h.connectionsByCompany[companyID][client] = struct{}{}
-	client.enqueue(api.Event{Topic: topicReady})
+	client.enqueue(encodeFrame(topicReady, nil))
 
 	go func() {
 		client.readUntilClosed()
@@ -131,6 +130,10 @@ func (h *Hub) deliverNotification(message notification) {
 	if message.Audience.Everyone {
 		spreadMs = calculateSpreadMs(len(clients))
 	}
+	frames := make([]frame, len(message.Topics))
+	for index, topic := range message.Topics {
+		frames[index] = encodeFrame(topic, spreadMs)
+	}
 	for client := range clients {
 		if !message.Audience.includes(client.principal) {
 			continue
@@ -139,15 +142,15 @@ func (h *Hub) deliverNotification(message notification) {
 			delete(clients, client)
 			go closeSocket(client.socket, CloseUnauthenticated)
 		}
-		for _, topic := range message.Topics {
-			client.enqueue(api.Event{Topic: topic, SpreadMs: spreadMs})
+		for _, event := range frames {
+			client.enqueue(event)
 		}
 	}
 }
 
 func (h *Hub) requestFullRefetch() {
 	clients := h.listConnections()
-	event := api.Event{Topic: topicAll, SpreadMs: calculateSpreadMs(len(clients))}
+	event := encodeFrame(topicAll, calculateSpreadMs(len(clients)))
 	for _, client := range clients {
 		client.enqueue(event)
 	}
