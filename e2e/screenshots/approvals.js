@@ -35,6 +35,7 @@ defineScreenshots('approvals', async ({ openAs, capture, t }) => {
   await capture(page, 'approvals-toast');
 
   await page.getByText(t('approvals:views.decided'), { exact: true }).click();
+  await page.getByText(t('approvals:leave.rejected', { name: 'Maya' })).click();
   await card.first().waitFor();
   await capture(page, 'approvals-decided');
 });
@@ -49,7 +50,7 @@ defineScreenshots('team calendar', async ({ openAs, capture }) => {
 defineScreenshots(
   'approvals states',
   async ({ openAs, capture, t }) => {
-    const page = await openAs('chloe.whitmore', '/open/profile');
+    const page = await openAs('chloe.whitmore');
     await stallRequests(page, '/approvals');
     await openLink(page, APPROVALS_LINK);
     await page.getByText(t('approvals:views.company')).waitFor();
@@ -66,7 +67,7 @@ defineScreenshots(
     await capture(page, 'approvals-empty');
 
     const employeePage = await openAs('maya.okafor', APPROVALS_LINK);
-    await employeePage.getByText(t('states.accessDeniedTitle')).waitFor();
+    await employeePage.getByText(t('ui:accessDenied.title')).waitFor();
     await capture(employeePage, 'approvals-access-denied');
   },
   { leaveRequests: [] },

@@ -49,7 +49,7 @@ defineScreenshots('new holiday request', async ({ openAs, capture, t }) => {
 defineScreenshots(
   'holidays states',
   async ({ openAs, capture, t }) => {
-    const page = await openAs('maya.okafor', '/open/profile');
+    const page = await openAs('maya.okafor');
     await stallRequests(page, '/leave-requests');
     await openLink(page, HOLIDAYS_LINK);
     await page.getByRole('heading', { name: t('leave:title') }).waitFor();
@@ -62,7 +62,7 @@ defineScreenshots(
 
     await failRequests(page, '/leave-requests', 403, 'access_denied');
     await getButton(page, t('actions.retry')).click();
-    await page.getByText(t('states.accessDeniedTitle')).waitFor();
+    await page.getByText(t('ui:accessDenied.title')).waitFor();
     await capture(page, 'holidays-access-denied');
 
     await page.unrouteAll();

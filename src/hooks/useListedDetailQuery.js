@@ -7,6 +7,7 @@ const findListedItem = (queryClient, listKey, id) =>
   queryClient
     .getQueryCache()
     .findAll({ queryKey: listKey })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .flatMap(query =>
       (query.state.data?.pages ?? []).map(page => ({
         query,

@@ -27,6 +27,10 @@ export const getBookablePeriod = ({ balances, employmentStartDate, employmentEnd
   };
 };
 
+/** The date that the calendar and the pickers open on: today, or a future joiner's first day. */
+export const getInitialDate = ({ today, employmentStartDate }) =>
+  employmentStartDate > today ? employmentStartDate : today;
+
 const findConflict = (period, planner) => {
   const bookablePeriod = getBookablePeriod(planner);
   if (

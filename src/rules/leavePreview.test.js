@@ -1,5 +1,5 @@
 import { buildLeaveBalance, buildLeavePlanner } from '../testing/leaveBuilders';
-import { doPeriodsOverlap, previewLeaveRequest } from './leavePreview';
+import { doPeriodsOverlap, getInitialDate, previewLeaveRequest } from './leavePreview';
 
 const WEEK = { startDate: '2027-06-07', endDate: '2027-06-11' };
 const MONDAY = { startDate: '2027-06-07', endDate: '2027-06-07' };
@@ -16,6 +16,14 @@ describe('doPeriodsOverlap', () => {
     ['consecutive days', MONDAY, { startDate: '2027-06-08', endDate: '2027-06-08' }, false],
   ])('compares %s', (_name, first, second, expected) => {
     expect(doPeriodsOverlap(first, second)).toBe(expected);
+  });
+});
+
+describe('getInitialDate', () => {
+  it('is the first day of an employment that has not started', () => {
+    expect(getInitialDate(buildLeavePlanner({ employmentStartDate: '2027-03-01' }))).toBe(
+      '2027-03-01',
+    );
   });
 });
 

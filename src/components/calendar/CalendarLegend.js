@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
   },
   item: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },

@@ -112,10 +112,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
-    paddingTop: 2,
   },
-  grid: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  grid: { paddingHorizontal: spacing.sm, paddingBottom: 2 },
   week: { flexDirection: 'row' },
-  weekdays: { paddingTop: 2, paddingBottom: 6 },
+  weekdays: { paddingBottom: spacing.xs },
   cell: { flex: 1 },
 });

@@ -40,6 +40,11 @@ export const AlsoAwayCard = memo(({ colleaguesAway, period }) => {
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1, gap: 2 },
 });

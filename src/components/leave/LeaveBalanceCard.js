@@ -25,7 +25,7 @@ export const LeaveBalanceCard = ({ balance, yearStarts, onYearChange }) => {
   return (
     <Card contentStyle={styles.card}>
       <View style={styles.header}>
-        <View accessible aria-label={`${figure} ${unit}`} style={styles.remaining}>
+        <View accessible role="summary" aria-label={`${figure} ${unit}`} style={styles.remaining}>
           <AppText variant="displayLarge">{figure}</AppText>
           <AppText variant="title">{unit}</AppText>
         </View>

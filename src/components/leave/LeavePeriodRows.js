@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { formatDate } from '../../i18n';
 import { isSingleDay, setEndDate, setStartDate } from '../../rules/leaveForm';
-import { getBookablePeriod } from '../../rules/leavePreview';
+import { getBookablePeriod, getInitialDate } from '../../rules/leavePreview';
 import { spacing } from '../../theme';
 import { InlineSwitch, RowDivider, SegmentedControl, SelectRow } from '../ui';
 
@@ -85,7 +85,7 @@ export const LeavePeriodRows = memo(({ planner, period, onChange, onDatePicked }
       />
       {openField && (
         <DatePicker
-          value={period[openField] || planner.today}
+          value={period[openField] || getInitialDate(planner)}
           minimumDate={bookablePeriod.startDate}
           maximumDate={bookablePeriod.endDate}
           onChange={pickDate}

@@ -7,6 +7,7 @@ import { useHome } from '../../hooks/useHome';
 import { useLeaveRequestForm } from '../../hooks/useLeaveRequestForm';
 import { getMonth } from '../../rules/dates';
 import { selectDate } from '../../rules/leaveForm';
+import { getInitialDate } from '../../rules/leavePreview';
 import { DiscardChangesGuard } from '../common';
 import {
   AppButton,
@@ -25,7 +26,7 @@ export const LeaveRequestForm = ({ planner, onSent }) => {
   const { t } = useTranslation('leave');
   const { hasApprover } = useHome().data.employee;
   const { form, preview, updatePeriod, sentRequest } = useLeaveRequestForm(planner);
-  const [month, setMonth] = useState(getMonth(planner.today));
+  const [month, setMonth] = useState(getMonth(getInitialDate(planner)));
   const { period } = form.values;
 
   const handleSelectDate = useCallback(

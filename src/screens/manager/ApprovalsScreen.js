@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ApprovalFilters } from '../../components/approval/ApprovalFilters';
 import { listEnabledKinds } from '../../components/approval/approvalKinds';
 import { ApprovalList } from '../../components/approval/ApprovalList';
+import { ApprovalListSkeleton } from '../../components/approval/ApprovalListSkeleton';
 import { QueryContent } from '../../components/common';
-import { ListSkeleton, PageLayout } from '../../components/ui';
+import { PageLayout } from '../../components/ui';
 import { getModule, isModuleEnabled } from '../../config/modules';
 import { useApprovals } from '../../hooks/useApprovals';
 import { useHome } from '../../hooks/useHome';
@@ -48,11 +49,7 @@ export const ApprovalsScreen = ({ navigation, route }) => {
         onKindChange={value => navigation.setParams({ kind: value })}
         onViewChange={setView}
       />
-      <QueryContent
-        query={query}
-        skeleton={<ListSkeleton rowCounts={[4]} />}
-        errorTitle={t('errorTitle')}
-      >
+      <QueryContent query={query} skeleton={<ApprovalListSkeleton />} errorTitle={t('errorTitle')}>
         {() => (
           <ApprovalList
             query={query}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { i18n } from '../../../i18n';
 import {
   buildHome,
   failWithTimeout,
@@ -107,6 +108,36 @@ it('asks before selected dates are discarded', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('rendering', () => {
+  // Each calendar day formats its spoken label once per render.
+  const countDayRenders = async runAction => {
+    const translateSpy = jest.spyOn(i18n, 't');
+    await runAction();
+    const calls = translateSpy.mock.calls.filter(([key]) => key === 'formats.weekdayDayMonthYear');
+    translateSpy.mockRestore();
+    return calls.length;
+  };
+
+  it('re-renders only the days that a tap changes', async () => {
+    await renderForm();
+    await selectDays(25);
+
+    expect(await countDayRenders(() => selectDays(27))).toBe(3);
+  });
+
+  it('re-renders no day for a keystroke in the note', async () => {
+    await renderForm();
+    await selectDays(25);
+
+    const renderCount = await countDayRenders(() => {
+      fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'C');
+      return flushUpdates();
+    });
+
+    expect(renderCount).toBe(0);
+  });
 });
 
 describe('sending', () => {
