@@ -15,7 +15,7 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 export const RootNavigator = ({ pendingRoutes, onRouteOpened }) => {
   const { isSignedIn } = useSession();
-  const navigationRef = useNavigationContainerRef();
+  const containerRef = useNavigationContainerRef();
   const appTheme = useAppTheme();
   const theme = useMemo(() => createNavigationTheme(appTheme), [appTheme]);
   const [isReady, setIsReady] = useState(false);
@@ -24,13 +24,13 @@ export const RootNavigator = ({ pendingRoutes, onRouteOpened }) => {
 
   useEffect(() => {
     if (isReady && routeToOpen) {
-      navigationRef.navigate(routeToOpen.name, routeToOpen.params);
+      containerRef.navigate(routeToOpen.name, routeToOpen.params);
       onRouteOpened(routeToOpen);
     }
-  }, [isReady, routeToOpen, navigationRef, onRouteOpened]);
+  }, [isReady, routeToOpen, containerRef, onRouteOpened]);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+    <NavigationContainer ref={containerRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {routes.map(route => (
           <Stack.Screen

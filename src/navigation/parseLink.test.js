@@ -1,6 +1,6 @@
 import { parseLink } from './parseLink';
 
-const ROUTES = [
+const EXAMPLE_ROUTES = [
   { name: 'List', path: 'holidays' },
   { name: 'Detail', path: 'holidays/:id' },
   { name: 'Form', path: 'holidays/new' },
@@ -15,7 +15,7 @@ it.each([
   ['https://hr.example/link/sign-in#AB-12', { name: 'MagicLink', params: { code: 'AB-12' } }],
   ['staffnook://link/sign-in?utm_source=mail#AB', { name: 'MagicLink', params: { code: 'AB' } }],
 ])('maps %s to its route', (url, expected) => {
-  expect(parseLink(url, ROUTES)).toEqual(expected);
+  expect(parseLink(url, EXAMPLE_ROUTES)).toEqual(expected);
 });
 
 it.each([
@@ -26,5 +26,12 @@ it.each([
   'https://hr.example/link/sign-in',
   'https://hr.example/link/unknown#AB',
 ])('ignores %s', url => {
-  expect(parseLink(url, ROUTES)).toBeNull();
+  expect(parseLink(url, EXAMPLE_ROUTES)).toBeNull();
+});
+
+it('matches the wildcard route only when no other path does', () => {
+  const routes = [{ name: 'NotFound', path: '*' }, ...EXAMPLE_ROUTES];
+
+  expect(parseLink('staffnook://open/holidays/42', routes).name).toBe('Detail');
+  expect(parseLink('staffnook://open/unknown', routes).name).toBe('NotFound');
 });

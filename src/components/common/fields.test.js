@@ -2,17 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, renderInApp } from '../../testing';
 import { DateField } from './DateField';
-import { SelectField } from './SelectField';
+import { PickerField } from './PickerField';
 
 const OPTIONS = [
   { value: 'travel', label: 'Travel' },
   { value: 'meals', label: 'Meals' },
 ];
 
-const openSelectField = async () => {
+const openPickerField = async () => {
   const onChange = jest.fn();
   await renderInApp(
-    <SelectField label="Category" options={OPTIONS} value="" onChange={onChange} />,
+    <PickerField label="Category" options={OPTIONS} value="" onChange={onChange} />,
   );
   await pressButton(/Category/);
   return onChange;
@@ -29,7 +29,7 @@ it('reports the date from the system picker', async () => {
 });
 
 it('reports the picked option on Done', async () => {
-  const onChange = await openSelectField();
+  const onChange = await openPickerField();
 
   fireEvent(screen.getByRole('combobox'), 'change', 'meals');
   await pressButton('Done');
@@ -38,7 +38,7 @@ it('reports the picked option on Done', async () => {
 });
 
 it('reports the first option when the picker was not moved', async () => {
-  const onChange = await openSelectField();
+  const onChange = await openPickerField();
 
   await pressButton('Done');
 

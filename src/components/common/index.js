@@ -3,6 +3,6 @@ export { ConnectionBanner } from './ConnectionBanner';
 export { DateField, FormDateField } from './DateField';
 export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard';
 export { NotFoundState } from './NotFoundState';
+export { FormPickerField, PickerField } from './PickerField';
 export { QueryContent } from './QueryContent';
-export { FormSelectField, SelectField } from './SelectField';
 export { SubmitError } from './SubmitError';

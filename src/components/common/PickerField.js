@@ -24,7 +24,7 @@ const PickerPanel = ({ label, options, initialValue, onConfirm, onDismiss }) => 
 };
 
 /** `options` is `[{ value, label, icon? }]`. Other props go to SelectRow. */
-export const SelectField = ({ label, options, value, onChange, ...rowProps }) => {
+export const PickerField = ({ label, options, value, onChange, ...rowProps }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
@@ -57,7 +57,7 @@ export const SelectField = ({ label, options, value, onChange, ...rowProps }) =>
   );
 };
 
-export const FormSelectField = ({ name, ...fieldProps }) => {
+export const FormPickerField = ({ name, ...fieldProps }) => {
   const { value, error, setValue } = useFormField(name);
-  return <SelectField value={value} error={error} onChange={setValue} {...fieldProps} />;
+  return <PickerField value={value} error={error} onChange={setValue} {...fieldProps} />;
 };
