@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../i18n';
+import { getFirstName } from '../../rules/names';
 import { spacing, useAppTheme } from '../../theme';
 import { AppText } from '../ui';
 import { CompanyLogo } from './CompanyLogo';
@@ -11,7 +12,7 @@ import { CompanyLogo } from './CompanyLogo';
 export const SUMMARY_OVERLAP = 46;
 
 const getDayPart = hour => {
-  if (hour >= 18 || hour < 4) {
+  if (hour >= 18) {
     return 'evening';
   }
   return hour < 12 ? 'morning' : 'afternoon';
@@ -20,7 +21,6 @@ const getDayPart = hour => {
 export const BrandHeader = ({ companyName, logoUri, fullName, today, hasOverlap, children }) => {
   const { t } = useTranslation('home');
   const { colors } = useAppTheme();
-  const [firstName] = fullName.trim().split(/\s+/);
   return (
     <View
       style={[styles.header, hasOverlap && styles.overlapped, { backgroundColor: colors.header }]}
@@ -33,7 +33,7 @@ export const BrandHeader = ({ companyName, logoUri, fullName, today, hasOverlap,
         {children}
       </View>
       <AppText role="heading" variant="display" color="onHeader">
-        {t(`greeting.${getDayPart(new Date().getHours())}`, { name: firstName })}
+        {t(`greeting.${getDayPart(new Date().getHours())}`, { name: getFirstName(fullName) })}
       </AppText>
       <AppText variant="status" color="onHeader">
         {formatDate(today, 'weekdayDayMonth')}
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   header: {
     gap: 2,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
   overlapped: { paddingBottom: spacing.lg + SUMMARY_OVERLAP },

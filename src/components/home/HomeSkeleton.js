@@ -38,7 +38,7 @@ export const HomeSkeleton = () => (
 );
 
 const styles = StyleSheet.create({
-  page: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  page: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   grow: { flex: 1 },
   tile: { height: heights.tile, gap: 10, padding: 14 },

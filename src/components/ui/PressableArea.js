@@ -15,7 +15,11 @@ export const PressableArea = ({
 }) => {
   const { colors } = useAppTheme();
   if (!onPress) {
-    return <View style={[style, contentStyle]}>{children}</View>;
+    return (
+      <View style={[style, contentStyle]} {...viewProps}>
+        {children}
+      </View>
+    );
   }
   return (
     <TouchableRipple

@@ -1,4 +1,4 @@
-// Where toasts appear. The app mounts one, and each sheet its own, since a modal covers the app's.
+// Where toasts appear. The app mounts one, and each sheet or modal page its own.
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
