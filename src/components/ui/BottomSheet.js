@@ -45,5 +45,5 @@ export const BottomSheet = ({ visible, onDismiss, ...panelProps }) => {
 };
 
 const styles = StyleSheet.create({
-  scrim: { flexGrow: 1 },
+  scrim: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
 });

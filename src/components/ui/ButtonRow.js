@@ -1,5 +1,5 @@
 // Lays buttons side by side at equal widths, and stacks them when large text needs the room.
-import { Children } from 'react';
+import { Children, cloneElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -15,7 +15,7 @@ export const ButtonRow = ({ children }) => {
           key={button.key}
           style={[styles.cell, { flexBasis: MINIMUM_BUTTON_WIDTH * fontScale }]}
         >
-          {button}
+          {cloneElement(button, { style: [styles.cell, button.props.style] })}
         </View>
       ))}
     </View>
@@ -24,5 +24,6 @@ export const ButtonRow = ({ children }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Also on each button, so that it is as tall as a neighbour whose label wraps.
   cell: { flexGrow: 1 },
 });
