@@ -39,7 +39,7 @@ export const BottomSheet = ({ visible, onDismiss, ...panelProps }) => {
         />
         <SheetPanel onDismiss={onDismiss} {...panelProps} />
       </KeyboardAvoidingArea>
-      <ToastHost />
+      <ToastHost isNested />
     </Modal>
   );
 };

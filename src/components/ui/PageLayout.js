@@ -52,7 +52,7 @@ export const PageLayout = ({
         {scroll ? <PageScrollView {...scrollProps}>{children}</PageScrollView> : children}
       </View>
       {Boolean(footer || footerHint) && <PageFooter hint={footerHint}>{footer}</PageFooter>}
-      {hasOwnToastHost && <ToastHost />}
+      {hasOwnToastHost && <ToastHost isNested />}
     </KeyboardAvoidingArea>
   );
 };

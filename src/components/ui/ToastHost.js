@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { heights, spacing } from '../../theme';
-import { restoreToast } from './showToast';
+import { forgetToast, restoreToast } from './showToast';
 import { ToastMessage } from './ToastMessage';
 
 // Clears a pinned footer, so that a toast never covers the screen's main action.
@@ -15,10 +15,11 @@ const renderToast = ({ type, text1, isVisible, hide }) =>
 
 const TOAST_RENDERERS = { success: renderToast, danger: renderToast, info: renderToast };
 
-export const ToastHost = () => {
+export const ToastHost = ({ isNested = false }) => {
   const insets = useSafeAreaInsets();
   // A save often shows a toast and closes its sheet at once; the next host takes the toast over.
-  useEffect(() => restoreToast, []);
+  // The app's host unmounts with the session, whose toast must not reach the next one.
+  useEffect(() => (isNested ? restoreToast : forgetToast), [isNested]);
   return (
     <Toast
       config={TOAST_RENDERERS}

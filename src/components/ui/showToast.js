@@ -6,14 +6,16 @@ const VISIBILITY_TIME_MS = 4000;
 
 let visibleToast = null;
 
+export const forgetToast = () => {
+  visibleToast = null;
+};
+
 export const showToast = (message, { tone = 'success' } = {}) => {
   visibleToast = {
     type: tone,
     text1: message,
     visibilityTime: VISIBILITY_TIME_MS,
-    onHide: () => {
-      visibleToast = null;
-    },
+    onHide: forgetToast,
   };
   Toast.show(visibleToast);
   AccessibilityInfo.announceForAccessibility(message);
