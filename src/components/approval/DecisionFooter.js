@@ -6,7 +6,7 @@ import { useIsOnline } from '../../context/deviceState';
 import { useDecideApproval } from '../../hooks/useApprovals';
 import { translateError } from '../../i18n';
 import { getFirstName } from '../../rules/names';
-import { AppButton, ButtonRow, InlineMessage, PageFooter, ReasonSheet, showToast } from '../ui';
+import { AppButton, ButtonRow, InlineMessage, PageFooter, ReasonSheet, displayToast } from '../ui';
 import { APPROVAL_KINDS } from './approvalKinds';
 
 /** Calls `onSettled` once the request is no longer pending, whoever decided it. */
@@ -26,7 +26,7 @@ export const DecisionFooter = ({ approval: { id, kind, employee }, onSettled }) 
 
   const finishDecision = (message, tone) => {
     setIsRejecting(false);
-    showToast(message, { tone });
+    displayToast(message, { tone });
     onSettled();
   };
 

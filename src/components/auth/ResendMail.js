@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { translateError } from '../../i18n';
-import { AppButton, AppText, InlineMessage, showToast } from '../ui';
+import { AppButton, AppText, InlineMessage, displayToast } from '../ui';
 
 export const ResendMail = ({ mutation, email }) => {
   const { t } = useTranslation('auth');
   const resendMail = () =>
-    mutation.mutate({ email }, { onSuccess: () => showToast(t('checkMail.resent')) });
+    mutation.mutate({ email }, { onSuccess: () => displayToast(t('checkMail.resent')) });
 
   return (
     <>

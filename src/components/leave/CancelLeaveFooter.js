@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../context/deviceState';
 import { useCancelLeaveRequest } from '../../hooks/useLeave';
 import { formatDate, formatDateRange, translateError } from '../../i18n';
-import { AppButton, ConfirmSheet, PageFooter, showToast } from '../ui';
+import { AppButton, ConfirmSheet, PageFooter, displayToast } from '../ui';
 
 export const CancelLeaveFooter = ({ request, onCancelled }) => {
   const { t } = useTranslation('leave', { keyPrefix: 'cancel' });
@@ -23,14 +23,14 @@ export const CancelLeaveFooter = ({ request, onCancelled }) => {
     cancellation.mutate(undefined, {
       onSuccess: () => {
         closeSheet();
-        showToast(t(`${status}.done`));
+        displayToast(t(`${status}.done`));
         onCancelled();
       },
       onError: error => {
         // After a 409 the refetched request has no footer, so the sheet cannot show the reason.
         if (error.status === 409) {
           closeSheet();
-          showToast(translateError(error), { tone: 'danger' });
+          displayToast(translateError(error), { tone: 'danger' });
         }
       },
     });

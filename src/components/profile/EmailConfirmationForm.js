@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useConfirmEmailChange } from '../../hooks/useSignIn';
 import { codeEntrySchema } from '../../rules/authForms';
-import { AppButton, AppText, FormTextInput, IconTile, showToast } from '../ui';
+import { AppButton, AppText, FormTextInput, IconTile, displayToast } from '../ui';
 import { AccountFormPage } from './AccountFormPage';
 
 export const EmailConfirmationForm = ({ email, onStartOver }) => {
@@ -18,7 +18,7 @@ export const EmailConfirmationForm = ({ email, onStartOver }) => {
     fieldsByCode: { invalid_code: 'code' },
     onSubmit: async values => {
       await confirmEmailChange(values);
-      showToast(t('changeEmail.done'));
+      displayToast(t('changeEmail.done'));
       navigation.goBack();
     },
   });

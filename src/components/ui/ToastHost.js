@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { heights, spacing } from '../../theme';
-import { forgetToast, restoreToast } from './showToast';
+import { forgetToast, restoreToast } from './displayToast';
 import { ToastMessage } from './ToastMessage';
 
 // Clears a pinned footer, so that a toast never covers the screen's main action.

@@ -55,7 +55,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedBar } from './SegmentedBar';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectRow } from './SelectRow';
-export { showToast } from './showToast';
+export { displayToast } from './displayToast';
 export { SkeletonBlock } from './SkeletonBlock';
 export { SkeletonGroup } from './SkeletonGroup';
 export { StaffnookMark } from './StaffnookMark';

@@ -6,7 +6,7 @@ import {
   ListSection,
   PageScrollView,
   SwitchRow,
-  showToast,
+  displayToast,
 } from '../../../components/ui';
 import { MODULES } from '../../../config/modules';
 import { useSetModuleEnabled } from '../../../hooks/useCompany';
@@ -19,7 +19,7 @@ const COMPANY_MODULES = MODULES.filter(({ key, requires }) => requires?.includes
 const ModuleSwitch = ({ module, isEnabled }) => {
   const { t } = useTranslation('admin');
   const mutation = useSetModuleEnabled(module.key);
-  const onError = error => showToast(translateError(error), { tone: 'danger' });
+  const onError = error => displayToast(translateError(error), { tone: 'danger' });
   return (
     <SwitchRow
       label={t(`moduleSwitches.${module.key}.name`)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CalendarSkeleton } from '../../../components/calendar/CalendarSkeleton';
 import { QueryContent } from '../../../components/common';
 import { LeaveRequestForm } from '../../../components/leave/LeaveRequestForm';
-import { PageLayout, showToast } from '../../../components/ui';
+import { PageLayout, displayToast } from '../../../components/ui';
 import { useLeavePlanner } from '../../../hooks/useLeave';
 import { getLeaveYearStart } from '../../../rules/leaveDays';
 
@@ -13,7 +13,7 @@ export const NewLeaveRequestScreen = ({ navigation }) => {
   const query = useLeavePlanner();
 
   const showSentRequest = ({ startDate }) => {
-    showToast(t('form.sent'));
+    displayToast(t('form.sent'));
     navigation.popTo('Leave', {
       yearStart: getLeaveYearStart(startDate, query.data.leaveYearStartMonth),
     });

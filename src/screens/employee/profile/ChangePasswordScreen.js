@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountFormPage } from '../../../components/profile/AccountFormPage';
-import { FormPasswordInput, showToast } from '../../../components/ui';
+import { FormPasswordInput, displayToast } from '../../../components/ui';
 import { useForm } from '../../../hooks/useForm';
 import { useChangePassword } from '../../../hooks/useProfile';
 import { MIN_PASSWORD_LENGTH } from '../../../rules/authForms';
@@ -25,7 +25,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
     fieldsByCode: FIELDS_BY_CODE,
     onSubmit: async values => {
       await changePassword(values);
-      showToast(t('changePassword.done'));
+      displayToast(t('changePassword.done'));
       navigation.goBack();
     },
   });

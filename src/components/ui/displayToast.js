@@ -10,7 +10,7 @@ export const forgetToast = () => {
   visibleToast = null;
 };
 
-export const showToast = (message, { tone = 'success' } = {}) => {
+export const displayToast = (message, { tone = 'success' } = {}) => {
   visibleToast = {
     type: tone,
     text1: message,

@@ -5,12 +5,12 @@ import { AccessibilityInfo } from 'react-native';
 import { renderInApp } from '../../testing';
 import { AppButton } from './AppButton';
 import { ConfirmSheet } from './ConfirmSheet';
-import { showToast } from './showToast';
+import { displayToast } from './displayToast';
 
 const SavingSheet = () => {
   const [isVisible, setIsVisible] = useState(false);
   const saveAndClose = () => {
-    showToast('Saved');
+    displayToast('Saved');
     setIsVisible(false);
   };
   return (
@@ -29,7 +29,7 @@ const SavingSheet = () => {
 it('announces its message', async () => {
   await renderInApp(null);
 
-  act(() => showToast('Holiday approved'));
+  act(() => displayToast('Holiday approved'));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Holiday approved');
 });
