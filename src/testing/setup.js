@@ -1,4 +1,5 @@
 // Runs before each app test file.
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { i18n } from '../i18n';
@@ -8,6 +9,14 @@ import { FakeWebSocket } from './FakeWebSocket';
 configure({ asyncUtilTimeout: 15_000 });
 
 global.WebSocket = FakeWebSocket;
+
+// The query persister's throttle timer outlives a test; unreferenced, it lets Jest's worker exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 beforeEach(() => {
   FakeWebSocket.instances = [];

@@ -7,8 +7,8 @@ import { useSession } from '../../context/SessionContext';
 import { useForm } from '../../hooks/useForm';
 import { useSetPassword } from '../../hooks/useSignIn';
 import { MIN_PASSWORD_LENGTH, setPasswordSchema } from '../../rules/authForms';
-import { SubmitError } from '../common';
-import { AppButton, FormPasswordInput, IconTile, InlineMessage } from '../ui';
+import { SubmitButton } from '../common';
+import { FormPasswordInput, IconTile, InlineMessage } from '../ui';
 import { FormCodeInput } from './authInputs';
 import { AuthPage } from './AuthPage';
 import { LinkFailure } from './LinkResult';
@@ -59,12 +59,7 @@ export const SetPasswordPage = ({ purpose, linkCode, icon, heading, subtitle, ch
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />
-        <SubmitError />
-        <AppButton
-          label={t('setPassword.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('setPassword.submit')} />
         {children}
       </AuthPage>
     </FormikProvider>

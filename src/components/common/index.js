@@ -5,4 +5,5 @@ export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard'
 export { NotFoundState } from './NotFoundState';
 export { FormPickerField, PickerField } from './PickerField';
 export { QueryContent } from './QueryContent';
+export { SubmitButton } from './SubmitButton';
 export { SubmitError } from './SubmitError';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FormCodeInput } from '../../components/auth/authInputs';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { ResendMail } from '../../components/auth/ResendMail';
-import { SubmitError } from '../../components/common';
-import { AppButton, IconTile } from '../../components/ui';
+import { SubmitButton } from '../../components/common';
+import { IconTile } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useRequestMagicLink, useVerifyMagicLink } from '../../hooks/useSignIn';
 import { codeEntrySchema } from '../../rules/authForms';
@@ -31,12 +31,7 @@ export const CheckMailScreen = ({ route }) => {
         subtitle={t('checkMail.signInSent', { email })}
       >
         <FormCodeInput returnKeyType="go" onSubmitEditing={form.submitForm} />
-        <SubmitError />
-        <AppButton
-          label={t('signIn.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('signIn.submit')} />
         <ResendMail mutation={requestLink} email={email} />
       </AuthPage>
     </FormikProvider>

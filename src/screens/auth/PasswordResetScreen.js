@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormEmailInput } from '../../components/auth/authInputs';
 import { AuthPage } from '../../components/auth/AuthPage';
-import { SubmitError } from '../../components/common';
-import { AppButton, IconTile } from '../../components/ui';
+import { SubmitButton } from '../../components/common';
+import { IconTile } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useRequestPasswordReset } from '../../hooks/useSignIn';
 import { linkRequestSchema } from '../../rules/authForms';
@@ -30,12 +30,7 @@ export const PasswordResetScreen = ({ navigation, route }) => {
         subtitle={t('resetPassword.subtitle')}
       >
         <FormEmailInput returnKeyType="send" onSubmitEditing={form.submitForm} />
-        <SubmitError />
-        <AppButton
-          label={t('resetPassword.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('resetPassword.submit')} />
       </AuthPage>
     </FormikProvider>
   );

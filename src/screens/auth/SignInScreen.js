@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormEmailInput } from '../../components/auth/authInputs';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { MagicLinkOption } from '../../components/auth/MagicLinkOption';
-import { SubmitError } from '../../components/common';
+import { SubmitButton } from '../../components/common';
 import {
   AppButton,
   AppText,
@@ -77,12 +77,7 @@ export const SignInScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
           />
         </View>
-        <SubmitError />
-        <AppButton
-          label={t('signIn.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('signIn.submit')} />
         <MagicLinkOption
           isSending={requestLink.isPending}
           error={requestLink.error}
