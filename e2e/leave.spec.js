@@ -42,7 +42,7 @@ test('acceptance check 3: cancelling leave', async ({ openApp }) => {
 
   await getButton(page, /3 days/).click();
   await getButton(page, 'Cancel holiday').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel holiday' }).click();
+  await getButton(page, 'Yes, cancel').click();
 
   await expect(getBalance(page)).toHaveAccessibleName('20 days left');
   await expect(getButton(page, /3 days/)).toContainText('Cancelled');

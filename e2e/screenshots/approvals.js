@@ -1,14 +1,9 @@
-import {
-  defineScreenshots,
-  failRequests,
-  getDate,
-  openLink,
-  setOffline,
-  stallRequests,
-} from '../support';
+import { defineScreenshots, getDate, setOffline } from '../support';
+import { captureLoadStates } from '../support/loadStates';
 import { getButton, selectDates } from '../support/leave';
 
 const APPROVALS_LINK = '/open/approvals';
+const CALENDAR_LINK = '/open/team-calendar';
 
 defineScreenshots('approvals', async ({ openAs, capture, t }) => {
   const page = await openAs('daniel.reid', APPROVALS_LINK);
@@ -38,32 +33,43 @@ defineScreenshots('approvals', async ({ openAs, capture, t }) => {
   await page.getByText(t('approvals:leave.rejected', { name: 'Maya' })).click();
   await card.first().waitFor();
   await capture(page, 'approvals-decided');
+
+  await card.first().click();
+  await capture(page, 'approvals-detail-rejected');
 });
 
 defineScreenshots('team calendar', async ({ openAs, capture }) => {
-  const page = await openAs('daniel.reid', '/open/team-calendar');
+  const page = await openAs('daniel.reid', CALENDAR_LINK);
   await selectDates(page, [getDate('thu+2')]);
   await getButton(page, /Ravi Shah/).waitFor();
   await capture(page, 'team-calendar');
+
+  await page.getByTestId(`day-${getDate('thu+2').slice(0, 7)}-01`).click();
+  await capture(page, 'team-calendar-first-day');
 });
 
 defineScreenshots(
   'approvals states',
   async ({ openAs, capture, t }) => {
     const page = await openAs('chloe.whitmore');
-    await stallRequests(page, '/approvals');
-    await openLink(page, APPROVALS_LINK);
-    await page.getByText(t('approvals:views.company')).waitFor();
-    await capture(page, 'approvals-loading');
-
-    await failRequests(page, '/approvals');
-    await openLink(page, APPROVALS_LINK);
-    await page.getByText(t('approvals:errorTitle')).waitFor();
-    await capture(page, 'approvals-error');
+    await captureLoadStates(page, {
+      capture,
+      name: 'team-calendar',
+      link: CALENDAR_LINK,
+      apiPath: '/team-calendar',
+      errorTitle: t('leave:team.errorTitle'),
+    });
+    await captureLoadStates(page, {
+      capture,
+      name: 'approvals',
+      link: APPROVALS_LINK,
+      apiPath: '/approvals',
+      errorTitle: t('approvals:errorTitle'),
+    });
 
     await page.unrouteAll();
     await getButton(page, t('actions.retry')).click();
-    await page.getByText(t('approvals:empty.pending.title')).waitFor();
+    await page.getByText(t('approvals:empty.pending.hint')).waitFor();
     await capture(page, 'approvals-empty');
 
     const employeePage = await openAs('maya.okafor', APPROVALS_LINK);

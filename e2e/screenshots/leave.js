@@ -1,11 +1,5 @@
-import {
-  defineScreenshots,
-  failRequests,
-  getDate,
-  openLink,
-  setOffline,
-  stallRequests,
-} from '../support';
+import { defineScreenshots, failRequests, getDate, openLink, setOffline } from '../support';
+import { captureLoadStates } from '../support/loadStates';
 import { getButton, selectDates } from '../support/leave';
 
 const HOLIDAYS_LINK = '/open/holidays';
@@ -26,6 +20,15 @@ defineScreenshots('holidays', async ({ openAs, capture, t }) => {
 
   await getButton(page, t('leave:cancel.approved.action')).click();
   await capture(page, 'holidays-cancel');
+
+  await openLink(page, HOLIDAYS_LINK);
+  await getButton(page, t('leave:status.pending')).click();
+  await page.getByText(t('leave:timeline.waitingFor', { name: 'Daniel' })).waitFor();
+  await capture(page, 'holidays-detail-pending');
+
+  await openLink(page, HOLIDAYS_LINK);
+  await getButton(page, t('leave:balance.changeYear', { year: getDate(0).slice(0, 4) })).click();
+  await capture(page, 'holidays-year');
 });
 
 defineScreenshots('new holiday request', async ({ openAs, capture, t }) => {
@@ -50,15 +53,13 @@ defineScreenshots(
   'holidays states',
   async ({ openAs, capture, t }) => {
     const page = await openAs('maya.okafor');
-    await stallRequests(page, '/leave-requests');
-    await openLink(page, HOLIDAYS_LINK);
-    await page.getByRole('heading', { name: t('leave:title') }).waitFor();
-    await capture(page, 'holidays-loading');
-
-    await failRequests(page, '/leave-requests');
-    await openLink(page, HOLIDAYS_LINK);
-    await page.getByText(t('leave:list.errorTitle')).waitFor();
-    await capture(page, 'holidays-error');
+    await captureLoadStates(page, {
+      capture,
+      name: 'holidays',
+      link: HOLIDAYS_LINK,
+      apiPath: '/leave-requests',
+      errorTitle: t('leave:list.errorTitle'),
+    });
 
     await failRequests(page, '/leave-requests', 403, 'access_denied');
     await getButton(page, t('actions.retry')).click();

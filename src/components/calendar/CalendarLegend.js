@@ -22,11 +22,11 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  item: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  item: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   label: { flexShrink: 1 },
 });

@@ -9,11 +9,12 @@ import { getFirstName } from '../../rules/names';
 import { listEmployees } from '../../rules/teamCalendar';
 import { spacing } from '../../theme';
 import { AppText, AvatarStack, Card } from '../ui';
+import { preventWrapping } from './leaveText';
 
 const MAX_NAMED_COUNT = 3;
 
 const describeAbsence = ({ employee, startDate, endDate }) =>
-  `${getFirstName(employee.fullName)} ${formatDateRange(startDate, endDate, 'dayMonthShort')}`;
+  `${getFirstName(employee.fullName)} ${preventWrapping(formatDateRange(startDate, endDate, 'dayMonthShort'))}`;
 
 export const AlsoAwayCard = memo(({ colleaguesAway, period }) => {
   const { t } = useTranslation('leave');

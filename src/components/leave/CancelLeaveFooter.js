@@ -50,7 +50,7 @@ export const CancelLeaveFooter = ({ request, onCancelled }) => {
         isDestructive
         title={t(`${status}.title`)}
         message={t('message', { count: days, period: formatDateRange(startDate, endDate) })}
-        confirmLabel={t(`${status}.action`)}
+        confirmLabel={t('confirm')}
         cancelLabel={t(`${status}.keep`)}
         loading={cancellation.isPending}
         error={cancellation.error && translateError(cancellation.error)}

@@ -9,7 +9,8 @@ import { CalendarMark } from '../calendar/CalendarMark';
 import { DayNumber } from '../calendar/DayNumber';
 import { PressableArea } from '../ui';
 
-const BAND_HEIGHT = 40;
+// Also the diameter of an endpoint, which must fit a column of a 320 dp screen.
+const BAND_HEIGHT = 38;
 
 const getTextColor = ({ isEndpoint, isSelected, isCounted }) => {
   if (isEndpoint) {
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.card },
   content: { height: heights.touchTarget, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.4 },
-  band: { position: 'absolute', top: 2, left: 0, right: 0, height: BAND_HEIGHT },
+  band: { position: 'absolute', top: 3, left: 0, right: 0, height: BAND_HEIGHT },
   bandRowStart: { borderTopLeftRadius: radii.input, borderBottomLeftRadius: radii.input },
   bandRowEnd: { borderTopRightRadius: radii.input, borderBottomRightRadius: radii.input },
   bandStart: { left: '50%', borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },

@@ -2,6 +2,9 @@
 import { formatDate, formatDayCount, formatDateRange, i18n } from '../../i18n';
 import { getMonth } from '../../rules/dates';
 
+/** Makes the spaces of `text` non-breaking, so that a line wraps before it and not inside it. */
+export const preventWrapping = text => text.replace(/ /g, '\u00A0');
+
 /** "2027", or "2027/28" for a leave year that spans two calendar years. */
 export const formatLeaveYear = yearStart => {
   const year = Number(yearStart.slice(0, 4));
@@ -19,7 +22,7 @@ export const formatNameList = names =>
 
 /** "25 – 28 Jan · 4 days". */
 export const formatPeriodWithDays = ({ startDate, endDate, days }) =>
-  `${formatDateRange(startDate, endDate, 'dayMonthShort')} · ${formatDayCount(days)}`;
+  `${formatDateRange(startDate, endDate, 'dayMonthShort')} · ${preventWrapping(formatDayCount(days))}`;
 
 /** "Wednesday to Friday, ends at noon" or "Friday, morning only". */
 export const describeWeekdays = ({ startDate, endDate, halfStart, halfEnd }) => {
@@ -43,5 +46,5 @@ export const formatPeriodWithWeekdays = ({ startDate, endDate }, today) => {
     return end;
   }
   const isOneMonth = getMonth(startDate) === getMonth(endDate);
-  return `${formatDate(startDate, isOneMonth ? 'weekdayShortDay' : 'weekdayShortDayMonthShort')} – ${end}`;
+  return `${formatDate(startDate, isOneMonth ? 'weekdayShortDay' : 'weekdayShortDayMonthShort')} – ${preventWrapping(end)}`;
 };

@@ -3,6 +3,7 @@ import {
   formatLeaveYear,
   formatNameList,
   formatPeriodWithWeekdays,
+  preventWrapping,
 } from './leaveText';
 
 const TODAY = '2027-01-11';
@@ -27,8 +28,8 @@ it.each([
 });
 
 it.each([
-  ['2027-01-27', '2027-01-29', 'Wed 27 – Fri 29 Jan'],
-  ['2027-01-29', '2027-02-01', 'Fri 29 Jan – Mon 1 Feb'],
+  ['2027-01-27', '2027-01-29', `Wed 27 – ${preventWrapping('Fri 29 Jan')}`],
+  ['2027-01-29', '2027-02-01', `Fri 29 Jan – ${preventWrapping('Mon 1 Feb')}`],
   ['2028-02-07', '2028-02-07', 'Mon 7 Feb 2028'],
 ])('formats %s to %s as "%s"', (startDate, endDate, expected) => {
   expect(formatPeriodWithWeekdays({ startDate, endDate }, TODAY)).toBe(expected);

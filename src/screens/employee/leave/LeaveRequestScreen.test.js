@@ -21,7 +21,7 @@ const openCancelSheet = async () => {
 
 const confirmCancellation = async () => {
   await openCancelSheet();
-  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel request' }).at(-1));
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, cancel' }));
   await flushUpdates();
 };
 
