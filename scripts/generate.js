@@ -1,4 +1,5 @@
-// Regenerates the OpenAPI bundle, the Go interface, the sqlc queries and the app's API types.
+// Regenerates the OpenAPI bundle, the Go interface, the sqlc queries, and the app's API types and
+// currency table.
 const { execFile } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
@@ -12,6 +13,11 @@ const runCommand = (command, args) => promisify(execFile)(command, args, { cwd: 
 const runGoTool = (...args) =>
   runCommand('go', ['-C', 'server', 'tool', '-modfile=tools/go.mod', ...args]);
 
+const generateCurrencyTable = async () => {
+  const { stdout } = await runCommand('go', ['-C', 'server', 'run', './internal/currency/table']);
+  fs.writeFileSync(path.join(ROOT_DIRECTORY, 'src/rules/currencies.gen.json'), stdout);
+};
+
 const generateCode = async () => {
   const bundle = bundleOpenApi(path.join(ROOT_DIRECTORY, 'server/openapi'));
   fs.writeFileSync(path.join(ROOT_DIRECTORY, 'server/openapi.yaml'), bundle);
@@ -19,6 +25,7 @@ const generateCode = async () => {
   await Promise.all([
     runGoTool('oapi-codegen', '-config', 'oapi-codegen.yaml', 'openapi.yaml'),
     runGoTool('sqlc', 'generate'),
+    generateCurrencyTable(),
     runCommand('npx', [
       'openapi-typescript',
       'server/openapi.yaml',
