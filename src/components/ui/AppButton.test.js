@@ -1,10 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { neverRespond, renderInApp } from '../../testing';
+import { flushUpdates, neverRespond, renderInApp } from '../../testing';
 import { AppButton } from './AppButton';
 
-const pressButton = () =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+const pressButton = async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await flushUpdates();
+};
 
 it('ignores a second press while the first is pending', async () => {
   const onPress = jest.fn(neverRespond);
