@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useConfirmEmailChange } from '../../hooks/useSignIn';
 import { codeEntrySchema } from '../../rules/authForms';
-import { AppButton, AppText, FormTextInput, IconTile, displayToast } from '../ui';
+import { FormCodeInput } from '../auth/authInputs';
+import { AppButton, AppText, IconTile, displayToast } from '../ui';
 import { AccountFormPage } from './AccountFormPage';
 
 export const EmailConfirmationForm = ({ email, onStartOver }) => {
@@ -34,14 +35,8 @@ export const EmailConfirmationForm = ({ email, onStartOver }) => {
         {t('changeEmail.sentTitle')}
       </AppText>
       <AppText color="textSecondary">{t('changeEmail.sentMessage', { email })}</AppText>
-      <FormTextInput
-        name="code"
-        label={t('changeEmail.code')}
+      <FormCodeInput
         hint={t('changeEmail.codeHint')}
-        icon="key-outline"
-        autoCapitalize="none"
-        autoComplete="one-time-code"
-        autoCorrect={false}
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useRequestEmailChange } from '../../hooks/useProfile';
 import { createChangeEmailSchema } from '../../rules/profileForms';
-import { AppText, FormPasswordInput, FormTextInput } from '../ui';
+import { FormEmailInput } from '../auth/authInputs';
+import { AppText, FormPasswordInput } from '../ui';
 import { AccountFormPage } from './AccountFormPage';
 
 export const EmailRequestForm = ({ currentEmail, initialEmail, onSent }) => {
@@ -29,14 +30,8 @@ export const EmailRequestForm = ({ currentEmail, initialEmail, onSent }) => {
       submitLabel={t('changeEmail.submit')}
     >
       <AppText color="textSecondary">{t('changeEmail.intro', { email: currentEmail })}</AppText>
-      <FormTextInput
-        name="email"
+      <FormEmailInput
         label={t('changeEmail.email')}
-        icon="email-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current.focus()}
