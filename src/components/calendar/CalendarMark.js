@@ -6,7 +6,7 @@ import { radii, useAppTheme } from '../../theme';
 export const CalendarMark = ({ kind }) => {
   const { colors } = useAppTheme();
   const kindStyle = {
-    approved: [styles.pill, { backgroundColor: colors.bar, borderColor: colors.bar }],
+    approved: [styles.pill, { backgroundColor: colors.primary, borderColor: colors.bar }],
     pending: [styles.pill, { borderColor: colors.bar }],
     holiday: [styles.dot, { backgroundColor: colors.accent }],
   }[kind];

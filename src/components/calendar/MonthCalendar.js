@@ -33,7 +33,10 @@ export const MonthCalendar = ({
     testID: 'month-swipe',
     activeOffsetX: SWIPE_SLOP,
     failOffsetY: SWIPE_SLOP,
-    onDeactivate: ({ translationX }) => {
+    onDeactivate: ({ translationX, canceled }) => {
+      if (canceled) {
+        return;
+      }
       if (translationX > SWIPE_DISTANCE && hasPrevious) {
         showPrevious();
       } else if (translationX < -SWIPE_DISTANCE && hasNext) {

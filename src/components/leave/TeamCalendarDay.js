@@ -22,7 +22,7 @@ const LeavePill = ({ label, status }) => {
     border = fill,
     text,
   } = {
-    approved: { fill: colors.primary, text: 'onPrimary' },
+    approved: { fill: colors.primary, border: colors.bar, text: 'onPrimary' },
     pending: { fill: colors.surface, border: colors.bar, text: 'primaryText' },
   }[status] ?? { fill: colors.track, text: 'textSecondary' };
   return (
