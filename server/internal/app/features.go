@@ -6,6 +6,7 @@ import (
 	"staffnook/server/internal/auth"
 	"staffnook/server/internal/files"
 	"staffnook/server/internal/health"
+	"staffnook/server/internal/holiday"
 	"staffnook/server/internal/home"
 	"staffnook/server/internal/leave"
 	"staffnook/server/internal/profile"
@@ -18,6 +19,7 @@ type (
 	healthHandler   = health.Handler
 	homeHandler     = home.Handler
 	leaveHandler    = leave.Handler
+	holidayHandler  = holiday.Handler
 	approvalHandler = approval.Handler
 	filesHandler    = files.Handler
 )
@@ -29,6 +31,7 @@ type handlers struct {
 	*healthHandler
 	*homeHandler
 	*leaveHandler
+	*holidayHandler
 	*approvalHandler
 	*filesHandler
 }
@@ -42,6 +45,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		healthHandler:   health.NewHandler(deps.listHealthChecks()),
 		homeHandler:     home.NewHandler(deps.pool),
 		leaveHandler:    leave.NewHandler(deps.pool, deps.publisher, deps.now),
+		holidayHandler:  holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
 		approvalHandler: approval.NewHandler(deps.pool, deps.publisher, deps.now),
 		filesHandler:    files.NewHandler(deps.files),
 	})

@@ -1,0 +1,36 @@
+-- name: LockEmployeesByID :many
+SELECT id FROM employees
+WHERE company_id = @company_id AND id = ANY (@ids::uuid[])
+ORDER BY id
+FOR NO KEY UPDATE;
+
+-- name: LockCalendarEmployees :many
+SELECT id FROM employees
+WHERE company_id = @company_id AND holiday_calendar_id = @calendar_id
+ORDER BY id
+FOR NO KEY UPDATE;
+
+-- name: ListUnstartedLeave :many
+SELECT r.id, r.start_date, r.end_date, r.half_start, r.half_end, r.half_days, e.working_days,
+       ARRAY(SELECT h.date FROM public_holidays h
+             WHERE h.calendar_id = e.holiday_calendar_id AND h.date >= r.start_date AND h.date <= r.end_date
+       )::date[] AS public_holidays
+FROM leave_requests r
+JOIN employees e ON e.id = r.employee_id
+WHERE r.employee_id = ANY (@employee_ids::uuid[]) AND r.status IN ('pending', 'approved')
+  AND r.end_date > @today AND r.start_date > @today;
+
+-- name: SetLeaveHalfDays :exec
+UPDATE leave_requests r SET half_days = counted.half_days
+FROM (SELECT unnest(@ids::uuid[]) AS id, unnest(@half_days::integer[]) AS half_days) counted
+WHERE r.id = counted.id;
+
+-- name: ListRecountedLeave :many
+SELECT r.id, r.employee_id, e.full_name, r.start_date, r.end_date, r.half_days,
+       b.remaining_half_days::integer AS remaining_half_days
+FROM leave_requests r
+JOIN employees e ON e.id = r.employee_id
+JOIN companies c ON c.id = r.company_id,
+LATERAL leave_balance(r.company_id, r.employee_id, leave_year_start(r.start_date, c.leave_year_start_month), r.start_date) b
+WHERE r.id = ANY (@ids::uuid[])
+ORDER BY least(b.remaining_half_days, 0), e.full_name, r.start_date;

@@ -1,0 +1,24 @@
+package leave
+
+import "time"
+
+// CalculateProRataHalfDays returns the share of fullHalfDays for the calendar days of year that lie
+// within the employment, rounded up to a half day. endDate is nil for an open-ended employment.
+func CalculateProRataHalfDays(fullHalfDays int32, year Year, startDate time.Time, endDate *time.Time) int32 {
+	first, last := year.Start, year.End
+	if startDate.After(first) {
+		first = startDate
+	}
+	if endDate != nil && endDate.Before(last) {
+		last = *endDate
+	}
+	if last.Before(first) {
+		return 0
+	}
+	yearLength := countCalendarDays(year.Start, year.End)
+	return (fullHalfDays*countCalendarDays(first, last) + yearLength - 1) / yearLength
+}
+
+func countCalendarDays(first, last time.Time) int32 {
+	return int32(last.Sub(first)/(24*time.Hour)) + 1
+}

@@ -1,0 +1,95 @@
+package leave
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/dates"
+	"staffnook/server/internal/db"
+	"staffnook/server/internal/events"
+)
+
+const maxRecountItems = 50
+
+// RecountScope selects everyone on CalendarID if it is set, and otherwise EmployeeIDs.
+type RecountScope struct {
+	CompanyID   uuid.UUID
+	Today       time.Time
+	CalendarID  *uuid.UUID
+	EmployeeIDs []uuid.UUID
+}
+
+// RecountRequests stores the new count of the pending and approved requests that start after today,
+// and describes those that changed. Call it after changing a public holiday, an employee's calendar or
+// their working days, in the same transaction; postgres.RunOrPreview turns that into a preview.
+//
+// It never refuses or cancels: a request may fall to zero days, and a balance below zero.
+func RecountRequests(ctx context.Context, queries *db.Queries, scope RecountScope) (api.LeaveRecount, error) {
+	// With the locks held, a concurrent booking is either listed below or counted after the commit.
+	employeeIDs, err := lockScope(ctx, queries, scope)
+	if err != nil {
+		return api.LeaveRecount{}, fmt.Errorf("lock employees: %w", err)
+	}
+	requests, err := queries.ListUnstartedLeave(ctx, db.ListUnstartedLeaveParams{EmployeeIds: employeeIDs, Today: scope.Today})
+	if err != nil {
+		return api.LeaveRecount{}, fmt.Errorf("list unstarted leave: %w", err)
+	}
+
+	var changes db.SetLeaveHalfDaysParams
+	previousHalfDaysByID := map[uuid.UUID]int32{}
+	for _, request := range requests {
+		halfDays := CountHalfDays(
+			Period{StartDate: request.StartDate, EndDate: request.EndDate, HalfStart: request.HalfStart, HalfEnd: request.HalfEnd},
+			Schedule{WorkingDays: request.WorkingDays, PublicHolidays: request.PublicHolidays})
+		if halfDays != request.HalfDays {
+			changes.Ids, changes.HalfDays = append(changes.Ids, request.ID), append(changes.HalfDays, halfDays)
+			previousHalfDaysByID[request.ID] = request.HalfDays
+		}
+	}
+	if err := queries.SetLeaveHalfDays(ctx, changes); err != nil {
+		return api.LeaveRecount{}, fmt.Errorf("set leave half days: %w", err)
+	}
+	recounted, err := queries.ListRecountedLeave(ctx, changes.Ids)
+	if err != nil {
+		return api.LeaveRecount{}, fmt.Errorf("list recounted leave: %w", err)
+	}
+	return toAPIRecount(recounted, previousHalfDaysByID), nil
+}
+
+// PublishCompanyChange announces a committed change that can alter anyone's balance or calendar.
+func PublishCompanyChange(ctx context.Context, publisher *events.Publisher, companyID uuid.UUID) {
+	publisher.Publish(ctx, companyID, events.Audience{Everyone: true}, Topic, events.TopicApprovals)
+}
+
+func lockScope(ctx context.Context, queries *db.Queries, scope RecountScope) ([]uuid.UUID, error) {
+	if scope.CalendarID != nil {
+		return queries.LockCalendarEmployees(ctx, db.LockCalendarEmployeesParams{CompanyID: scope.CompanyID, CalendarID: *scope.CalendarID})
+	}
+	return queries.LockEmployeesByID(ctx, db.LockEmployeesByIDParams{CompanyID: scope.CompanyID, Ids: scope.EmployeeIDs})
+}
+
+func toAPIRecount(rows []db.ListRecountedLeaveRow, previousHalfDaysByID map[uuid.UUID]int32) api.LeaveRecount {
+	overdrawnEmployeeIDs := map[uuid.UUID]bool{}
+	items := []api.RecountedLeave{}
+	for _, row := range rows {
+		if row.RemainingHalfDays < 0 {
+			overdrawnEmployeeIDs[row.EmployeeID] = true
+		}
+		if len(items) < maxRecountItems {
+			items = append(items, api.RecountedLeave{
+				ID:            row.ID,
+				Employee:      api.EmployeeRef{ID: row.EmployeeID, FullName: row.FullName},
+				StartDate:     dates.ToAPI(row.StartDate),
+				EndDate:       dates.ToAPI(row.EndDate),
+				PreviousDays:  ToDays(previousHalfDaysByID[row.ID]),
+				Days:          ToDays(row.HalfDays),
+				RemainingDays: ToDays(row.RemainingHalfDays),
+			})
+		}
+	}
+	return api.LeaveRecount{RequestCount: len(rows), OverdrawnCount: len(overdrawnEmployeeIDs), Items: items}
+}
