@@ -1034,6 +1034,23 @@ components:
           description: From the caller's calendar.
           items:
             $ref: "#/components/schemas/PublicHoliday"
+    PdfLink:
+      type: object
+      description: Links to a PDF. They need no token and are valid for 5 minutes.
+      required:
+        - url
+        - viewerUrl
+        - expiresAt
+      properties:
+        url:
+          type: string
+          description: Saves the file.
+        viewerUrl:
+          type: string
+          description: A page that shows the file; 410 once expired.
+        expiresAt:
+          type: string
+          format: date-time
     ProfileInput:
       type: object
       additionalProperties: false

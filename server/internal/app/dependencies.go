@@ -16,6 +16,8 @@ import (
 	"staffnook/server/internal/health"
 	"staffnook/server/internal/jobs"
 	"staffnook/server/internal/mail"
+	"staffnook/server/internal/pdf"
+	"staffnook/server/internal/pdfviewer"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/ratelimit"
 	"staffnook/server/internal/storage"
@@ -36,6 +38,8 @@ type dependencies struct {
 	signIns       *auth.SignIns
 	bucket        *storage.Bucket
 	files         *files.Store
+	pdfEngine     *pdf.Engine
+	pdfViewer     *pdfviewer.Viewer
 	publisher     *events.Publisher
 	hub           *events.Hub
 }
@@ -64,6 +68,8 @@ func openDependencies(ctx context.Context, settings config.Config, logger *slog.
 	deps.bucket = storage.NewBucket(settings.S3)
 	deps.files = files.NewStore(pool, deps.bucket, now)
 	runner.RunEvery(files.CleanupJobName, time.Hour, deps.files.DeleteUnused)
+	deps.pdfEngine = pdf.NewEngine(logger)
+	deps.pdfViewer = pdfviewer.NewViewer(deps.pdfEngine, deps.files, settings, logger, now)
 	deps.publisher = events.NewPublisher(pool, logger)
 	deps.hub = events.NewHub(pool, deps.authenticator, logger, now)
 	deps.mailer, err = mail.NewMailer(db.New(pool), runner, settings.SMTP, settings.PublicURL)
@@ -92,5 +98,6 @@ func (d *dependencies) listWorkers() []worker {
 
 func (d *dependencies) close() {
 	d.runner.Close()
+	d.pdfEngine.Close()
 	d.pool.Close()
 }

@@ -39,6 +39,7 @@ type handlers struct {
 func registerFeatures(router *router, deps *dependencies) {
 	applink.NewHandler(deps.settings.AppLinks, deps.logger).RegisterRoutes(router.registerPublicRoute)
 	router.registerPublicRoute("GET /events", deps.hub)
+	deps.pdfViewer.RegisterRoutes(router.registerPublicRoute)
 	router.registerOperations(handlers{
 		authHandler:     auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
 		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),

@@ -7,5 +7,6 @@ export { default as home } from './home.json';
 export { default as leave } from './leave.json';
 export { default as outbox } from './outbox.json';
 export { default as photo } from './photo.json';
+export { default as pdf } from './pdf.json';
 export { default as profile } from './profile.json';
 export { default as ui } from './ui.json';

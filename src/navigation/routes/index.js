@@ -1,5 +1,6 @@
 // Every route of the app. See "Add a screen" in docs/app.md for the fields of a route.
 import { NotFoundScreen } from '../../screens/NotFoundScreen';
+import { PdfViewerScreen } from '../../screens/shared/PdfViewerScreen';
 import { adminRoutes } from './adminRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
@@ -11,6 +12,7 @@ import { profileRoutes } from './profileRoutes';
 export const signedInRoutes = [
   ...homeRoutes,
   { name: 'NotFound', getComponent: () => NotFoundScreen, path: '*' },
+  { name: 'PdfViewer', getComponent: () => PdfViewerScreen },
   ...profileRoutes,
   ...leaveRoutes,
   ...approvalsRoutes,
