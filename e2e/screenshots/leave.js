@@ -31,6 +31,25 @@ defineScreenshots('holidays', async ({ openAs, capture, t }) => {
   await capture(page, 'holidays-year');
 });
 
+defineScreenshots('queued holiday request', async ({ openAs, capture, t }) => {
+  const page = await openAs('maya.okafor', HOLIDAYS_LINK);
+  await getButton(page, t('leave:newRequest')).click();
+  await selectDates(page, [getDate('wed+10'), getDate('wed+11')]);
+  await setOffline(page, true);
+  await getButton(page, t('leave:form.send')).click();
+  await getButton(page, t('outbox:status.waiting')).waitFor();
+  await capture(page, 'holidays-queued');
+
+  await getButton(page, t('outbox:status.waiting')).click();
+  await capture(page, 'holidays-queued-edit');
+
+  await failRequests(page, '/leave-requests', 422, 'insufficient_allowance');
+  await setOffline(page, false);
+  await openLink(page, '/');
+  await page.getByText(t('outbox:review')).waitFor();
+  await capture(page, 'home-refused-item');
+});
+
 defineScreenshots('new holiday request', async ({ openAs, capture, t }) => {
   const page = await openAs('maya.okafor', FORM_LINK);
   await page.getByText(t('leave:form.prompt')).waitFor();

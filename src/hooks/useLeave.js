@@ -6,7 +6,6 @@ import { getLeaveYearStart } from '../rules/leaveDays';
 import { canCancelLeave } from '../rules/leaveStatus';
 import {
   cancelLeaveRequest,
-  createLeaveRequest,
   getLeavePlanner,
   getLeaveRequest,
   getTeamCalendar,
@@ -66,6 +65,9 @@ export const usePrefetchLeavePlanner = () => {
   useQuery({ ...usePlannerOptions(), notifyOnChangeProps: [] });
 };
 
+export const useCachedLeavePlanner = () =>
+  useQuery({ ...usePlannerOptions(), enabled: false }).data;
+
 export const useTeamCalendar = month => {
   const api = useApi();
   return useScreenQuery({
@@ -74,14 +76,6 @@ export const useTeamCalendar = month => {
     // The grid of a month needs no data, so it follows a swipe at once and fills in afterwards.
     placeholderData: previous => previous && { ...previous, month, leave: [], publicHolidays: [] },
     meta: { persist: true },
-  });
-};
-
-export const useCreateLeaveRequest = () => {
-  const api = useApi();
-  return useMutation({
-    mutationFn: request => createLeaveRequest(api, request),
-    meta: { invalidates: [LEAVE_TOPIC] },
   });
 };
 

@@ -1,32 +1,40 @@
 // State of the New request form: its values, their preview, and sending.
-import { useCallback, useMemo, useRef } from 'react';
-import uuid from 'react-native-uuid';
+import { useCallback, useMemo, useState } from 'react';
 
 import { EMPTY_PERIOD, leaveFormSchema } from '../rules/leaveForm';
-import { previewLeaveRequest } from '../rules/leavePreview';
-import { useForm } from './useForm';
-import { useCreateLeaveRequest } from './useLeave';
+import { addWaitingRequests, previewLeaveRequest } from '../rules/leavePreview';
+import { useOutboxItems } from './useOutbox';
+import { useOutboxForm } from './useOutboxForm';
 
-/** `updatePeriod` takes a function of the current period. `sentRequest` is set after a success. */
-export const useLeaveRequestForm = planner => {
-  const creation = useCreateLeaveRequest();
-  const lastAttemptRef = useRef(null);
+const toValues = ({ note, ...period }) => ({ period, note });
 
-  // Unchanged values keep their clientId, so a retry after a lost response creates no duplicate.
-  const getClientId = values => {
-    if (lastAttemptRef.current?.values !== values) {
-      lastAttemptRef.current = { values, planner, clientId: uuid.v4() };
-    }
-    return lastAttemptRef.current.clientId;
-  };
+/**
+ * `planner` in the result allows for the other waiting requests. `updatePeriod` takes a function
+ * of the current period.
+ */
+export const useLeaveRequestForm = (serverPlanner, editedItem) => {
+  const items = useOutboxItems('leave');
+  const currentPlanner = useMemo(
+    () =>
+      addWaitingRequests(
+        serverPlanner,
+        items.filter(item => item.id !== editedItem?.id),
+      ),
+    [serverPlanner, items, editedItem],
+  );
+  const [submittedPlanner, setSubmittedPlanner] = useState(null);
 
-  const form = useForm({
-    initialValues: { period: EMPTY_PERIOD, note: '' },
+  const { form, outcome, deleteDraft } = useOutboxForm({
+    kind: 'leave',
+    editedItem,
+    initialValues: toValues(editedItem?.payload ?? { ...EMPTY_PERIOD, note: '' }),
     schema: leaveFormSchema,
-    onSubmit: ({ period, note }) =>
-      creation.mutateAsync({ clientId: getClientId(form.values), ...period, note }),
+    toItem: ({ period, note }) => {
+      setSubmittedPlanner(currentPlanner);
+      return { payload: { ...period, note } };
+    },
   });
-  const { values, setValues, setStatus } = form;
+  const { values, isSubmitting, setValues, setStatus } = form;
 
   const updatePeriod = useCallback(
     update => {
@@ -36,12 +44,12 @@ export const useLeaveRequestForm = planner => {
     [setStatus, setValues],
   );
 
-  // Once sent, the request is part of the refetched planner and would overlap itself.
-  const previewedPlanner = creation.isSuccess ? lastAttemptRef.current.planner : planner;
+  // Once submitted, the request is part of the current planner and would overlap itself.
+  const planner = ((isSubmitting || outcome) && submittedPlanner) || currentPlanner;
   const preview = useMemo(
-    () => (values.period.startDate ? previewLeaveRequest(values.period, previewedPlanner) : null),
-    [values.period, previewedPlanner],
+    () => (values.period.startDate ? previewLeaveRequest(values.period, planner) : null),
+    [values.period, planner],
   );
 
-  return { form, preview, updatePeriod, sentRequest: creation.data };
+  return { form, planner, preview, updatePeriod, outcome, deleteDraft };
 };

@@ -18,3 +18,9 @@ export const useUploadProgress = id => {
   const { subscribeToProgress, getProgress } = useOutbox();
   return useSyncExternalStore(subscribeToProgress, () => getProgress(id));
 };
+
+/** Returns the item as it was when the screen opened, so that its form outlives its delivery. */
+export const useEditedItem = id => {
+  const { getItems } = useOutbox();
+  return useMemo(() => getItems().find(item => item.id === id), [getItems, id]);
+};

@@ -1,5 +1,6 @@
 // What a leave request would cost, computed on the device from GET /leave-planner.
 import { countLeaveDays, getLeaveYearStart, validateLeaveDates } from './leaveDays';
+import { omitDeliveredItems } from './outboxItems';
 
 export const containsDate = ({ startDate, endDate }, date) => startDate <= date && date <= endDate;
 
@@ -65,5 +66,31 @@ export const previewLeaveRequest = (period, planner) => {
     balance,
     remainingDays,
     errorCode: remainingDays < 0 ? 'insufficient_allowance' : null,
+  };
+};
+
+/** Returns `planner` as it will be once the waiting outbox `items` have been sent. */
+export const addWaitingRequests = (planner, items) => {
+  const waitingRequests = omitDeliveredItems(items, planner.requests)
+    .filter(item => !item.error)
+    .map(item => ({ ...item.payload, id: item.id, status: 'pending' }));
+  if (waitingRequests.length === 0) {
+    return planner;
+  }
+  const schedule = getSchedule(planner);
+  const chargeBalance = balance => {
+    const days = waitingRequests
+      .filter(({ startDate }) => balance.yearStart <= startDate && startDate <= balance.yearEnd)
+      .reduce((sum, request) => sum + countLeaveDays({ ...request, ...schedule }), 0);
+    return {
+      ...balance,
+      pendingDays: balance.pendingDays + days,
+      remainingDays: balance.remainingDays - days,
+    };
+  };
+  return {
+    ...planner,
+    requests: [...planner.requests, ...waitingRequests],
+    balances: planner.balances.map(chargeBalance),
   };
 };

@@ -20,7 +20,7 @@ export const DiscardChangesSheet = sheetProps => {
 };
 
 /** Pass `isDirty={form.dirty && !form.isSubmitting}`, so that `onSubmit` can leave the screen. */
-export const DiscardChangesGuard = ({ isDirty }) => {
+export const DiscardChangesGuard = ({ isDirty, onDiscard }) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -28,6 +28,7 @@ export const DiscardChangesGuard = ({ isDirty }) => {
 
   const discardChanges = () => {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   };
 

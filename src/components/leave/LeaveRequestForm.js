@@ -9,6 +9,7 @@ import { getMonth } from '../../rules/dates';
 import { selectDate } from '../../rules/leaveForm';
 import { getInitialDate } from '../../rules/leavePreview';
 import { DiscardChangesGuard } from '../common';
+import { EditedItemNotice } from '../outbox/EditedItemNotice';
 import {
   AppButton,
   FormRowInput,
@@ -22,30 +23,49 @@ import { LeavePeriodRows } from './LeavePeriodRows';
 import { LeavePreviewLine } from './LeavePreviewLine';
 import { RangeCalendar } from './RangeCalendar';
 
-export const LeaveRequestForm = ({ planner, onSent }) => {
+/** `onDone` receives the outbox's outcome, or null if `editedItem` was discarded. */
+export const LeaveRequestForm = ({ serverPlanner, editedItem, onDone }) => {
   const { t } = useTranslation('leave');
   const { hasApprover } = useHome().data.employee;
-  const { form, preview, updatePeriod, sentRequest } = useLeaveRequestForm(planner);
-  const [month, setMonth] = useState(getMonth(getInitialDate(planner)));
+  const { form, planner, preview, updatePeriod, outcome, deleteDraft } = useLeaveRequestForm(
+    serverPlanner,
+    editedItem,
+  );
+  const [isDiscarded, setIsDiscarded] = useState(false);
   const { period } = form.values;
+  const [selectedMonth, setMonth] = useState(null);
+  const month = selectedMonth ?? getMonth(period.startDate || getInitialDate(planner));
 
   const handleSelectDate = useCallback(
-    date => updatePeriod(current => selectDate(current, date)),
+    date => {
+      setMonth(getMonth(date));
+      updatePeriod(current => selectDate(current, date));
+    },
     [updatePeriod],
   );
   const showMonthOf = useCallback(date => setMonth(getMonth(date)), []);
 
-  // An effect, so that the discard guard is off before `onSent` leaves the screen.
-  const reportSent = useEffectEvent(onSent);
+  // An effect, so that the discard guard is off before `onDone` leaves the screen.
+  const reportDone = useEffectEvent(onDone);
+  const isDone = Boolean(outcome) || isDiscarded;
   useEffect(() => {
-    if (sentRequest) {
-      reportSent(sentRequest);
+    if (isDone) {
+      reportDone(outcome);
     }
-  }, [sentRequest]);
+  }, [isDone, outcome]);
 
   return (
     <FormikProvider value={form}>
       <PageScrollView isDense>
+        {editedItem && (
+          <EditedItemNotice
+            item={editedItem}
+            onDiscarded={() => {
+              deleteDraft();
+              setIsDiscarded(true);
+            }}
+          />
+        )}
         {!hasApprover && <InlineMessage tone="warning" message={t('form.noApprover')} />}
         <RangeCalendar
           planner={planner}
@@ -75,11 +95,11 @@ export const LeaveRequestForm = ({ planner, onSent }) => {
         <AppButton
           label={t('form.send')}
           disabled={!preview || Boolean(preview.errorCode)}
-          loading={form.isSubmitting || Boolean(sentRequest)}
+          loading={form.isSubmitting || isDone}
           onPress={form.submitForm}
         />
       </PageFooter>
-      <DiscardChangesGuard isDirty={form.dirty && !sentRequest} />
+      <DiscardChangesGuard isDirty={form.dirty && !isDone} onDiscard={deleteDraft} />
     </FormikProvider>
   );
 };

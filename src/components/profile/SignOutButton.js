@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import { AppButton, ConfirmSheet } from '../ui';
 
 export const SignOutButton = () => {
   const { t } = useTranslation('profile');
   const { signOut } = useSession();
+  const unsentCount = useOutboxItems().length;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -21,7 +23,9 @@ export const SignOutButton = () => {
         visible={isConfirming}
         isDestructive
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={
+          unsentCount > 0 ? t('outbox:signOut', { count: unsentCount }) : t('signOut.message')
+        }
         confirmLabel={t('signOut.action')}
         cancelLabel={t('signOut.cancel')}
         onConfirm={signOut}

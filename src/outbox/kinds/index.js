@@ -1,4 +1,5 @@
-// What can be queued. A kind has the query `topics` that a delivery changes, and
+// What can be queued. A kind has its `module`, the query `topics` that a delivery changes, the
+// `editRoute` that opens an item from the parameter `outboxId`, and
 // `send(api, { payload, clientId, isEditedAfterAttempt, photoUri, onProgress })`, which must be
 // safe to repeat. If `isEditedAfterAttempt`, the server may answer with an earlier version: `send`
 // then applies the edit or throws `already_sent`.

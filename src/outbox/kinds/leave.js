@@ -9,7 +9,9 @@ const isSameRequest = (request, payload) =>
   COMPARED_FIELDS.every(name => (request[name] || null) === (payload[name] || null));
 
 export const leaveKind = {
+  module: 'leave',
   topics: ['leave'],
+  editRoute: 'NewLeaveRequest',
 
   send: async (api, { payload, clientId, isEditedAfterAttempt }) => {
     const request = await createLeaveRequest(api, { ...payload, clientId });

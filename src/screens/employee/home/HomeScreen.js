@@ -9,6 +9,7 @@ import { HomeSkeleton } from '../../../components/home/HomeSkeleton';
 import { ModuleGrid } from '../../../components/home/ModuleGrid';
 import { ProfileButton } from '../../../components/home/ProfileButton';
 import { SummaryCard, listSummaryCells } from '../../../components/home/SummaryCard';
+import { RefusedItemNotices } from '../../../components/outbox/RefusedItemNotices';
 import { SignOutButton } from '../../../components/profile/SignOutButton';
 import { PageLayout } from '../../../components/ui';
 import { useApi } from '../../../context/SessionContext';
@@ -48,6 +49,7 @@ export const HomeScreen = () => {
 
   return (
     <HomeLayout header={header} onRefresh={query.refetch}>
+      <RefusedItemNotices modules={home.modules} />
       <ModuleGrid home={home} />
       {home.modules.includes('leave') && <AwayThisWeek periods={home.away} today={today} />}
     </HomeLayout>

@@ -6,10 +6,12 @@ import { QueryContent } from '../../../components/common';
 import { LeaveRequestList } from '../../../components/leave/LeaveRequestList';
 import { AppButton, ListSkeleton, PageLayout } from '../../../components/ui';
 import { useLeaveRequests, usePrefetchLeavePlanner } from '../../../hooks/useLeave';
+import { useOutboxItems } from '../../../hooks/useOutbox';
 
 export const LeaveScreen = ({ navigation, route }) => {
   const { t } = useTranslation('leave');
   const query = useLeaveRequests(route.params?.yearStart);
+  const outboxItems = useOutboxItems('leave');
   usePrefetchLeavePlanner();
 
   const showYear = yearStart => navigation.setParams({ yearStart });
@@ -31,7 +33,7 @@ export const LeaveScreen = ({ navigation, route }) => {
         />
       );
     }
-    const hasRows = query.items.length > 0 && !query.error?.isRefusal;
+    const hasRows = query.items.length + outboxItems.length > 0 && !query.error?.isRefusal;
     return (query.isPending || hasRows) && <AppButton {...newRequestAction} />;
   };
 
@@ -45,6 +47,7 @@ export const LeaveScreen = ({ navigation, route }) => {
         {() => (
           <LeaveRequestList
             query={query}
+            outboxItems={outboxItems}
             emptyAction={newRequestAction}
             onYearChange={showYear}
             onOpenRequest={openRequest}

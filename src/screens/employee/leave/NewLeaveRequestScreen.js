@@ -6,23 +6,32 @@ import { QueryContent } from '../../../components/common';
 import { LeaveRequestForm } from '../../../components/leave/LeaveRequestForm';
 import { PageLayout, displayToast } from '../../../components/ui';
 import { useLeavePlanner } from '../../../hooks/useLeave';
+import { useEditedItem } from '../../../hooks/useOutbox';
 import { getLeaveYearStart } from '../../../rules/leaveDays';
 
-export const NewLeaveRequestScreen = ({ navigation }) => {
+export const NewLeaveRequestScreen = ({ navigation, route }) => {
   const { t } = useTranslation('leave');
   const query = useLeavePlanner();
+  const editedItem = useEditedItem(route.params?.outboxId);
 
-  const showSentRequest = ({ startDate }) => {
-    displayToast(t('form.sent'));
+  // A waiting request is listed in every year, and another year may not be available offline.
+  const showList = outcome => {
+    const { isSent, result } = outcome ?? {};
+    if (outcome) {
+      displayToast(t(isSent ? 'form.sent' : 'outbox:queued'));
+    }
+    const { leaveYearStartMonth } = query.data;
     navigation.popTo('Leave', {
-      yearStart: getLeaveYearStart(startDate, query.data.leaveYearStartMonth),
+      yearStart: isSent ? getLeaveYearStart(result.startDate, leaveYearStartMonth) : undefined,
     });
   };
 
   return (
-    <PageLayout title={t('newRequest')} leading="close" scroll={false}>
+    <PageLayout title={t(editedItem ? 'editRequest' : 'newRequest')} leading="close" scroll={false}>
       <QueryContent query={query} skeleton={<CalendarSkeleton />} errorTitle={t('form.errorTitle')}>
-        {planner => <LeaveRequestForm planner={planner} onSent={showSentRequest} />}
+        {planner => (
+          <LeaveRequestForm serverPlanner={planner} editedItem={editedItem} onDone={showList} />
+        )}
       </QueryContent>
     </PageLayout>
   );
