@@ -290,6 +290,416 @@ components:
         refreshToken:
           type: string
           maxLength: 2000
+    AllowanceDaysInput:
+      type: number
+      format: double
+      minimum: 0
+      maximum: 366
+      multipleOf: 0.5
+    Branding:
+      type: object
+      required:
+        - name
+        - primaryColor
+        - accentColor
+      properties:
+        name:
+          type: string
+        primaryColor:
+          type: string
+        accentColor:
+          type: string
+        logoId:
+          type: string
+          format: uuid
+        logoUrl:
+          type: string
+          description: A path relative to the API's address.
+    BrandingInput:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - primaryColor
+        - accentColor
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        primaryColor:
+          type: string
+          pattern: ^#[0-9A-Fa-f]{6}$
+          example: "#0A7F5A"
+        accentColor:
+          type: string
+          pattern: ^#[0-9A-Fa-f]{6}$
+          example: "#0A7F5A"
+        logoId:
+          type: string
+          format: uuid
+          description: The current logo, or a new upload. Omitting it removes the logo.
+    LogoData:
+      type: object
+      required:
+        - dataUri
+      properties:
+        dataUri:
+          type: string
+    ModuleInput:
+      type: object
+      additionalProperties: false
+      required:
+        - isEnabled
+      properties:
+        isEnabled:
+          type: boolean
+    CompanyModules:
+      type: object
+      required:
+        - modules
+      properties:
+        modules:
+          type: array
+          items:
+            $ref: "#/components/schemas/Module"
+    CompanySettings:
+      type: object
+      required:
+        - timeZone
+        - currencyDefault
+        - leaveYearStartMonth
+        - defaultEntitledDays
+        - carryOverLimitDays
+        - isLeaveYearLocked
+        - holidayCalendars
+      properties:
+        timeZone:
+          type: string
+        currencyDefault:
+          type: string
+        leaveYearStartMonth:
+          type: integer
+          format: int32
+        defaultEntitledDays:
+          $ref: "#/components/schemas/LeaveDays"
+        carryOverLimitDays:
+          $ref: "#/components/schemas/LeaveDays"
+        isLeaveYearLocked:
+          type: boolean
+          description: True once leave or an allowance is stored.
+        holidayCalendars:
+          type: array
+          description: The default calendar comes first.
+          items:
+            $ref: "#/components/schemas/HolidayCalendarRef"
+    CompanySettingsInput:
+      type: object
+      additionalProperties: false
+      required:
+        - timeZone
+        - currencyDefault
+        - leaveYearStartMonth
+        - defaultEntitledDays
+        - carryOverLimitDays
+        - defaultAppliesFrom
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 100
+          example: Europe/London
+        currencyDefault:
+          type: string
+          pattern: ^[A-Z]{3}$
+          example: GBP
+        leaveYearStartMonth:
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 12
+        defaultEntitledDays:
+          $ref: "#/components/schemas/AllowanceDaysInput"
+        carryOverLimitDays:
+          $ref: "#/components/schemas/AllowanceDaysInput"
+        defaultAppliesFrom:
+          type: string
+          description: The first leave year that a changed defaultEntitledDays applies to.
+          enum:
+            - current_year
+            - next_year
+    TimeZoneList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            type: string
+    AuditEntryList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEntry"
+        nextCursor:
+          type: string
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - action
+        - details
+        - createdAt
+      properties:
+        id:
+          type: string
+        action:
+          type: string
+        actorName:
+          type: string
+          description: Absent for a job or an operator.
+        employeeName:
+          type: string
+          description: The employee whom the action concerns.
+        relatedName:
+          type: string
+          description: A second employee, such as the new manager.
+        details:
+          type: object
+          additionalProperties:
+            type: string
+        createdAt:
+          type: string
+          format: date-time
+    HomeSetupSummary:
+      type: object
+      required:
+        - hasBranding
+        - hasPeople
+        - hasInvites
+      properties:
+        hasBranding:
+          type: boolean
+        hasPeople:
+          type: boolean
+        hasInvites:
+          type: boolean
+    EmployeeStatus:
+      type: string
+      enum:
+        - invited
+        - active
+        - left
+    EmployeeFilter:
+      type: string
+      description: "`current` is invited or active."
+      enum:
+        - all
+        - current
+        - invited
+        - active
+        - left
+    WorkingDaysInput:
+      type: array
+      description: Days of the week, where 0 is Sunday.
+      minItems: 1
+      maxItems: 7
+      uniqueItems: true
+      items:
+        type: integer
+        format: int32
+        minimum: 0
+        maximum: 6
+    EmployeeSummary:
+      type: object
+      required:
+        - id
+        - fullName
+        - email
+        - role
+        - status
+        - startDate
+        - reportCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        email:
+          type: string
+        employeeNumber:
+          type: string
+        jobTitle:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        status:
+          $ref: "#/components/schemas/EmployeeStatus"
+        startDate:
+          type: string
+          format: date
+        manager:
+          $ref: "#/components/schemas/EmployeeRef"
+        reportCount:
+          type: integer
+    EmployeeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/EmployeeSummary"
+        nextCursor:
+          type: string
+        counts:
+          $ref: "#/components/schemas/EmployeeCounts"
+    EmployeeCounts:
+      type: object
+      description: Of the whole company. Only on the first page of an unsearched list of all employees.
+      required:
+        - active
+        - invited
+        - left
+      properties:
+        active:
+          type: integer
+        invited:
+          type: integer
+        left:
+          type: integer
+    EmployeeDetail:
+      type: object
+      required:
+        - employee
+        - locale
+        - workingDays
+        - holidayCalendar
+        - hasOpenInvite
+        - balance
+      properties:
+        employee:
+          $ref: "#/components/schemas/EmployeeSummary"
+        endDate:
+          type: string
+          format: date
+        locale:
+          $ref: "#/components/schemas/Locale"
+        workingDays:
+          $ref: "#/components/schemas/WorkingDays"
+        holidayCalendar:
+          $ref: "#/components/schemas/HolidayCalendarRef"
+        hasOpenInvite:
+          type: boolean
+        balance:
+          $ref: "#/components/schemas/LeaveBalance"
+    HolidayCalendarRef:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+    EmployeeInput:
+      type: object
+      additionalProperties: false
+      required:
+        - fullName
+        - email
+        - role
+        - startDate
+        - locale
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          maxLength: 254
+          example: alex@example.com
+        employeeNumber:
+          type: string
+          maxLength: 50
+        jobTitle:
+          type: string
+          maxLength: 200
+        role:
+          $ref: "#/components/schemas/Role"
+        managerId:
+          type: string
+          format: uuid
+          description: An employee named here becomes a manager.
+        startDate:
+          type: string
+          format: date
+        locale:
+          $ref: "#/components/schemas/Locale"
+    InviteInput:
+      type: object
+      description: entitledDays is for the current leave year or, if later, that of startDate.
+      additionalProperties: false
+      required:
+        - employee
+        - workingDays
+        - holidayCalendarId
+      properties:
+        employee:
+          $ref: "#/components/schemas/EmployeeInput"
+        workingDays:
+          $ref: "#/components/schemas/WorkingDaysInput"
+        holidayCalendarId:
+          type: string
+          format: uuid
+        entitledDays:
+          $ref: "#/components/schemas/AllowanceDaysInput"
+    DepartureInput:
+      type: object
+      additionalProperties: false
+      required:
+        - endDate
+      properties:
+        endDate:
+          type: string
+          format: date
+        successorId:
+          type: string
+          format: uuid
+          description: Takes over the reports. Without it their requests go to HR.
+    ScheduleInput:
+      type: object
+      additionalProperties: false
+      required:
+        - workingDays
+        - holidayCalendarId
+      properties:
+        workingDays:
+          $ref: "#/components/schemas/WorkingDaysInput"
+        holidayCalendarId:
+          type: string
+          format: uuid
+    AllowanceSuggestion:
+      type: object
+      required:
+        - entitledDays
+        - yearEnd
+      properties:
+        entitledDays:
+          $ref: "#/components/schemas/LeaveDays"
+        yearEnd:
+          type: string
+          format: date
     EventSubscription:
       type: object
       description: The first and only message from the app.
@@ -1084,6 +1494,77 @@ components:
           maxLength: 320
         password:
           type: string
+    SetupStatus:
+      type: object
+      required:
+        - isOpen
+      properties:
+        isOpen:
+          type: boolean
+    CompanySetupInput:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - timeZone
+        - currencyDefault
+        - leaveYearStartMonth
+        - defaultEntitledDays
+        - fullName
+        - email
+        - locale
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: \S
+          example: Acme
+        regionCode:
+          type: string
+          description: Of the public holidays. Without it the calendar starts empty.
+          maxLength: 10
+          example: GB-SCT
+          x-go-type-skip-optional-pointer: true
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 100
+          example: Europe/London
+        currencyDefault:
+          type: string
+          pattern: ^[A-Z]{3}$
+          example: GBP
+        leaveYearStartMonth:
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 12
+        defaultEntitledDays:
+          $ref: "#/components/schemas/AllowanceDaysInput"
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          maxLength: 254
+          example: alex@example.com
+        locale:
+          $ref: "#/components/schemas/Locale"
+    SetupConfirmation:
+      type: object
+      additionalProperties: false
+      required:
+        - token
+        - password
+      properties:
+        token:
+          type: string
+          maxLength: 500
+        password:
+          type: string
+          maxLength: 1000
 paths:
   /approvals:
     get:
@@ -1304,6 +1785,414 @@ paths:
       responses:
         "204":
           description: The email is changed.
+        default:
+          $ref: "#/components/responses/Error"
+  /company/branding:
+    get:
+      operationId: getBranding
+      summary: Returns the company's brand.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      responses:
+        "200":
+          description: The brand.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Branding"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateBranding
+      summary: Replaces the company's brand.
+      x-roles:
+        - hr_admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BrandingInput"
+      responses:
+        "200":
+          description: The brand.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Branding"
+        default:
+          $ref: "#/components/responses/Error"
+  /logos/{id}:
+    get:
+      operationId: getLogo
+      summary: Returns a company's current logo. It is public because mail shows it.
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The logo.
+          headers:
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /logos/{id}/data:
+    get:
+      operationId: getLogoData
+      summary: Returns the logo in a form that the app can store for offline use.
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The logo.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LogoData"
+        default:
+          $ref: "#/components/responses/Error"
+  /company/modules/{module}:
+    put:
+      operationId: setModuleEnabled
+      summary: Switches a module on or off. Its data is kept.
+      x-roles:
+        - hr_admin
+      parameters:
+        - name: module
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Module"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ModuleInput"
+      responses:
+        "200":
+          description: The enabled modules.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CompanyModules"
+        default:
+          $ref: "#/components/responses/Error"
+  /company/settings:
+    get:
+      operationId: getCompanySettings
+      summary: Returns the company's settings.
+      x-roles:
+        - hr_admin
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CompanySettings"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateCompanySettings
+      summary: Replaces the company's settings.
+      description: Errors are 422 `leave_year_locked` and `default_below_booked`.
+      x-roles:
+        - hr_admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CompanySettingsInput"
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CompanySettings"
+        default:
+          $ref: "#/components/responses/Error"
+  /company/setup-checklist:
+    delete:
+      operationId: hideSetupChecklist
+      summary: Removes the set-up checklist from Home.
+      x-roles:
+        - hr_admin
+      responses:
+        "204":
+          description: The checklist is hidden.
+        default:
+          $ref: "#/components/responses/Error"
+  /time-zones:
+    get:
+      operationId: listTimeZones
+      summary: Lists the time zones that a company can choose.
+      security: []
+      responses:
+        "200":
+          description: IANA names.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeZoneList"
+        default:
+          $ref: "#/components/responses/Error"
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      summary: Lists the company's audit log, newest first.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditEntryList"
+        default:
+          $ref: "#/components/responses/Error"
+  /employees:
+    get:
+      operationId: listEmployees
+      summary: Lists the company's employees by name.
+      x-roles:
+        - hr_admin
+      parameters:
+        - name: search
+          in: query
+          description: Starts of words in the name, email or employee number.
+          schema:
+            type: string
+            maxLength: 200
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/EmployeeFilter"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: inviteEmployee
+      summary: Adds an employee and mails their invite.
+      description: Errors are 422 `invalid_email`, `email_taken`, `employee_number_taken`, `manager_unavailable` and `calendar_unavailable`.
+      x-roles:
+        - hr_admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InviteInput"
+      responses:
+        "201":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}:
+    get:
+      operationId: getEmployee
+      summary: Returns one employee.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateEmployee
+      summary: Replaces an employee's details. An omitted optional field is cleared.
+      description: Errors are those of an invite, 409 `employee_left`, and 422 `email_locked`, `manager_cycle`, `has_reports`, `last_admin` and `leave_before_start`.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmployeeInput"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteEmployee
+      summary: Deletes an employee who has not accepted their invite.
+      description: Errors are 409 `not_invited` and `employee_has_records`.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The employee is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}/schedule:
+    put:
+      operationId: updateSchedule
+      summary: Sets the working days and the holiday calendar, and recounts the leave that has not started.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/Preview"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleInput"
+      responses:
+        "200":
+          description: The requests whose count changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRecount"
+        default:
+          $ref: "#/components/responses/Error"
+  /allowance-suggestion:
+    get:
+      operationId: suggestAllowance
+      summary: Returns the default allowance, pro rata for a start date and a working week of under five days.
+      x-roles:
+        - hr_admin
+      parameters:
+        - name: startDate
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+        - name: workingDayCount
+          in: query
+          required: true
+          schema:
+            type: integer
+            format: int32
+            minimum: 1
+            maximum: 7
+      responses:
+        "200":
+          description: The suggestion for the current leave year or, if later, that of startDate.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AllowanceSuggestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}/invite:
+    post:
+      operationId: resendInvite
+      summary: Mails a new invite, which replaces any earlier one.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: revokeInvite
+      summary: Invalidates the invite and keeps the employee.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}/departure:
+    post:
+      operationId: markEmployeeLeft
+      summary: Ends access, cancels leave after endDate and reassigns the reports.
+      description: Errors are 409 `employee_left`, and 422 `end_before_employment`, `manager_unavailable` and `last_admin`.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DepartureInput"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: reinstateEmployee
+      summary: Gives an employee who has left their access back.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeDetail"
         default:
           $ref: "#/components/responses/Error"
   /uploads:
@@ -1760,5 +2649,56 @@ paths:
       responses:
         "202":
           description: The same whether or not the new email is in use.
+        default:
+          $ref: "#/components/responses/Error"
+  /setup:
+    get:
+      operationId: getSetupStatus
+      summary: Says whether this server accepts a new company.
+      security: []
+      responses:
+        "200":
+          description: The status.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupStatus"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: requestCompanySetup
+      summary: Mails the founder a link that creates the company. A known email gets the same response.
+      description: Errors are 403 `setup_closed`, and 422 `invalid_email` and `unknown_region`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CompanySetupInput"
+      responses:
+        "202":
+          description: The mail is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /setup/confirm:
+    post:
+      operationId: confirmCompanySetup
+      summary: Creates the company and its first HR admin, and signs them in.
+      description: Errors are 403 `setup_closed`, and 422 `invalid_code` and `email_taken`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SetupConfirmation"
+      responses:
+        "201":
+          description: The founder's tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Tokens"
         default:
           $ref: "#/components/responses/Error"

@@ -4,18 +4,24 @@ import (
 	"staffnook/server/internal/applink"
 	"staffnook/server/internal/approval"
 	"staffnook/server/internal/auth"
+	"staffnook/server/internal/company"
+	"staffnook/server/internal/employee"
 	"staffnook/server/internal/files"
 	"staffnook/server/internal/health"
 	"staffnook/server/internal/holiday"
 	"staffnook/server/internal/home"
 	"staffnook/server/internal/leave"
 	"staffnook/server/internal/profile"
+	"staffnook/server/internal/setup"
 )
 
 // The aliases give each embedded Handler a distinct field name.
 type (
 	authHandler     = auth.Handler
 	profileHandler  = profile.Handler
+	employeeHandler = employee.Handler
+	companyHandler  = company.Handler
+	setupHandler    = setup.Handler
 	healthHandler   = health.Handler
 	homeHandler     = home.Handler
 	leaveHandler    = leave.Handler
@@ -28,6 +34,9 @@ type (
 type handlers struct {
 	*authHandler
 	*profileHandler
+	*employeeHandler
+	*companyHandler
+	*setupHandler
 	*healthHandler
 	*homeHandler
 	*leaveHandler
@@ -43,6 +52,9 @@ func registerFeatures(router *router, deps *dependencies) {
 	router.registerOperations(handlers{
 		authHandler:     auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
 		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
+		employeeHandler: employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employee.Hooks{}),
+		setupHandler:    newSetupHandler(deps),
+		companyHandler:  company.NewHandler(deps.pool, deps.files, deps.publisher),
 		healthHandler:   health.NewHandler(deps.listHealthChecks()),
 		homeHandler:     home.NewHandler(deps.pool),
 		leaveHandler:    leave.NewHandler(deps.pool, deps.publisher, deps.now),
@@ -50,4 +62,11 @@ func registerFeatures(router *router, deps *dependencies) {
 		approvalHandler: approval.NewHandler(deps.pool, deps.publisher, deps.now),
 		filesHandler:    files.NewHandler(deps.files),
 	})
+}
+
+func newSetupHandler(deps *dependencies) *setup.Handler {
+	return setup.NewHandler(setup.Dependencies{
+		Pool: deps.pool, SignIns: deps.signIns, Passwords: deps.passwords, Limiter: deps.limiter,
+		Mailer: deps.mailer, Runner: deps.runner, Now: deps.now,
+	}, deps.settings.CompanySetupOpen)
 }

@@ -30,6 +30,9 @@ type Config struct {
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	AppLinks       AppLinks
+
+	// CompanySetupOpen lets anyone set up a further company. The first needs no permission.
+	CompanySetupOpen bool `env:"COMPANY_SETUP_OPEN"`
 }
 
 // Database is the only setting that the operator's commands need.

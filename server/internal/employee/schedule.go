@@ -1,0 +1,69 @@
+package employee
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"staffnook/server/internal/access"
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/dates"
+	"staffnook/server/internal/db"
+	"staffnook/server/internal/leave"
+	"staffnook/server/internal/postgres"
+)
+
+const fullTimeDayCount = 5
+
+// UpdateSchedule sets an employee's working days and holiday calendar, and recounts their leave.
+func (h *Handler) UpdateSchedule(ctx context.Context, request api.UpdateScheduleRequestObject) (api.UpdateScheduleResponseObject, error) {
+	principal, isPreview := access.GetPrincipal(ctx), request.Params.Preview
+	var recount api.LeaveRecount
+	err := postgres.RunOrPreview(ctx, h.pool, isPreview, func(queries *db.Queries) error {
+		employee, err := leave.LockEmployee(ctx, queries, principal.CompanyID, request.ID)
+		if err != nil {
+			return err
+		}
+		if employee.Status == db.EmployeeStatusLeft {
+			return errEmployeeLeft
+		}
+		err = queries.SetEmployeeSchedule(ctx, db.SetEmployeeScheduleParams{
+			CompanyID:         principal.CompanyID,
+			ID:                request.ID,
+			WorkingDays:       slices.Sorted(slices.Values(request.Body.WorkingDays)),
+			HolidayCalendarID: request.Body.HolidayCalendarID,
+		})
+		if err != nil {
+			return ExplainWriteError(err)
+		}
+		scope := leave.RecountScope{CompanyID: principal.CompanyID, Today: principal.Today, EmployeeIDs: []uuid.UUID{request.ID}}
+		if recount, err = leave.RecountRequests(ctx, queries, scope); err != nil {
+			return err
+		}
+		return recordAction(ctx, queries, "employee.schedule_changed", request.ID)
+	})
+	if err == nil && !isPreview {
+		h.publishChange(ctx)
+		leave.PublishCompanyChange(ctx, h.publisher, principal.CompanyID)
+	}
+	return api.UpdateSchedule200JSONResponse(recount), err
+}
+
+// SuggestAllowance returns the default allowance, pro rata for a joiner's start date and working week.
+func (h *Handler) SuggestAllowance(ctx context.Context, request api.SuggestAllowanceRequestObject) (api.SuggestAllowanceResponseObject, error) {
+	principal, startDate := access.GetPrincipal(ctx), request.Params.StartDate.Time
+	company, err := h.queries.GetCompany(ctx, principal.CompanyID)
+	if err != nil {
+		return nil, fmt.Errorf("get company: %w", err)
+	}
+	dayCount := min(request.Params.WorkingDayCount, fullTimeDayCount)
+	// Adding fullTimeDayCount - 1 rounds the division up.
+	fullYearHalfDays := (company.DefaultEntitledHalfDays*dayCount + fullTimeDayCount - 1) / fullTimeDayCount
+	year := findFirstLeaveYear(startDate, principal.Today, principal.LeaveYearStartMonth)
+	return api.SuggestAllowance200JSONResponse{
+		EntitledDays: leave.ToDays(leave.CalculateProRataHalfDays(fullYearHalfDays, year, startDate, nil)),
+		YearEnd:      dates.ToAPI(year.End),
+	}, nil
+}

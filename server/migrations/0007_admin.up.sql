@@ -1,0 +1,60 @@
+ALTER TABLE companies ADD COLUMN has_setup_checklist boolean NOT NULL DEFAULT false;
+
+-- A set-up whose founder has not confirmed their email yet. details is the CompanySetupInput.
+CREATE TABLE company_setups (
+    code_hash  bytea PRIMARY KEY,
+    details    jsonb NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
+-- The ICU collation sorts Özil with O, whatever the locale of the database.
+CREATE INDEX employees_status_name_idx ON employees (company_id, status, (full_name COLLATE "und-x-icu"), id);
+CREATE INDEX employees_status_idx ON employees (company_id, status);
+CREATE UNIQUE INDEX companies_logo_idx ON companies (logo_id);
+
+-- The words of content, without case, accents or punctuation. COST makes the planner use
+-- employees_search_idx instead of calling this for each row.
+CREATE FUNCTION search_words(content text) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE COST 10000 AS $$
+BEGIN
+    RETURN array_to_tsvector(array_remove(regexp_split_to_array(
+        regexp_replace(normalize(lower(content COLLATE "und-x-icu"), NFD), '[\u0300-\u036F''’]', '', 'g'),
+        '[^[:alnum:]]+'), ''));
+END
+$$;
+
+-- Matches the rows that have, for each word of search, a word that starts with it.
+CREATE FUNCTION search_query(search text) RETURNS tsquery LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
+    RETURN string_agg(word || ':*', ' & ')::tsquery FROM unnest(tsvector_to_array(search_words(search))) word;
+END
+$$;
+
+CREATE INDEX employees_search_idx ON employees
+    USING gin (search_words(full_name || ' ' || email || ' ' || coalesce(employee_number, '')))
+    WITH (fastupdate = off);
+
+-- Whether an invite is waiting to be sent, or has been sent and can still be accepted.
+CREATE FUNCTION has_open_invite(employee uuid, now timestamptz) RETURNS boolean LANGUAGE sql STABLE AS $$
+    SELECT EXISTS (SELECT FROM link_codes WHERE employee_id = employee AND purpose = 'invite' AND expires_at > now)
+        OR EXISTS (SELECT FROM mails WHERE employee_id = employee AND kind = 'invite' AND failed_at IS NULL)
+$$;
+
+CREATE VIEW employee_summaries AS
+SELECT e.id, e.company_id, e.full_name, e.email, e.employee_number, e.job_title, e.role, e.status,
+       e.start_date, e.manager_id, manager.full_name AS manager_name,
+       (CASE WHEN e.role = 'employee' THEN 0
+             ELSE (SELECT count(*) FROM employees r WHERE r.manager_id = e.id AND r.status <> 'left') END)::integer AS report_count
+FROM employees e
+LEFT JOIN employees manager ON manager.id = e.manager_id;
+
+-- HomeSetupSummary
+CREATE FUNCTION home_setup_json(company companies, founder uuid) RETURNS json LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN json_build_object(
+        'hasBranding', EXISTS (SELECT FROM audit_entries
+                               WHERE company_id = company.id AND action = 'company.branding_changed'),
+        'hasPeople', EXISTS (SELECT FROM employees WHERE company_id = company.id AND id <> founder),
+        'hasInvites', EXISTS (SELECT FROM employees e WHERE company_id = company.id AND id <> founder
+                              AND (status = 'active' OR has_open_invite(e.id, '-infinity'))));
+END
+$$;
