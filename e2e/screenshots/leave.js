@@ -58,14 +58,15 @@ defineScreenshots('new holiday request', async ({ openAs, capture, t }) => {
   await selectDates(page, [getDate('wed+10'), getDate('wed+11')]);
   await capture(page, 'holidays-new');
 
-  await openLink(page, FORM_LINK);
-  await selectDates(page, [getDate('tue+1')]);
-  await page.getByRole('switch').click();
-  await capture(page, 'holidays-new-half-day');
+  // A new phone each time, because a restart would restore the form's draft.
+  const halfDayPage = await openAs('maya.okafor', FORM_LINK);
+  await selectDates(halfDayPage, [getDate('tue+1')]);
+  await halfDayPage.getByRole('switch').click();
+  await capture(halfDayPage, 'holidays-new-half-day');
 
-  await openLink(page, FORM_LINK);
-  await selectDates(page, [getDate('mon+6'), getDate('fri+12')]);
-  await capture(page, 'holidays-new-refused');
+  const refusedPage = await openAs('maya.okafor', FORM_LINK);
+  await selectDates(refusedPage, [getDate('mon+6'), getDate('fri+12')]);
+  await capture(refusedPage, 'holidays-new-refused');
 });
 
 defineScreenshots(
