@@ -11,7 +11,7 @@ export const EditedItemNotice = ({ item, onDiscarded }) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const content = item.error
     ? { tone: 'danger', title: t('refusedTitle'), message: translateError(item.error) }
-    : { tone: 'neutral', icon: 'clock-outline', message: t('waitingMessage') };
+    : { tone: 'info', icon: 'clock-outline', message: t('waitingMessage') };
 
   const handleDiscarded = () => {
     setIsConfirming(false);
