@@ -21,7 +21,7 @@ paths:
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: Pending leave starts soonest first; decided requests are latest first.
+          description: Pending leave starts soonest first, claims are oldest first, and decisions latest first.
           content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalList' } } }
         default: { $ref: '#/components/responses/Error' }
   /approvals/{id}:
@@ -54,11 +54,33 @@ paths:
           description: The request's new status.
           content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalResult' } } }
         default: { $ref: '#/components/responses/Error' }
+  /approvals/approve:
+    post:
+      operationId: approveRequests
+      summary: Approves several requests of any kind, each on its own.
+      x-roles: [manager, hr_admin]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalBatch' } } }
+      responses:
+        '200':
+          description: One result for each request, in the same order.
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/ApprovalBatchResult' } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    ApprovalKind: { type: string, enum: [leave] }
+    ApprovalKind: { type: string, enum: [leave, expense] }
     ApprovalState: { type: string, enum: [pending, decided] }
     ApprovalScope: { type: string, enum: [mine, company] }
+    ApprovalVersion:
+      description: >-
+        Present for a kind whose requests can be edited. A decision that names an earlier version
+        gets 409.
+      type: integer
+      format: int32
+      minimum: 1
+      maximum: 1000000
     Approval:
       type: object
       description: Holds the one optional property that `kind` names.
@@ -68,7 +90,9 @@ components:
         kind: { $ref: '#/components/schemas/ApprovalKind' }
         employee: { $ref: '#/components/schemas/EmployeeRef' }
         createdAt: { type: string, format: date-time }
+        version: { $ref: '#/components/schemas/ApprovalVersion' }
         leave: { $ref: '#/components/schemas/LeaveApproval' }
+        expense: { $ref: '#/components/schemas/ExpenseClaim' }
     LeaveApproval:
       type: object
       required: [request, balance, overlaps]
@@ -82,9 +106,10 @@ components:
     ApprovalCounts:
       type: object
       description: Pending requests in the scope, by kind.
-      required: [leave]
+      required: [leave, expense]
       properties:
         leave: { type: integer }
+        expense: { type: integer }
     ApprovalList:
       type: object
       required: [items, counts, today]
@@ -106,6 +131,7 @@ components:
       required: [decision]
       properties:
         decision: { type: string, enum: [approve, reject] }
+        version: { $ref: '#/components/schemas/ApprovalVersion' }
         reason:
           {
             type: string,
@@ -120,3 +146,32 @@ components:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/ApprovalKind' }
         status: { type: string, enum: [approved, rejected] }
+    ApprovalBatch:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items: { $ref: '#/components/schemas/ApprovalReference' }
+    ApprovalReference:
+      type: object
+      additionalProperties: false
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        version: { $ref: '#/components/schemas/ApprovalVersion' }
+    ApprovalBatchResult:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ApprovalOutcome' } }
+    ApprovalOutcome:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        errorCode:
+          { type: string, description: Why the request was not approved. Absent if it was. }

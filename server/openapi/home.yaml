@@ -56,13 +56,16 @@ components:
       description: The number of items that need the caller's action, by tile.
       required:
         - approvals
+        - expenses
       properties:
         approvals: { type: integer }
+        expenses: { type: integer }
     HomeSummary:
       type: object
       description: A property is absent when its module is off or the caller's role does not have it.
       properties:
         leave: { $ref: '#/components/schemas/HomeLeaveSummary' }
+        expenses: { $ref: '#/components/schemas/HomeExpensesSummary' }
         approvals: { $ref: '#/components/schemas/HomeApprovalsSummary' }
         team: { $ref: '#/components/schemas/HomeTeamSummary' }
     HomeLeaveSummary:
@@ -75,11 +78,20 @@ components:
         pendingCount: { type: integer, description: Pending requests in any leave year. }
         nextStartDate:
           { type: string, format: date, description: Of the next approved request after today. }
+    HomeExpensesSummary:
+      type: object
+      required: [rejectedCount, submittedCount, approvedMinor]
+      properties:
+        rejectedCount: { type: integer }
+        submittedCount: { type: integer }
+        approvedMinor:
+          { type: integer, format: int64, description: Not yet paid and in the company's currency. }
     HomeApprovalsSummary:
       type: object
-      required: [leaveCount, requesters]
+      required: [leaveCount, expenseCount, requesters]
       properties:
         leaveCount: { type: integer }
+        expenseCount: { type: integer }
         requesters:
           type: array
           description: The three employees who have waited longest.

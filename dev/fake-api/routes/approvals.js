@@ -57,7 +57,7 @@ export const createApprovalRouter = state => {
     .get('/approvals', ({ employee, query }, response) => {
       const pendingRequests = listPendingRequests(state, employee, query.scope);
       const requests = query.state === 'decided' ? listDecidedRequests(employee) : pendingRequests;
-      const counts = { leave: pendingRequests.length };
+      const counts = { leave: pendingRequests.length, expense: 0 };
       response.json({ items: requests.map(toApproval), counts, today: state.today });
     })
     .get('/approvals/:id', ({ employee, params }, response) => {

@@ -38,6 +38,7 @@ const summarizeApprovals = (state, approver) => {
   const requesterIds = [...new Set(requests.map(({ employeeId }) => employeeId))];
   return {
     leaveCount: requests.length,
+    expenseCount: 0,
     requesters: requesterIds
       .slice(0, MAX_REQUESTER_COUNT)
       .map(id => toEmployeeRef(findEmployee(state, id))),
@@ -73,7 +74,7 @@ export const createHomeRouter = state =>
       },
       company: pickFields(state.company, COMPANY_FIELDS),
       modules: state.company.enabledModules,
-      badges: { approvals: summary.approvals?.leaveCount ?? 0 },
+      badges: { approvals: summary.approvals?.leaveCount ?? 0, expenses: 0 },
       summary,
       away: listAwayPeriods(state, employee, weekStart, addDays(weekStart, 6)),
     });

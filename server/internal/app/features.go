@@ -6,6 +6,7 @@ import (
 	"staffnook/server/internal/auth"
 	"staffnook/server/internal/company"
 	"staffnook/server/internal/employee"
+	"staffnook/server/internal/expense"
 	"staffnook/server/internal/files"
 	"staffnook/server/internal/health"
 	"staffnook/server/internal/holiday"
@@ -27,6 +28,7 @@ type (
 	leaveHandler    = leave.Handler
 	holidayHandler  = holiday.Handler
 	approvalHandler = approval.Handler
+	expenseHandler  = expense.Handler
 	filesHandler    = files.Handler
 )
 
@@ -42,6 +44,7 @@ type handlers struct {
 	*leaveHandler
 	*holidayHandler
 	*approvalHandler
+	*expenseHandler
 	*filesHandler
 }
 
@@ -60,6 +63,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		leaveHandler:    leave.NewHandler(deps.pool, deps.publisher, deps.now),
 		holidayHandler:  holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
 		approvalHandler: approval.NewHandler(deps.pool, deps.publisher, deps.now),
+		expenseHandler:  expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
 		filesHandler:    files.NewHandler(deps.files),
 	})
 }

@@ -2,6 +2,7 @@ package approval
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 
@@ -19,7 +20,7 @@ import (
 
 var (
 	errOwnRequest     = apperror.Forbidden("own_request", "caller may not decide their own request")
-	errAlreadyDecided = apperror.Conflict("already_decided", "request is no longer pending")
+	errAlreadyDecided = apperror.Conflict("already_decided", "request is no longer pending, or has a later version")
 	errReasonRequired = apperror.Invalid("reason_required", "reason is required when decision is reject").WithField("reason")
 )
 
@@ -47,8 +48,34 @@ func (h *Handler) GetApproval(ctx context.Context, request api.GetApprovalReques
 
 // DecideApproval approves or rejects a pending request.
 func (h *Handler) DecideApproval(ctx context.Context, request api.DecideApprovalRequestObject) (api.DecideApprovalResponseObject, error) {
+	result, err := h.decideRequest(ctx, request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.DecideApproval200JSONResponse(*result), nil
+}
+
+// ApproveRequests approves each request in its own transaction, so that a refused one blocks no other.
+func (h *Handler) ApproveRequests(ctx context.Context, request api.ApproveRequestsRequestObject) (api.ApproveRequestsResponseObject, error) {
+	outcomes := make([]api.ApprovalOutcome, len(request.Body.Items))
+	for index, item := range request.Body.Items {
+		outcomes[index].ID = item.ID
+		_, err := h.decideRequest(ctx, item.ID, api.ApprovalDecision{Decision: api.ApprovalDecisionDecisionApprove, Version: item.Version})
+		if postgres.IsNoRows(err) {
+			err = apperror.ErrNotFound
+		}
+		if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+			outcomes[index].ErrorCode = &refusal.Code
+		} else if err != nil {
+			return nil, err
+		}
+	}
+	return api.ApproveRequests200JSONResponse{Items: outcomes}, nil
+}
+
+func (h *Handler) decideRequest(ctx context.Context, id uuid.UUID, body api.ApprovalDecision) (*api.ApprovalResult, error) {
 	principal := access.GetPrincipal(ctx)
-	stored, kind, err := h.findRequest(ctx, principal, request.ID)
+	stored, kind, err := h.findRequest(ctx, principal, id)
 	if err != nil {
 		return nil, err
 	}
@@ -56,8 +83,8 @@ func (h *Handler) DecideApproval(ctx context.Context, request api.DecideApproval
 		return nil, err
 	}
 
-	status, reason := api.ApprovalResultStatusApproved, text.TrimToNil(request.Body.Reason)
-	if request.Body.Decision == api.ApprovalDecisionDecisionReject {
+	status, reason := api.ApprovalResultStatusApproved, text.TrimToNil(body.Reason)
+	if body.Decision == api.ApprovalDecisionDecisionReject {
 		if reason == nil {
 			return nil, errReasonRequired
 		}
@@ -65,7 +92,7 @@ func (h *Handler) DecideApproval(ctx context.Context, request api.DecideApproval
 	}
 
 	err = postgres.RunInTransaction(ctx, h.pool, func(queries *db.Queries) error {
-		return kind.decide(ctx, queries, principal, decision{requestID: request.ID, status: status, reason: reason, decidedAt: h.now()})
+		return kind.decide(ctx, queries, principal, decision{requestID: id, status: status, reason: reason, version: body.Version, decidedAt: h.now()})
 	})
 	if postgres.IsNoRows(err) {
 		return nil, errAlreadyDecided
@@ -75,7 +102,7 @@ func (h *Handler) DecideApproval(ctx context.Context, request api.DecideApproval
 	}
 	requester := events.Requester{CompanyID: principal.CompanyID, EmployeeID: stored.EmployeeID, ManagerID: stored.ManagerID}
 	kind.publish(ctx, h.publisher, requester, status == api.ApprovalResultStatusApproved)
-	return api.DecideApproval200JSONResponse{ID: request.ID, Kind: api.ApprovalKind(stored.Kind), Status: status}, nil
+	return &api.ApprovalResult{ID: id, Kind: api.ApprovalKind(stored.Kind), Status: status}, nil
 }
 
 // findRequest checks the module too: these operations declare none, because it depends on the kind.

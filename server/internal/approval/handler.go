@@ -36,7 +36,8 @@ func NewHandler(pool *pgxpool.Pool, publisher *events.Publisher, now func() time
 }
 
 var kinds = map[api.ApprovalKind]kind{
-	api.ApprovalKindLeave: leaveKind,
+	api.ApprovalKindLeave:   leaveKind,
+	api.ApprovalKindExpense: expenseKind,
 }
 
 // A kind is one type of request. Its functions are called only after the access checks.
@@ -61,5 +62,7 @@ type decision struct {
 	requestID uuid.UUID
 	status    api.ApprovalResultStatus
 	reason    *string
+	// version is the version that the approver saw, if the app sent it.
+	version   *int32
 	decidedAt time.Time
 }

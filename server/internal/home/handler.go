@@ -68,7 +68,10 @@ func (h *Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.
 func countBadges(summary api.HomeSummary) api.HomeBadges {
 	var badges api.HomeBadges
 	if summary.Approvals != nil {
-		badges.Approvals = summary.Approvals.LeaveCount
+		badges.Approvals = summary.Approvals.LeaveCount + summary.Approvals.ExpenseCount
+	}
+	if summary.Expenses != nil {
+		badges.Expenses = summary.Expenses.RejectedCount
 	}
 	return badges
 }
