@@ -7,3 +7,4 @@ export { test } from './fixtures';
 export { listMail, waitForMail } from './mail';
 export { failRequests, openLink, relaunchApp, setOffline, stallRequests } from './phone';
 export { defineScreenshots } from './screenshots';
+export { chooseUploadFiles, finishUpload, openUploadPage } from './uploadPage';

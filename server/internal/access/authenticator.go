@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"staffnook/server/internal/api"
@@ -33,7 +34,18 @@ func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (*
 	if err != nil {
 		return nil, err
 	}
-	row, err := a.queries.GetPrincipal(ctx, db.GetPrincipalParams{EmployeeID: token.EmployeeID, SignInID: token.SignInID})
+	principal, err := a.LoadPrincipal(ctx, token.EmployeeID, token.SignInID)
+	if err != nil {
+		return nil, err
+	}
+	principal.TokenExpiresAt = token.ExpiresAt
+	return principal, nil
+}
+
+// LoadPrincipal returns the employee behind a credential that the caller has verified, or
+// apperror.ErrUnauthenticated if they are not active or the sign-in is revoked.
+func (a *Authenticator) LoadPrincipal(ctx context.Context, employeeID, signInID uuid.UUID) (*Principal, error) {
+	row, err := a.queries.GetPrincipal(ctx, db.GetPrincipalParams{EmployeeID: employeeID, SignInID: signInID})
 	if postgres.IsNoRows(err) {
 		return nil, apperror.ErrUnauthenticated
 	}
@@ -49,9 +61,9 @@ func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (*
 		modules[index] = api.Module(module)
 	}
 	return &Principal{
-		EmployeeID:          token.EmployeeID,
+		EmployeeID:          employeeID,
 		CompanyID:           row.CompanyID,
-		SignInID:            token.SignInID,
+		SignInID:            signInID,
 		Role:                api.Role(row.Role),
 		ManagerID:           row.ManagerID,
 		Locale:              api.Locale(row.Locale),
@@ -59,6 +71,5 @@ func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (*
 		Location:            location,
 		LeaveYearStartMonth: time.Month(row.LeaveYearStartMonth),
 		Today:               dates.FromInstant(a.now(), location),
-		TokenExpiresAt:      token.ExpiresAt,
 	}, nil
 }

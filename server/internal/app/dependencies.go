@@ -21,6 +21,7 @@ import (
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/ratelimit"
 	"staffnook/server/internal/storage"
+	"staffnook/server/internal/uploadpage"
 )
 
 // dependencies is the infrastructure that features share. Each feature receives only the parts that it uses.
@@ -42,6 +43,7 @@ type dependencies struct {
 	pdfViewer     *pdfviewer.Viewer
 	publisher     *events.Publisher
 	hub           *events.Hub
+	uploadPage    *uploadpage.Handler
 }
 
 // worker runs in the background, and returns nil once its context is cancelled.
@@ -77,6 +79,10 @@ func openDependencies(ctx context.Context, settings config.Config, logger *slog.
 		deps.close()
 		return nil, err
 	}
+	deps.uploadPage = uploadpage.NewHandler(uploadpage.Dependencies{
+		Pool: pool, Authenticator: deps.authenticator, Files: deps.files, Mailer: deps.mailer,
+		Runner: runner, Publisher: deps.publisher, Logger: logger, Now: now,
+	})
 	return deps, nil
 }
 

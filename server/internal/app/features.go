@@ -14,6 +14,7 @@ import (
 	"staffnook/server/internal/leave"
 	"staffnook/server/internal/profile"
 	"staffnook/server/internal/setup"
+	"staffnook/server/internal/uploadpage"
 )
 
 // The aliases give each embedded Handler a distinct field name.
@@ -30,6 +31,7 @@ type (
 	approvalHandler = approval.Handler
 	expenseHandler  = expense.Handler
 	filesHandler    = files.Handler
+	uploadHandler   = uploadpage.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -46,12 +48,14 @@ type handlers struct {
 	*approvalHandler
 	*expenseHandler
 	*filesHandler
+	*uploadHandler
 }
 
 func registerFeatures(router *router, deps *dependencies) {
 	applink.NewHandler(deps.settings.AppLinks, deps.logger).RegisterRoutes(router.registerPublicRoute)
 	router.registerPublicRoute("GET /events", deps.hub)
 	deps.pdfViewer.RegisterRoutes(router.registerPublicRoute)
+	deps.uploadPage.RegisterPageRoutes(router.registerPublicRoute)
 	router.registerOperations(handlers{
 		authHandler:     auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
 		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
@@ -65,6 +69,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		approvalHandler: approval.NewHandler(deps.pool, deps.publisher, deps.now),
 		expenseHandler:  expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
 		filesHandler:    files.NewHandler(deps.files),
+		uploadHandler:   deps.uploadPage,
 	})
 }
 

@@ -74,6 +74,11 @@ func (s *Store) Read(ctx context.Context, companyID, fileID uuid.UUID) ([]byte, 
 	return s.bucket.Get(ctx, buildObjectKey(companyID, fileID))
 }
 
+// Copy streams a file of sizeBytes to destination. Use it for a file that is too large to hold in memory.
+func (s *Store) Copy(ctx context.Context, companyID, fileID uuid.UUID, sizeBytes int64, destination io.Writer) error {
+	return s.bucket.Copy(ctx, buildObjectKey(companyID, fileID), sizeBytes, destination)
+}
+
 // CreateViewLink returns a 5-minute link that shows a file. It makes no query and no network call.
 func (s *Store) CreateViewLink(ctx context.Context, companyID, fileID uuid.UUID) (api.FileLink, error) {
 	return s.CreateDownloadLink(ctx, companyID, fileID, "")

@@ -2,6 +2,7 @@
 package storage
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"fmt"
@@ -22,7 +23,7 @@ const LinkLifetime = 5 * time.Minute
 const (
 	callTimeout = 5 * time.Second
 	getTimeout  = 30 * time.Second
-	// Put's timeout grows with the object's size at this rate.
+	// A transfer's timeout grows with the object's size at this rate.
 	minBytesPerSecond = 1_000_000
 )
 
@@ -71,15 +72,22 @@ func (b *Bucket) Put(ctx context.Context, key, contentType string, content io.Re
 
 // Get reads the whole object under key into memory.
 func (b *Bucket) Get(ctx context.Context, key string) ([]byte, error) {
-	ctx, cancel := context.WithTimeout(ctx, getTimeout)
+	var content bytes.Buffer
+	err := b.Copy(ctx, key, 0, &content)
+	return content.Bytes(), err
+}
+
+// Copy streams the object under key to destination. sizeBytes only extends the timeout.
+func (b *Bucket) Copy(ctx context.Context, key string, sizeBytes int64, destination io.Writer) error {
+	ctx, cancel := context.WithTimeout(ctx, getTimeout+time.Duration(sizeBytes/minBytesPerSecond)*time.Second)
 	defer cancel()
 	object, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &b.name, Key: &key})
 	if err != nil {
-		return nil, wrapError("get object", err)
+		return wrapError("get object", err)
 	}
 	defer object.Body.Close()
-	content, err := io.ReadAll(object.Body)
-	return content, wrapError("read object", err)
+	_, err = io.Copy(destination, object.Body)
+	return wrapError("read object", err)
 }
 
 // Delete removes the object under key. A missing object is not an error.

@@ -9,6 +9,7 @@
   --secondary: #475467;
   --caption: #667085;
   --primary: #4f46e5;
+  --on-primary: #ffffff;
   --primary-text: #4f46e5;
   --danger-text: #b42318;
   --danger-background: #fef3f2;
@@ -77,6 +78,13 @@ p {
   font-size: 1.0625rem;
   font-weight: 600;
 }
+.logo {
+  width: 36px;
+  height: 36px;
+  border-radius: 10px;
+  background: #ffffff;
+  object-fit: contain;
+}
 .card {
   padding: 24px 16px;
   border: 1px solid var(--border);
@@ -102,7 +110,7 @@ p {
   border: 1px solid transparent;
   border-radius: 12px;
   background: var(--primary);
-  color: #ffffff;
+  color: var(--on-primary);
   font: inherit;
   font-weight: 600;
   text-decoration: none;

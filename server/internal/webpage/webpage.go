@@ -13,6 +13,8 @@ import (
 	"strings"
 
 	"golang.org/x/text/language"
+
+	"staffnook/server/internal/color"
 )
 
 var (
@@ -37,7 +39,26 @@ type Source struct {
 type View struct {
 	Locale string
 	Title  string
-	Data   any
+	// Brand replaces Staffnook's name, mark and colour, if it is set.
+	Brand *Brand
+	Data  any
+}
+
+// Brand is a company's branding.
+type Brand struct {
+	Name         string
+	PrimaryColor string
+	// LogoURL is empty if the company has no logo.
+	LogoURL string
+}
+
+// buildStyle returns the rule that recolours the layout. The database allows only #RRGGBB as PrimaryColor.
+func (b *Brand) buildStyle() (string, error) {
+	if b == nil {
+		return "", nil
+	}
+	textColor, err := color.SelectTextColor(b.PrimaryColor)
+	return ":root{--primary:" + b.PrimaryColor + ";--on-primary:" + textColor + ";--primary-text:var(--text)}", err
 }
 
 // Page is a parsed Source.
@@ -59,7 +80,6 @@ func MustParse(source Source) *Page {
 		script:   template.JS(source.Script), //nolint:gosec // Embedded at build time.
 		policy: strings.Join([]string{
 			"default-src 'none'",
-			"style-src " + formatHashSource(style),
 			"script-src " + formatHashSource(source.Script),
 			"img-src 'self' data:",
 			"connect-src 'self'",
@@ -72,13 +92,18 @@ func MustParse(source Source) *Page {
 
 // Render writes the page with the given status. It writes nothing if the template fails.
 func (p *Page) Render(w http.ResponseWriter, status int, view View) error {
+	brandStyle, err := view.Brand.buildStyle()
+	if err != nil {
+		return fmt.Errorf("render page %q: %w", view.Title, err)
+	}
+	style := p.style + template.CSS(brandStyle) //nolint:gosec // Built from two hexadecimal colours.
 	var document bytes.Buffer
-	if err := p.template.Execute(&document, map[string]any{"View": view, "Style": p.style, "Script": p.script}); err != nil {
+	if err := p.template.Execute(&document, map[string]any{"View": view, "Style": style, "Script": p.script}); err != nil {
 		return fmt.Errorf("render page %q: %w", view.Title, err)
 	}
 	header := w.Header()
 	header.Set("Content-Type", "text/html; charset=utf-8")
-	header.Set("Content-Security-Policy", p.policy)
+	header.Set("Content-Security-Policy", "style-src "+formatHashSource(string(style))+"; "+p.policy)
 	header.Set("Cache-Control", "no-store")
 	header.Set("Referrer-Policy", "no-referrer")
 	header.Set("X-Content-Type-Options", "nosniff")

@@ -1,7 +1,9 @@
 // Shared components that need a context or the platform.
+export { ChooseFiles } from './ChooseFiles';
 export { ConnectionBanner } from './ConnectionBanner';
 export { DateField, FormDateField } from './DateField';
 export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard';
+export { InAppBrowser, WebPageSkeleton } from './InAppBrowser';
 export { NotFoundState } from './NotFoundState';
 export { FormPickerField, PickerField } from './PickerField';
 export { PrivateScreen, useIsAppActive } from './PrivateScreen';

@@ -1,6 +1,7 @@
 // Every route of the app. See "Add a screen" in docs/app.md for the fields of a route.
 import { NotFoundScreen } from '../../screens/NotFoundScreen';
 import { PdfViewerScreen } from '../../screens/shared/PdfViewerScreen';
+import { UploadPageScreen } from '../../screens/shared/UploadPageScreen';
 import { adminRoutes } from './adminRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
@@ -13,6 +14,7 @@ export const signedInRoutes = [
   ...homeRoutes,
   { name: 'NotFound', getComponent: () => NotFoundScreen, path: '*' },
   { name: 'PdfViewer', getComponent: () => PdfViewerScreen },
+  { name: 'UploadPage', getComponent: () => UploadPageScreen, roles: ['hr_admin'] },
   ...profileRoutes,
   ...leaveRoutes,
   ...approvalsRoutes,
