@@ -137,6 +137,11 @@ components:
         decisionReason: { type: string }
         decidedAt: { type: string, format: date-time }
         cancelledAt: { type: string, format: date-time }
+        cancellationReason: { type: string, description: Present if an HR admin cancelled it. }
+        isRecorded:
+          type: boolean
+          description: An HR admin, `decidedBy`, entered it as approved, for `decisionReason`.
+          x-go-type-skip-optional-pointer: true
         createdAt: { type: string, format: date-time }
     LeaveBalance:
       type: object
@@ -183,6 +188,7 @@ components:
         balance: { $ref: '#/components/schemas/LeaveBalance' }
         returnDate: { type: string, format: date }
         canCancel: { type: boolean }
+        cancelledByName: { type: string, description: The HR admin who cancelled it. }
         today: { type: string, format: date }
     PublicHoliday:
       type: object

@@ -1,6 +1,7 @@
 package app
 
 import (
+	"staffnook/server/internal/allowance"
 	"staffnook/server/internal/applink"
 	"staffnook/server/internal/approval"
 	"staffnook/server/internal/auth"
@@ -19,19 +20,20 @@ import (
 
 // The aliases give each embedded Handler a distinct field name.
 type (
-	authHandler     = auth.Handler
-	profileHandler  = profile.Handler
-	employeeHandler = employee.Handler
-	companyHandler  = company.Handler
-	setupHandler    = setup.Handler
-	healthHandler   = health.Handler
-	homeHandler     = home.Handler
-	leaveHandler    = leave.Handler
-	holidayHandler  = holiday.Handler
-	approvalHandler = approval.Handler
-	expenseHandler  = expense.Handler
-	filesHandler    = files.Handler
-	uploadHandler   = uploadpage.Handler
+	authHandler      = auth.Handler
+	profileHandler   = profile.Handler
+	employeeHandler  = employee.Handler
+	companyHandler   = company.Handler
+	setupHandler     = setup.Handler
+	healthHandler    = health.Handler
+	homeHandler      = home.Handler
+	leaveHandler     = leave.Handler
+	allowanceHandler = allowance.Handler
+	holidayHandler   = holiday.Handler
+	approvalHandler  = approval.Handler
+	expenseHandler   = expense.Handler
+	filesHandler     = files.Handler
+	uploadHandler    = uploadpage.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -44,6 +46,7 @@ type handlers struct {
 	*healthHandler
 	*homeHandler
 	*leaveHandler
+	*allowanceHandler
 	*holidayHandler
 	*approvalHandler
 	*expenseHandler
@@ -57,19 +60,20 @@ func registerFeatures(router *router, deps *dependencies) {
 	deps.pdfViewer.RegisterRoutes(router.registerPublicRoute)
 	deps.uploadPage.RegisterPageRoutes(router.registerPublicRoute)
 	router.registerOperations(handlers{
-		authHandler:     auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
-		profileHandler:  profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
-		employeeHandler: employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employee.Hooks{}),
-		setupHandler:    newSetupHandler(deps),
-		companyHandler:  company.NewHandler(deps.pool, deps.files, deps.publisher),
-		healthHandler:   health.NewHandler(deps.listHealthChecks()),
-		homeHandler:     home.NewHandler(deps.pool),
-		leaveHandler:    leave.NewHandler(deps.pool, deps.publisher, deps.now),
-		holidayHandler:  holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
-		approvalHandler: approval.NewHandler(deps.pool, deps.publisher, deps.now),
-		expenseHandler:  expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
-		filesHandler:    files.NewHandler(deps.files),
-		uploadHandler:   deps.uploadPage,
+		authHandler:      auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
+		profileHandler:   profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
+		employeeHandler:  employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employee.Hooks{}),
+		setupHandler:     newSetupHandler(deps),
+		companyHandler:   company.NewHandler(deps.pool, deps.files, deps.publisher),
+		healthHandler:    health.NewHandler(deps.listHealthChecks()),
+		homeHandler:      home.NewHandler(deps.pool),
+		leaveHandler:     leave.NewHandler(deps.pool, deps.publisher, deps.now),
+		holidayHandler:   holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
+		allowanceHandler: allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
+		approvalHandler:  approval.NewHandler(deps.pool, deps.publisher, deps.now),
+		expenseHandler:   expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
+		filesHandler:     files.NewHandler(deps.files),
+		uploadHandler:    deps.uploadPage,
 	})
 }
 

@@ -33,13 +33,7 @@ func (h *Handler) ListEmployees(ctx context.Context, request api.ListEmployeesRe
 	if params.Status != nil {
 		filter = *params.Status
 	}
-	rows, err := h.listRows(ctx, companyID, filter, params)
-	if err != nil {
-		return nil, fmt.Errorf("list employees: %w", err)
-	}
-	rows, nextCursor, err := cursor.SplitPage(rows, func(row db.EmployeeSummary) listKey {
-		return listKey{FullName: row.FullName, ID: row.ID}
-	})
+	rows, nextCursor, err := ListPage(ctx, h.queries, companyID, filter, params.Search, params.Cursor)
 	if err != nil {
 		return nil, err
 	}
@@ -58,20 +52,29 @@ func (h *Handler) ListEmployees(ctx context.Context, request api.ListEmployeesRe
 	return list, nil
 }
 
-func (h *Handler) listRows(ctx context.Context, companyID uuid.UUID, filter api.EmployeeFilter, params api.ListEmployeesParams) ([]db.EmployeeSummary, error) {
-	key, err := cursor.Decode(params.Cursor, listKey{})
+// ListPage returns one page of employees by name, and the cursor of the next. search may be nil.
+func ListPage(ctx context.Context, queries *db.Queries, companyID uuid.UUID, filter api.EmployeeFilter, search, encodedCursor *string) ([]db.EmployeeSummary, *string, error) {
+	key, err := cursor.Decode(encodedCursor, listKey{})
 	if err != nil {
-		return nil, err
+		return nil, nil, err
 	}
-	if params.Search == nil {
-		return h.queries.ListEmployees(ctx, db.ListEmployeesParams{
+	var rows []db.EmployeeSummary
+	if search == nil {
+		rows, err = queries.ListEmployees(ctx, db.ListEmployeesParams{
 			CompanyID: companyID, Statuses: statusesByFilter[filter],
 			CursorName: key.FullName, CursorID: key.ID, RowLimit: cursor.QueryLimit,
 		})
+	} else {
+		rows, err = queries.SearchEmployees(ctx, db.SearchEmployeesParams{
+			CompanyID: companyID, Statuses: statusesByFilter[filter], Search: *search,
+			CursorName: key.FullName, CursorID: key.ID, RowLimit: cursor.QueryLimit,
+		})
 	}
-	return h.queries.SearchEmployees(ctx, db.SearchEmployeesParams{
-		CompanyID: companyID, Statuses: statusesByFilter[filter], Search: *params.Search,
-		CursorName: key.FullName, CursorID: key.ID, RowLimit: cursor.QueryLimit,
+	if err != nil {
+		return nil, nil, fmt.Errorf("list employees: %w", err)
+	}
+	return cursor.SplitPage(rows, func(row db.EmployeeSummary) listKey {
+		return listKey{FullName: row.FullName, ID: row.ID}
 	})
 }
 

@@ -73,3 +73,8 @@ func ValidatePeriod(period Period, schedule Schedule, leaveYearStartMonth time.M
 func ToDays(halfDays int32) float64 {
 	return float64(halfDays) / 2
 }
+
+// ToHalfDays is the inverse of ToDays. days must be a multiple of 0.5.
+func ToHalfDays(days float64) int32 {
+	return int32(days * 2)
+}

@@ -18,25 +18,32 @@ import (
 // GetLeavePlanner returns what the app needs to preview a request in the previous, current or next leave year.
 func (h *Handler) GetLeavePlanner(ctx context.Context, _ api.GetLeavePlannerRequestObject) (api.GetLeavePlannerResponseObject, error) {
 	principal := access.GetPrincipal(ctx)
+	planner, err := LoadPlanner(ctx, h.queries, principal, principal.EmployeeID)
+	return api.GetLeavePlanner200JSONResponse(planner), err
+}
+
+// LoadPlanner returns the planner of an employee of principal's company. The caller checks access.
+func LoadPlanner(ctx context.Context, queries *db.Queries, principal *access.Principal, employeeID uuid.UUID) (api.LeavePlanner, error) {
 	currentYear := FindYear(principal.Today, principal.LeaveYearStartMonth)
 	previousYear, nextYear := currentYear.AddYears(-1), currentYear.AddYears(1)
 
-	row, err := h.queries.GetLeavePlanner(ctx, db.GetLeavePlannerParams{
-		EmployeeID: principal.EmployeeID,
+	row, err := queries.GetLeavePlanner(ctx, db.GetLeavePlannerParams{
+		CompanyID:  principal.CompanyID,
+		EmployeeID: employeeID,
 		Today:      principal.Today,
 		YearStarts: []time.Time{previousYear.Start, currentYear.Start, nextYear.Start},
 		FirstDate:  previousYear.Start,
 		LastDate:   nextYear.End,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("get leave planner: %w", err)
+		return api.LeavePlanner{}, fmt.Errorf("get leave planner: %w", err)
 	}
-	requests, err := h.listPlannedLeave(ctx, principal.EmployeeID, previousYear.Start)
+	requests, err := listPlannedLeave(ctx, queries, employeeID, previousYear.Start)
 	if err != nil {
-		return nil, err
+		return api.LeavePlanner{}, err
 	}
 
-	planner := api.GetLeavePlanner200JSONResponse{
+	planner := api.LeavePlanner{
 		Today:               dates.ToAPI(principal.Today),
 		WorkingDays:         row.WorkingDays,
 		LeaveYearStartMonth: int(principal.LeaveYearStartMonth),
@@ -49,13 +56,13 @@ func (h *Handler) GetLeavePlanner(ctx context.Context, _ api.GetLeavePlannerRequ
 		json.Unmarshal(row.Balances, &planner.Balances),
 		json.Unmarshal(row.ColleaguesAway, &planner.ColleaguesAway),
 	); err != nil {
-		return nil, fmt.Errorf("decode leave planner: %w", err)
+		return api.LeavePlanner{}, fmt.Errorf("decode leave planner: %w", err)
 	}
 	return planner, nil
 }
 
-func (h *Handler) listPlannedLeave(ctx context.Context, employeeID uuid.UUID, firstDate time.Time) ([]api.PlannedLeave, error) {
-	rows, err := h.queries.ListPlannedLeave(ctx, db.ListPlannedLeaveParams{EmployeeID: employeeID, FirstDate: firstDate})
+func listPlannedLeave(ctx context.Context, queries *db.Queries, employeeID uuid.UUID, firstDate time.Time) ([]api.PlannedLeave, error) {
+	rows, err := queries.ListPlannedLeave(ctx, db.ListPlannedLeaveParams{EmployeeID: employeeID, FirstDate: firstDate})
 	if err != nil {
 		return nil, fmt.Errorf("list planned leave: %w", err)
 	}

@@ -39,11 +39,12 @@ func (h *Handler) GetLeaveRequest(ctx context.Context, request api.GetLeaveReque
 	}
 
 	detail := api.GetLeaveRequest200JSONResponse{
-		Request:    ToAPIRequest(stored, row.DecidedByName),
-		Employee:   api.EmployeeRef{ID: stored.EmployeeID, FullName: row.EmployeeName},
-		ReturnDate: dates.ToAPI(row.ReturnDate),
-		CanCancel:  isOwner && slices.Contains(listCancellableStatuses(stored.StartDate, principal.Today), string(stored.Status)),
-		Today:      dates.ToAPI(principal.Today),
+		Request:         ToAPIRequest(stored, row.DecidedByName),
+		Employee:        api.EmployeeRef{ID: stored.EmployeeID, FullName: row.EmployeeName},
+		ReturnDate:      dates.ToAPI(row.ReturnDate),
+		CanCancel:       isOwner && slices.Contains(listCancellableStatuses(stored.StartDate, principal.Today), string(stored.Status)),
+		CancelledByName: row.CancelledByName,
+		Today:           dates.ToAPI(principal.Today),
 	}
 	if row.ApproverID != nil {
 		detail.Approver = &api.EmployeeRef{ID: *row.ApproverID, FullName: *row.ApproverName}
@@ -93,21 +94,23 @@ func listCancellableStatuses(startDate, today time.Time) []string {
 // ToAPIRequest converts a stored request for a response.
 func ToAPIRequest(request db.LeaveRequest, decidedByName *string) api.LeaveRequest {
 	return api.LeaveRequest{
-		ID:             request.ID,
-		EmployeeID:     request.EmployeeID,
-		ClientID:       request.ClientID,
-		StartDate:      dates.ToAPI(request.StartDate),
-		EndDate:        dates.ToAPI(request.EndDate),
-		HalfStart:      request.HalfStart,
-		HalfEnd:        request.HalfEnd,
-		Days:           ToDays(request.HalfDays),
-		Note:           request.Note,
-		Status:         api.LeaveStatus(request.Status),
-		DecidedBy:      request.DecidedBy,
-		DecidedByName:  decidedByName,
-		DecisionReason: request.DecisionReason,
-		DecidedAt:      request.DecidedAt,
-		CancelledAt:    request.CancelledAt,
-		CreatedAt:      request.CreatedAt,
+		ID:                 request.ID,
+		EmployeeID:         request.EmployeeID,
+		ClientID:           request.ClientID,
+		StartDate:          dates.ToAPI(request.StartDate),
+		EndDate:            dates.ToAPI(request.EndDate),
+		HalfStart:          request.HalfStart,
+		HalfEnd:            request.HalfEnd,
+		Days:               ToDays(request.HalfDays),
+		Note:               request.Note,
+		Status:             api.LeaveStatus(request.Status),
+		DecidedBy:          request.DecidedBy,
+		DecidedByName:      decidedByName,
+		DecisionReason:     request.DecisionReason,
+		DecidedAt:          request.DecidedAt,
+		CancelledAt:        request.CancelledAt,
+		CancellationReason: request.CancellationReason,
+		IsRecorded:         request.IsRecorded,
+		CreatedAt:          request.CreatedAt,
 	}
 }

@@ -37,6 +37,7 @@ WHERE r.company_id = @company_id AND r.id = @id;
 SELECT sqlc.embed(r),
        e.full_name AS employee_name,
        decider.full_name AS decided_by_name,
+       canceller.full_name AS cancelled_by_name,
        approver.id AS approver_id,
        approver.full_name AS approver_name,
        leave_return_date(e, upper(leave_period(r.start_date, r.end_date, r.half_start, r.half_end)))::date AS return_date,
@@ -46,6 +47,7 @@ SELECT sqlc.embed(r),
 FROM leave_requests r
 JOIN employees e ON e.id = r.employee_id
 LEFT JOIN employees decider ON decider.id = r.decided_by
+LEFT JOIN employees canceller ON canceller.id = r.cancelled_by
 LEFT JOIN employees approver ON approver.id = e.manager_id AND approver.id = ANY (approver_ids(e.id))
 WHERE r.company_id = @company_id AND r.id = @id;
 
@@ -79,7 +81,7 @@ SELECT e.working_days, e.start_date, e.end_date,
        ))::json AS balances,
        colleagues_away_json(e, @today::date, @last_date::date, 500, false)::json AS colleagues_away
 FROM employees e
-WHERE e.id = @employee_id;
+WHERE e.company_id = @company_id AND e.id = @employee_id;
 
 -- name: ListPlannedLeave :many
 SELECT id, client_id, start_date, end_date, half_start, half_end, status

@@ -1,0 +1,77 @@
+package allowance
+
+import (
+	"context"
+	"fmt"
+
+	"staffnook/server/internal/access"
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/apperror"
+	"staffnook/server/internal/leave"
+)
+
+// SetAllowancesInBulk sets entitled days by a rule, and keeps carried days.
+func (h *Handler) SetAllowancesInBulk(ctx context.Context, request api.SetAllowancesInBulkRequestObject) (api.SetAllowancesInBulkResponseObject, error) {
+	input, year := *request.Body, resolveYear(access.GetPrincipal(ctx), request.Params.YearStart)
+	details := map[string]string{"rule": string(input.Rule)}
+	if input.Rule != api.BulkAllowanceRulePreviousYear {
+		if input.EntitledDays == nil {
+			return nil, apperror.InvalidFields(map[string]string{"entitledDays": "required"})
+		}
+		details["entitledDays"] = formatDays(*input.EntitledDays)
+	}
+	if input.Rule == api.BulkAllowanceRuleMatching && input.CurrentDays == nil {
+		return nil, apperror.InvalidFields(map[string]string{"currentDays": "required"})
+	}
+
+	changes, err := h.runBulkChange(ctx, bulkChange{
+		year: year, isPreview: request.Params.Preview, action: "allowance.bulk_changed", details: details,
+		calculate: func(current yearAllowance, previous *yearAllowance) (int32, int32) {
+			return calculateEntitledHalfDays(input, year, current, previous), current.CarriedHalfDays
+		},
+	})
+	return api.SetAllowancesInBulk200JSONResponse(changes), err
+}
+
+func calculateEntitledHalfDays(input api.BulkAllowanceInput, year leave.Year, current yearAllowance, previous *yearAllowance) int32 {
+	switch input.Rule {
+	case api.BulkAllowanceRuleEveryone, api.BulkAllowanceRuleJoiners:
+		if input.Rule == api.BulkAllowanceRuleEveryone || !current.StartDate.Before(year.Start) {
+			return leave.CalculateProRataHalfDays(leave.ToHalfDays(*input.EntitledDays), year, current.StartDate, current.EndDate)
+		}
+	case api.BulkAllowanceRuleMatching:
+		if current.EntitledHalfDays == leave.ToHalfDays(*input.CurrentDays) {
+			return leave.ToHalfDays(*input.EntitledDays)
+		}
+	case api.BulkAllowanceRulePreviousYear:
+		// A joiner's figure was pro rata, and would be too low for a whole year.
+		if previous != nil && !current.StartDate.After(year.AddYears(-1).Start) {
+			return previous.EntitledHalfDays
+		}
+	}
+	return current.EntitledHalfDays
+}
+
+// CarryOverAllowances carries from the previous leave year only: the days of a year that has not ended
+// could be carried and then still be taken. It replaces carried days instead of adding to them.
+func (h *Handler) CarryOverAllowances(ctx context.Context, request api.CarryOverAllowancesRequestObject) (api.CarryOverAllowancesResponseObject, error) {
+	principal := access.GetPrincipal(ctx)
+	limitHalfDays, err := h.queries.GetCarryOverLimit(ctx, principal.CompanyID)
+	if err != nil {
+		return nil, fmt.Errorf("get carry-over limit: %w", err)
+	}
+	limitDays := leave.ToDays(limitHalfDays)
+
+	changes, err := h.runBulkChange(ctx, bulkChange{
+		year: resolveYear(principal, nil), isPreview: request.Params.Preview,
+		action: "allowance.carried_over", details: map[string]string{"limitDays": formatDays(limitDays)},
+		calculate: func(current yearAllowance, previous *yearAllowance) (int32, int32) {
+			if previous == nil {
+				return current.EntitledHalfDays, current.CarriedHalfDays
+			}
+			return current.EntitledHalfDays, min(max(previous.RemainingHalfDays, 0), limitHalfDays)
+		},
+	})
+	changes.LimitDays = &limitDays
+	return api.CarryOverAllowances200JSONResponse(changes), err
+}

@@ -1,0 +1,62 @@
+-- name: GetLeaveBalances :one
+SELECT array_to_json(ARRAY(
+    SELECT leave_balance_json(@company_id::uuid, listed.id, @year_start::date, @today::date)
+    FROM unnest(@employee_ids::uuid[]) WITH ORDINALITY AS listed (id, index)
+    ORDER BY listed.index
+))::json;
+
+-- name: GetEmployeeAllowance :one
+SELECT e.full_name, e.start_date, e.end_date, c.default_entitled_half_days,
+       leave_balance_json(e.company_id, e.id, @year_start::date, @today::date)::json AS balance
+FROM employees e
+JOIN companies c ON c.id = e.company_id
+WHERE e.company_id = @company_id AND e.id = @id;
+
+-- name: SetAllowances :exec
+INSERT INTO leave_allowances (company_id, year_start, employee_id, entitled_half_days, carried_half_days)
+SELECT @company_id::uuid, @year_start::date,
+       unnest(@employee_ids::uuid[]), unnest(@entitled_half_days::integer[]), unnest(@carried_half_days::integer[])
+ON CONFLICT (employee_id, year_start) DO UPDATE
+SET entitled_half_days = excluded.entitled_half_days, carried_half_days = excluded.carried_half_days;
+
+-- name: LockCurrentEmployees :exec
+SELECT id FROM employees WHERE company_id = @company_id AND status <> 'left' ORDER BY id FOR NO KEY UPDATE;
+
+-- name: ListYearAllowances :many
+-- Everyone who is employed on at least one date of the leave year.
+SELECT e.id, e.full_name, e.email, e.employee_number, e.status, e.start_date, e.end_date,
+       b.entitled_half_days::integer AS entitled_half_days,
+       b.carried_half_days::integer AS carried_half_days,
+       b.taken_half_days::integer AS taken_half_days,
+       b.booked_half_days::integer AS booked_half_days,
+       b.pending_half_days::integer AS pending_half_days,
+       b.remaining_half_days::integer AS remaining_half_days
+FROM employees e, LATERAL leave_balance(e.company_id, e.id, @year_start::date, @today::date) b
+WHERE e.company_id = @company_id AND e.start_date <= @year_end::date
+  AND (e.end_date IS NULL OR e.end_date >= @year_start::date)
+ORDER BY e.full_name COLLATE "und-x-icu", e.id;
+
+-- name: GetCarryOverLimit :one
+SELECT carry_over_limit_half_days FROM companies WHERE id = @company_id;
+
+-- name: ApproveRecordedLeave :one
+UPDATE leave_requests
+SET status = 'approved', is_recorded = true, decided_by = @decided_by::uuid, decision_reason = @reason::text, decided_at = created_at
+WHERE company_id = @company_id AND id = @id
+RETURNING *;
+
+-- name: CancelLeaveOnBehalf :one
+UPDATE leave_requests r
+SET status = 'cancelled', cancelled_at = @cancelled_at::timestamptz, cancelled_by = @cancelled_by::uuid,
+    cancellation_reason = @reason::text
+FROM employees e
+WHERE r.company_id = @company_id AND r.id = @id AND r.status IN ('pending', 'approved') AND e.id = r.employee_id
+RETURNING e.manager_id, r.decided_at;
+
+-- name: ListExportedLeave :many
+SELECT e.employee_number, e.full_name, e.email, r.start_date, r.end_date, r.half_start, r.half_end, r.half_days, r.status
+FROM employees e
+JOIN leave_requests r ON r.employee_id = e.id
+WHERE e.company_id = @company_id AND r.start_date >= @year_start AND r.start_date <= @year_end
+  AND r.status IN ('pending', 'approved')
+ORDER BY e.full_name COLLATE "und-x-icu", e.id, r.start_date, r.half_start;
