@@ -1508,6 +1508,8 @@ components:
           $ref: "#/components/schemas/HomeExpensesSummary"
         approvals:
           $ref: "#/components/schemas/HomeApprovalsSummary"
+        setup:
+          $ref: "#/components/schemas/HomeSetupSummary"
         team:
           $ref: "#/components/schemas/HomeTeamSummary"
     HomeLeaveSummary:

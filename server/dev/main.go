@@ -110,11 +110,12 @@ func runServer() error {
 // The services are always the fakes, so that development never sends real mail.
 func loadSettings(opts options, services *fakeServices) (config.Config, error) {
 	environment := map[string]string{
-		"DATABASE_URL": opts.DatabaseURL,
-		"PUBLIC_URL":   "http://" + net.JoinHostPort(opts.Host, strconv.Itoa(opts.Port)),
-		"TOKEN_SECRET": "development-only-token-secret-0123456789",
-		"LOG_LEVEL":    "warn",
-		"BCRYPT_COST":  "4",
+		"DATABASE_URL":       opts.DatabaseURL,
+		"PUBLIC_URL":         "http://" + net.JoinHostPort(opts.Host, strconv.Itoa(opts.Port)),
+		"TOKEN_SECRET":       "development-only-token-secret-0123456789",
+		"LOG_LEVEL":          "warn",
+		"BCRYPT_COST":        "4",
+		"COMPANY_SETUP_OPEN": "true",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	maps.Copy(environment, services.getEnvironment())

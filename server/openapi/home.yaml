@@ -67,6 +67,7 @@ components:
         leave: { $ref: '#/components/schemas/HomeLeaveSummary' }
         expenses: { $ref: '#/components/schemas/HomeExpensesSummary' }
         approvals: { $ref: '#/components/schemas/HomeApprovalsSummary' }
+        setup: { $ref: '#/components/schemas/HomeSetupSummary' }
         team: { $ref: '#/components/schemas/HomeTeamSummary' }
     HomeLeaveSummary:
       type: object

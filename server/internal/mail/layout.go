@@ -5,6 +5,8 @@ import (
 	htmltemplate "html/template"
 	texttemplate "text/template"
 
+	"github.com/google/uuid"
+
 	"staffnook/server/internal/color"
 )
 
@@ -43,6 +45,7 @@ type layoutData struct {
 	Labels       layoutLabels
 	BrandName    string
 	PrimaryColor string
+	LogoID       *uuid.UUID
 	PublicURL    string
 }
 

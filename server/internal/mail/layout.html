@@ -9,7 +9,10 @@
 <body style="margin:0;padding:24px 16px;background:#F4F5F7;color:#101828;font:15px/22px -apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif">
 <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:520px;table-layout:fixed;overflow-wrap:break-word">
   <tr>
-    <td style="padding:20px 24px;border-radius:12px 12px 0 0;background:{{.PrimaryColor}};color:{{.OnPrimaryColor}};font-size:17px;font-weight:600">{{.BrandName}}</td>
+    <td style="padding:20px 24px;border-radius:12px 12px 0 0;background:{{.PrimaryColor}};color:{{.OnPrimaryColor}};font-size:17px;font-weight:600">
+      {{- if .LogoID}}<img src="{{print .PublicURL "/logos/" .LogoID}}" alt="" height="36" style="margin-right:12px;border-radius:8px;background:#FFFFFF;vertical-align:middle">{{end -}}
+      {{.BrandName -}}
+    </td>
   </tr>
   <tr>
     <td style="padding:28px 24px;border:1px solid #E4E7EC;border-top:0;border-radius:0 0 12px 12px;background:#FFFFFF">

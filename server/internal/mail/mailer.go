@@ -140,6 +140,7 @@ func (m *Mailer) deliverMail(ctx context.Context, claimed db.ClaimMailRow) error
 		Labels:       selectLabels(delivery.Locale),
 		BrandName:    delivery.CompanyName,
 		PrimaryColor: cmp.Or(claimed.PrimaryColor, defaultPrimaryColor),
+		LogoID:       claimed.LogoID,
 		PublicURL:    m.publicURL,
 	})
 }

@@ -3,7 +3,8 @@ SELECT sqlc.embed(e), c.leave_year_start_month
 FROM employees e
 JOIN companies c ON c.id = e.company_id
 WHERE e.company_id = @company_id AND e.id = @id
-FOR NO KEY UPDATE OF e;
+-- The company's settings cannot change until the booking has committed.
+FOR KEY SHARE OF c FOR NO KEY UPDATE OF e;
 
 -- name: ListPublicHolidayDates :many
 SELECT date FROM public_holidays

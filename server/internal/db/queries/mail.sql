@@ -34,7 +34,8 @@ SELECT claimed.id, claimed.kind, claimed.params, claimed.attempt_count,
        coalesce(employees.full_name, '')::text AS recipient_name,
        coalesce(employees.status = 'left', false)::boolean AS has_left,
        coalesce(companies.name, '')::text AS company_name,
-       coalesce(companies.primary_color, '')::text AS primary_color
+       coalesce(companies.primary_color, '')::text AS primary_color,
+       companies.logo_id
 FROM claimed
 LEFT JOIN employees ON employees.id = claimed.employee_id
 LEFT JOIN companies ON companies.id = employees.company_id;
