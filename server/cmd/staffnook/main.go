@@ -73,5 +73,14 @@ func runServer(ctx context.Context, environment map[string]string) error {
 		return err
 	}
 	logger.InfoContext(ctx, "server started", "port", settings.Port)
-	return instance.Serve(ctx, listener)
+
+	// After a signal the instance keeps serving, until the load balancer has seen its failed health check.
+	serveCtx, stopServing := context.WithCancel(context.WithoutCancel(ctx))
+	defer stopServing()
+	defer context.AfterFunc(ctx, func() {
+		logger.InfoContext(ctx, "server draining", "delay", settings.DrainDelay.String())
+		instance.StartDraining()
+		time.AfterFunc(settings.DrainDelay, stopServing)
+	})()
+	return instance.Serve(serveCtx, listener)
 }

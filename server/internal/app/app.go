@@ -40,7 +40,7 @@ func New(ctx context.Context, settings config.Config, logger *slog.Logger, now f
 	if err != nil {
 		return nil, err
 	}
-	router := newRouter(operations, deps.authenticator, logger)
+	router := newRouter(operations, deps.authenticator, logger, deps.metrics)
 	registerFeatures(router, deps)
 	return &App{dependencies: deps, handler: ratelimit.WithClientAddress(settings.TrustedProxies, router)}, nil
 }
@@ -48,6 +48,11 @@ func New(ctx context.Context, settings config.Config, logger *slog.Logger, now f
 // RunJob runs a periodic job to completion, outside its schedule.
 func (a *App) RunJob(ctx context.Context, name string) error {
 	return a.dependencies.runner.RunNow(ctx, name)
+}
+
+// StartDraining fails both health checks from now on, while every other route keeps working.
+func (a *App) StartDraining() {
+	a.dependencies.isDraining.Store(true)
 }
 
 // Serve handles requests on listener and runs the workers until ctx is cancelled or one of them fails.

@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -16,6 +17,7 @@ import (
 	"staffnook/server/internal/health"
 	"staffnook/server/internal/jobs"
 	"staffnook/server/internal/mail"
+	"staffnook/server/internal/metrics"
 	"staffnook/server/internal/pdf"
 	"staffnook/server/internal/pdfviewer"
 	"staffnook/server/internal/postgres"
@@ -44,6 +46,8 @@ type dependencies struct {
 	publisher     *events.Publisher
 	hub           *events.Hub
 	uploadPage    *uploadpage.Handler
+	metrics       *metrics.Metrics
+	isDraining    atomic.Bool
 }
 
 // worker runs in the background, and returns nil once its context is cancelled.
@@ -74,6 +78,7 @@ func openDependencies(ctx context.Context, settings config.Config, logger *slog.
 	deps.pdfViewer = pdfviewer.NewViewer(deps.pdfEngine, deps.files, settings, logger, now)
 	deps.publisher = events.NewPublisher(pool, logger)
 	deps.hub = events.NewHub(pool, deps.authenticator, logger, now)
+	deps.metrics = metrics.New(pool, deps.hub.CountConnections)
 	deps.mailer, err = mail.NewMailer(db.New(pool), runner, settings.SMTP, settings.PublicURL)
 	if err != nil {
 		deps.close()
@@ -98,6 +103,9 @@ func (d *dependencies) listWorkers() []worker {
 	workers := []worker{d.hub.Run, d.runner.RunScheduler}
 	if d.settings.WorkersEnabled {
 		workers = append(workers, d.runner.RunWorkers)
+	}
+	if address := d.settings.MetricsAddress; address != "" {
+		workers = append(workers, func(ctx context.Context) error { return d.metrics.Serve(ctx, address) })
 	}
 	return workers
 }

@@ -65,7 +65,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		employeeHandler:  employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employee.Hooks{}),
 		setupHandler:     newSetupHandler(deps),
 		companyHandler:   company.NewHandler(deps.pool, deps.files, deps.publisher),
-		healthHandler:    health.NewHandler(deps.listHealthChecks()),
+		healthHandler:    health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),
 		homeHandler:      home.NewHandler(deps.pool),
 		leaveHandler:     leave.NewHandler(deps.pool, deps.publisher, deps.now),
 		holidayHandler:   holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),

@@ -10,17 +10,19 @@ import (
 	"time"
 )
 
-// logRequests writes the access log. A line has the route pattern, never the path,
+// logRequests writes the access log and the request metrics. A line has the route pattern, never the path,
 // the employee or the IP address, since those could identify an anonymous reporter.
 func (rt *router) logRequests(next http.Handler) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
 		startedAt := time.Now()
 		recorder := &statusRecorder{ResponseWriter: w, status: http.StatusOK}
 		next.ServeHTTP(recorder, r)
+		duration := time.Since(startedAt)
+		rt.metrics.ObserveRequest(r.Pattern, recorder.status, duration)
 		rt.logger.LogAttrs(r.Context(), slog.LevelInfo, "request",
 			slog.String("route", r.Pattern),
 			slog.Int("status", recorder.status),
-			slog.Float64("durationMs", float64(time.Since(startedAt).Microseconds())/1000),
+			slog.Float64("durationMs", float64(duration.Microseconds())/1000),
 		)
 	}
 }

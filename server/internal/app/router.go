@@ -11,6 +11,7 @@ import (
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apperror"
+	"staffnook/server/internal/metrics"
 	"staffnook/server/internal/spec"
 )
 
@@ -23,10 +24,11 @@ type router struct {
 	operations    map[string]*spec.Operation
 	authenticator *access.Authenticator
 	logger        *slog.Logger
+	metrics       *metrics.Metrics
 }
 
-func newRouter(operations map[string]*spec.Operation, authenticator *access.Authenticator, logger *slog.Logger) *router {
-	rt := &router{mux: http.NewServeMux(), operations: operations, authenticator: authenticator, logger: logger}
+func newRouter(operations map[string]*spec.Operation, authenticator *access.Authenticator, logger *slog.Logger, requestMetrics *metrics.Metrics) *router {
+	rt := &router{mux: http.NewServeMux(), operations: operations, authenticator: authenticator, logger: logger, metrics: requestMetrics}
 	rt.registerPublicRoute(fallbackPattern, http.HandlerFunc(rt.handleUnknownRoute))
 	return rt
 }

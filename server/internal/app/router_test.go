@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"staffnook/server/internal/metrics"
 	"staffnook/server/internal/spec"
 )
 
@@ -17,7 +18,7 @@ func serveOperation(t *testing.T, properties string, handler http.HandlerFunc) i
 	t.Helper()
 	operations, err := spec.Parse([]byte(`{openapi: 3.0.3, paths: {/items: {get: {` + properties + `}}}}`))
 	require.NoError(t, err)
-	router := newRouter(operations, nil, slog.New(slog.DiscardHandler))
+	router := newRouter(operations, nil, slog.New(slog.DiscardHandler), metrics.New(nil, nil))
 	router.HandleFunc("GET /items", handler)
 
 	recorder := httptest.NewRecorder()
@@ -40,7 +41,7 @@ func TestRouter_Returns500AfterPanic(t *testing.T) {
 }
 
 func TestRouter_RefusesRouteOutsideContract(t *testing.T) {
-	router := newRouter(nil, nil, slog.New(slog.DiscardHandler))
+	router := newRouter(nil, nil, slog.New(slog.DiscardHandler), metrics.New(nil, nil))
 
 	assert.Panics(t, func() { router.HandleFunc("GET /items", http.NotFound) })
 }

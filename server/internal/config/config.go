@@ -7,6 +7,7 @@ import (
 	"net/netip"
 	"net/url"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -21,6 +22,11 @@ type Config struct {
 	TokenSecret string     `env:"TOKEN_SECRET,notEmpty"`
 	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	S3          S3         `envPrefix:"S3_"`
+
+	// MetricsAddress is empty on an instance that serves no metrics.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
+	// DrainDelay is the time that a load balancer gets to notice a stopping instance.
+	DrainDelay time.Duration `env:"DRAIN_DELAY" envDefault:"5s"`
 
 	RedisURL string `env:"REDIS_URL,notEmpty"`
 	// WorkersEnabled is false on an instance that leaves background tasks to the others.

@@ -79,6 +79,11 @@ func (h *Hub) Run(ctx context.Context) error {
 	}
 }
 
+// CountConnections returns the number of open websockets.
+func (h *Hub) CountConnections() int {
+	return len(h.listConnections())
+}
+
 func (h *Hub) addConnection(client *connection) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()

@@ -14,26 +14,35 @@ import (
 
 const checkTimeout = 2 * time.Second
 
+var errDraining = apperror.Unavailable(errors.New("instance is draining"))
+
 // Checks maps a dependency's name to a function that contacts it.
 type Checks map[string]func(context.Context) error
 
 // Handler serves the health operations.
 type Handler struct {
-	checks Checks
+	checks     Checks
+	isDraining func() bool
 }
 
-// NewHandler returns a Handler that is ready when every check passes.
-func NewHandler(checks Checks) *Handler {
-	return &Handler{checks: checks}
+// NewHandler returns a Handler that is ready when every check passes, until isDraining.
+func NewHandler(checks Checks, isDraining func() bool) *Handler {
+	return &Handler{checks: checks, isDraining: isDraining}
 }
 
-// GetHealth reports that the process is running.
+// GetHealth reports that the process is running, and is not about to stop.
 func (h *Handler) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	if h.isDraining() {
+		return nil, errDraining
+	}
 	return api.GetHealth204Response{}, nil
 }
 
 // GetReadiness runs the checks concurrently and names those that fail.
 func (h *Handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
+	if h.isDraining() {
+		return nil, errDraining
+	}
 	ctx, cancel := context.WithTimeout(ctx, checkTimeout)
 	defer cancel()
 

@@ -34,11 +34,21 @@ func TestGetReadiness_NamesStoppedAndFrozenDependencies(t *testing.T) {
 			<-ctx.Done()
 			return ctx.Err()
 		},
-	})
+	}, func() bool { return false })
 
 	_, err := handler.GetReadiness(t.Context(), api.GetReadinessRequestObject{})
 
 	var actual *apperror.Error
 	require.ErrorAs(t, err, &actual)
 	assert.Equal(t, map[string]string{"stopped": "service_unavailable", "frozen": "service_unavailable"}, actual.Fields)
+}
+
+func TestHealthChecks_FailWhileDraining(t *testing.T) {
+	t.Parallel()
+	handler := health.NewHandler(health.Checks{}, func() bool { return true })
+
+	_, healthErr := handler.GetHealth(t.Context(), api.GetHealthRequestObject{})
+	_, readinessErr := handler.GetReadiness(t.Context(), api.GetReadinessRequestObject{})
+
+	assert.Equal(t, []bool{true, true}, []bool{healthErr != nil, readinessErr != nil})
 }
