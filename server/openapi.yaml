@@ -731,6 +731,142 @@ components:
           type: boolean
         hasInvites:
           type: boolean
+    PdfFile:
+      type: object
+      description: A PDF from the upload page.
+      additionalProperties: false
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+    Document:
+      type: object
+      required:
+        - id
+        - title
+        - file
+        - requiresAcknowledgement
+        - publishedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        file:
+          $ref: "#/components/schemas/PdfFile"
+        requiresAcknowledgement:
+          type: boolean
+        publishedAt:
+          type: string
+          format: date-time
+          description: When the PDF was added or last replaced.
+        acknowledgedAt:
+          type: string
+          format: date-time
+          description: Absent once HR asks again.
+    DocumentList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Document"
+    DocumentRef:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+    DocumentInput:
+      type: object
+      additionalProperties: false
+      required:
+        - title
+        - file
+        - requiresAcknowledgement
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        file:
+          $ref: "#/components/schemas/PdfFile"
+        requiresAcknowledgement:
+          type: boolean
+        shouldAskAgain:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: With a new file it voids earlier acknowledgements.
+    DocumentAcknowledgement:
+      type: object
+      additionalProperties: false
+      required:
+        - fileId
+      properties:
+        fileId:
+          type: string
+          format: uuid
+          description: The PDF that the caller was shown.
+    DocumentReader:
+      type: object
+      required:
+        - id
+        - fullName
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        jobTitle:
+          type: string
+        acknowledgedAt:
+          type: string
+          format: date-time
+    DocumentReaderCounts:
+      type: object
+      description: Only on the first page.
+      required:
+        - employeeCount
+        - acknowledgedCount
+      properties:
+        employeeCount:
+          type: integer
+        acknowledgedCount:
+          type: integer
+    DocumentReaderList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentReader"
+        nextCursor:
+          type: string
+        counts:
+          $ref: "#/components/schemas/DocumentReaderCounts"
+    HomeDocumentsSummary:
+      type: object
+      required:
+        - pendingCount
+      properties:
+        pendingCount:
+          type: integer
+          description: Documents that the caller has to acknowledge.
     EmployeeStatus:
       type: string
       enum:
@@ -902,6 +1038,9 @@ components:
         workingDays:
           $ref: "#/components/schemas/WorkingDaysInput"
         holidayCalendarId:
+          type: string
+          format: uuid
+        onboardingTemplateId:
           type: string
           format: uuid
         entitledDays:
@@ -1493,10 +1632,16 @@ components:
       required:
         - approvals
         - expenses
+        - onboarding
+        - documents
       properties:
         approvals:
           type: integer
         expenses:
+          type: integer
+        onboarding:
+          type: integer
+        documents:
           type: integer
     HomeSummary:
       type: object
@@ -1506,6 +1651,10 @@ components:
           $ref: "#/components/schemas/HomeLeaveSummary"
         expenses:
           $ref: "#/components/schemas/HomeExpensesSummary"
+        onboarding:
+          $ref: "#/components/schemas/HomeOnboardingSummary"
+        documents:
+          $ref: "#/components/schemas/HomeDocumentsSummary"
         approvals:
           $ref: "#/components/schemas/HomeApprovalsSummary"
         setup:
@@ -1933,6 +2082,315 @@ components:
           description: From the caller's calendar.
           items:
             $ref: "#/components/schemas/PublicHoliday"
+    OnboardingTaskType:
+      type: string
+      enum:
+        - read
+        - upload
+        - form
+        - acknowledge
+    OnboardingFieldType:
+      type: string
+      enum:
+        - text
+        - date
+        - choice
+        - yes_no
+    OnboardingField:
+      type: object
+      additionalProperties: false
+      required:
+        - label
+        - type
+        - isRequired
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          $ref: "#/components/schemas/OnboardingFieldType"
+        isRequired:
+          type: boolean
+        options:
+          type: array
+          description: Only for a choice.
+          maxItems: 30
+          x-go-type-skip-optional-pointer: true
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+    OnboardingTemplateTask:
+      type: object
+      description: A read or acknowledge task needs a description or a document. Only a form has fields.
+      additionalProperties: false
+      required:
+        - title
+        - type
+        - offsetDays
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          $ref: "#/components/schemas/OnboardingTaskType"
+        offsetDays:
+          type: integer
+          minimum: -90
+          maximum: 730
+          description: Days from the start date to the due date.
+        description:
+          type: string
+          maxLength: 20000
+          x-go-type-skip-optional-pointer: true
+        document:
+          $ref: "#/components/schemas/PdfFile"
+        fields:
+          type: array
+          maxItems: 30
+          x-go-type-skip-optional-pointer: true
+          items:
+            $ref: "#/components/schemas/OnboardingField"
+    OnboardingTemplateInput:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - tasks
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        tasks:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/OnboardingTemplateTask"
+        revision:
+          type: integer
+          minimum: 1
+          maximum: 2000000000
+          description: An update is refused unless this is the stored revision.
+    OnboardingTemplate:
+      type: object
+      required:
+        - id
+        - name
+        - revision
+        - tasks
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        revision:
+          type: integer
+        tasks:
+          type: array
+          items:
+            $ref: "#/components/schemas/OnboardingTemplateTask"
+    OnboardingTemplateSummary:
+      type: object
+      required:
+        - id
+        - name
+        - taskCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        taskCount:
+          type: integer
+    OnboardingTemplateList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OnboardingTemplateSummary"
+    OnboardingAssignment:
+      type: object
+      additionalProperties: false
+      required:
+        - employeeId
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+    OnboardingTask:
+      type: object
+      required:
+        - id
+        - title
+        - type
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        type:
+          $ref: "#/components/schemas/OnboardingTaskType"
+        dueDate:
+          type: string
+          format: date
+        completedAt:
+          type: string
+          format: date-time
+        sendBackReason:
+          type: string
+          description: Present until the task is completed again.
+    OnboardingChecklist:
+      type: object
+      required:
+        - employee
+        - startDate
+        - today
+        - items
+      properties:
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        startDate:
+          type: string
+          format: date
+        today:
+          type: string
+          format: date
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OnboardingTask"
+    OnboardingTaskDetail:
+      type: object
+      required:
+        - task
+        - employee
+        - today
+        - description
+        - fields
+        - answers
+        - photos
+      properties:
+        task:
+          $ref: "#/components/schemas/OnboardingTask"
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        today:
+          type: string
+          format: date
+        description:
+          type: string
+        documentName:
+          type: string
+        fields:
+          type: array
+          items:
+            $ref: "#/components/schemas/OnboardingField"
+        answers:
+          type: array
+          items:
+            type: string
+        photos:
+          type: array
+          items:
+            $ref: "#/components/schemas/OnboardingPhoto"
+    OnboardingPhoto:
+      type: object
+      required:
+        - id
+        - url
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          description: Valid for 5 minutes.
+    OnboardingCompletion:
+      type: object
+      description: A form has one answer for each field, in order. It is empty, text, a YYYY-MM-DD date, an option, `yes` or `no`.
+      additionalProperties: false
+      properties:
+        answers:
+          type: array
+          maxItems: 30
+          x-go-type-skip-optional-pointer: true
+          items:
+            type: string
+            maxLength: 2000
+        photoIds:
+          type: array
+          maxItems: 10
+          uniqueItems: true
+          x-go-type-skip-optional-pointer: true
+          items:
+            type: string
+            format: uuid
+    OnboardingSendBack:
+      type: object
+      additionalProperties: false
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+    OnboardingProgress:
+      type: object
+      required:
+        - employee
+        - startDate
+        - taskCount
+        - doneCount
+        - overdueCount
+      properties:
+        employee:
+          $ref: "#/components/schemas/EmployeeRef"
+        startDate:
+          type: string
+          format: date
+        taskCount:
+          type: integer
+        doneCount:
+          type: integer
+        overdueCount:
+          type: integer
+    OnboardingProgressList:
+      type: object
+      required:
+        - items
+        - today
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OnboardingProgress"
+        nextCursor:
+          type: string
+        today:
+          type: string
+          format: date
+    HomeOnboardingSummary:
+      type: object
+      required:
+        - taskCount
+        - doneCount
+      properties:
+        taskCount:
+          type: integer
+        doneCount:
+          type: integer
     PdfLink:
       type: object
       description: Links to a PDF. They need no token and are valid for 5 minutes.
@@ -2737,6 +3195,146 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/AuditEntryList"
+        default:
+          $ref: "#/components/responses/Error"
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: Lists all documents by title, with the caller's acknowledgements.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: documents
+      responses:
+        "200":
+          description: At most 200 documents.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createDocument
+      summary: Publishes a PDF from the upload page to the whole company.
+      description: Errors are 422 `document_title_taken`, `too_many_documents` and `file_unavailable`.
+      x-roles:
+        - hr_admin
+      x-module: documents
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentInput"
+      responses:
+        "201":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentRef"
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}:
+    put:
+      operationId: updateDocument
+      summary: Renames a document, changes whether it needs acknowledging or replaces its PDF.
+      description: Errors are 422 `document_title_taken` and `file_unavailable`.
+      x-roles:
+        - hr_admin
+      x-module: documents
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentInput"
+      responses:
+        "204":
+          description: The document is changed.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteDocument
+      summary: Deletes a document with its acknowledgements.
+      x-roles:
+        - hr_admin
+      x-module: documents
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The document is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}/pdf-link:
+    get:
+      operationId: getDocumentPdfLink
+      summary: Returns links to a document's PDF.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: documents
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The links.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PdfLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}/acknowledge:
+    post:
+      operationId: acknowledgeDocument
+      summary: Records the caller's acknowledgement. A repeat keeps the first time.
+      description: The error is 409 `document_changed`, if the PDF was replaced or needs no acknowledgement.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: documents
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentAcknowledgement"
+      responses:
+        "204":
+          description: The document is acknowledged.
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}/readers:
+    get:
+      operationId: listDocumentReaders
+      summary: Lists by name the active employees who have, or have not, acknowledged a document.
+      x-roles:
+        - hr_admin
+      x-module: documents
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: hasAcknowledged
+          in: query
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentReaderList"
         default:
           $ref: "#/components/responses/Error"
   /employees:
@@ -3572,6 +4170,276 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/TeamCalendar"
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-tasks:
+    get:
+      operationId: listOnboardingTasks
+      summary: Returns the caller's checklist.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: onboarding
+      responses:
+        "200":
+          description: Every task, by due date.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingChecklist"
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-tasks/{id}:
+    get:
+      operationId: getOnboardingTask
+      summary: Returns a task to its owner or an HR admin.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The task with its content.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingTaskDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteOnboardingTask
+      summary: Removes an open task from a checklist.
+      description: The error is 409 `task_already_done`.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The task is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-tasks/{id}/complete:
+    post:
+      operationId: completeOnboardingTask
+      summary: Completes one of the caller's tasks and records the time.
+      description: Errors are 409 `task_already_done`, and 422 `photo_required`, `file_unavailable` and `validation_failed` with a field such as `answers.0`.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OnboardingCompletion"
+      responses:
+        "204":
+          description: The task is done.
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-tasks/{id}/send-back:
+    post:
+      operationId: sendBackOnboardingTask
+      summary: Reopens a completed task. Its answers and photos are kept for correction.
+      description: The error is 409 `task_not_done`.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OnboardingSendBack"
+      responses:
+        "204":
+          description: The task is open.
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-tasks/{id}/pdf-link:
+    get:
+      operationId: getOnboardingTaskPdfLink
+      summary: Returns links to a task's PDF, to its owner or an HR admin.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The links.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PdfLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-checklists:
+    get:
+      operationId: listOnboardingChecklists
+      summary: Lists the progress of current employees, latest assignment first.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - name: isFinished
+          in: query
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingProgressList"
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-checklists/{id}:
+    get:
+      operationId: getOnboardingChecklist
+      summary: Returns the checklist of the employee with this id.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: Every task, by due date.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingChecklist"
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-templates:
+    get:
+      operationId: listOnboardingTemplates
+      summary: Lists all templates by name.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      responses:
+        "200":
+          description: At most 100 templates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingTemplateList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createOnboardingTemplate
+      summary: Creates a template. It may use the PDFs of another template.
+      description: Errors are 422 `template_name_taken`, `too_many_templates` and `file_unavailable`.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OnboardingTemplateInput"
+      responses:
+        "201":
+          description: The template.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-templates/{id}:
+    get:
+      operationId: getOnboardingTemplate
+      summary: Returns a template with its tasks.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The template.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateOnboardingTemplate
+      summary: Replaces a template. Tasks that are already assigned do not change.
+      description: Errors are 409 `template_changed`, and 422 `template_name_taken` and `file_unavailable`.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OnboardingTemplateInput"
+      responses:
+        "200":
+          description: The template.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteOnboardingTemplate
+      summary: Deletes a template. Tasks that are already assigned stay.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The template is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /onboarding-templates/{id}/assign:
+    post:
+      operationId: assignOnboardingTemplate
+      summary: Copies a template's tasks to an employee's checklist.
+      description: Errors are 409 `template_already_assigned`, and 422 `joiner_unavailable` and `checklist_full`.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OnboardingAssignment"
+      responses:
+        "204":
+          description: The tasks are assigned.
         default:
           $ref: "#/components/responses/Error"
   /me:

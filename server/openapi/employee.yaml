@@ -245,6 +245,7 @@ components:
         employee: { $ref: '#/components/schemas/EmployeeInput' }
         workingDays: { $ref: '#/components/schemas/WorkingDaysInput' }
         holidayCalendarId: { type: string, format: uuid }
+        onboardingTemplateId: { type: string, format: uuid }
         entitledDays: { $ref: '#/components/schemas/AllowanceDaysInput' }
     DepartureInput:
       type: object

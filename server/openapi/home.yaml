@@ -57,15 +57,21 @@ components:
       required:
         - approvals
         - expenses
+        - onboarding
+        - documents
       properties:
         approvals: { type: integer }
         expenses: { type: integer }
+        onboarding: { type: integer }
+        documents: { type: integer }
     HomeSummary:
       type: object
       description: A property is absent when its module is off or the caller's role does not have it.
       properties:
         leave: { $ref: '#/components/schemas/HomeLeaveSummary' }
         expenses: { $ref: '#/components/schemas/HomeExpensesSummary' }
+        onboarding: { $ref: '#/components/schemas/HomeOnboardingSummary' }
+        documents: { $ref: '#/components/schemas/HomeDocumentsSummary' }
         approvals: { $ref: '#/components/schemas/HomeApprovalsSummary' }
         setup: { $ref: '#/components/schemas/HomeSetupSummary' }
         team: { $ref: '#/components/schemas/HomeTeamSummary' }

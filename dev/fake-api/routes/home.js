@@ -74,7 +74,12 @@ export const createHomeRouter = state =>
       },
       company: pickFields(state.company, COMPANY_FIELDS),
       modules: state.company.enabledModules,
-      badges: { approvals: summary.approvals?.leaveCount ?? 0, expenses: 0 },
+      badges: {
+        approvals: summary.approvals?.leaveCount ?? 0,
+        expenses: 0,
+        onboarding: 0,
+        documents: 0,
+      },
       summary,
       away: listAwayPeriods(state, employee, weekStart, addDays(weekStart, 6)),
     });

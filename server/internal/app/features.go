@@ -2,10 +2,12 @@ package app
 
 import (
 	"staffnook/server/internal/allowance"
+	"staffnook/server/internal/api"
 	"staffnook/server/internal/applink"
 	"staffnook/server/internal/approval"
 	"staffnook/server/internal/auth"
 	"staffnook/server/internal/company"
+	"staffnook/server/internal/document"
 	"staffnook/server/internal/employee"
 	"staffnook/server/internal/expense"
 	"staffnook/server/internal/files"
@@ -13,6 +15,7 @@ import (
 	"staffnook/server/internal/holiday"
 	"staffnook/server/internal/home"
 	"staffnook/server/internal/leave"
+	"staffnook/server/internal/onboarding"
 	"staffnook/server/internal/profile"
 	"staffnook/server/internal/setup"
 	"staffnook/server/internal/uploadpage"
@@ -20,20 +23,22 @@ import (
 
 // The aliases give each embedded Handler a distinct field name.
 type (
-	authHandler      = auth.Handler
-	profileHandler   = profile.Handler
-	employeeHandler  = employee.Handler
-	companyHandler   = company.Handler
-	setupHandler     = setup.Handler
-	healthHandler    = health.Handler
-	homeHandler      = home.Handler
-	leaveHandler     = leave.Handler
-	allowanceHandler = allowance.Handler
-	holidayHandler   = holiday.Handler
-	approvalHandler  = approval.Handler
-	expenseHandler   = expense.Handler
-	filesHandler     = files.Handler
-	uploadHandler    = uploadpage.Handler
+	onboardingHandler = onboarding.Handler
+	documentHandler   = document.Handler
+	authHandler       = auth.Handler
+	profileHandler    = profile.Handler
+	employeeHandler   = employee.Handler
+	companyHandler    = company.Handler
+	setupHandler      = setup.Handler
+	healthHandler     = health.Handler
+	homeHandler       = home.Handler
+	leaveHandler      = leave.Handler
+	allowanceHandler  = allowance.Handler
+	holidayHandler    = holiday.Handler
+	approvalHandler   = approval.Handler
+	expenseHandler    = expense.Handler
+	filesHandler      = files.Handler
+	uploadHandler     = uploadpage.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -51,6 +56,8 @@ type handlers struct {
 	*approvalHandler
 	*expenseHandler
 	*filesHandler
+	*onboardingHandler
+	*documentHandler
 	*uploadHandler
 }
 
@@ -59,21 +66,28 @@ func registerFeatures(router *router, deps *dependencies) {
 	router.registerPublicRoute("GET /events", deps.hub)
 	deps.pdfViewer.RegisterRoutes(router.registerPublicRoute)
 	deps.uploadPage.RegisterPageRoutes(router.registerPublicRoute)
+	deps.uploadPage.RegisterPurpose(uploadpage.NewPDFPurpose(onboarding.DocumentPurpose, api.ModuleOnboarding, deps.pdfEngine))
+	deps.uploadPage.RegisterPurpose(uploadpage.NewPDFPurpose(document.FilePurpose, api.ModuleDocuments, deps.pdfEngine))
+	checklists := onboarding.NewHandler(deps.pool, deps.files, deps.pdfViewer, deps.publisher, deps.runner, deps.now)
+	employeeHooks := employee.Hooks{}
+	employeeHooks.AfterInvite = append(employeeHooks.AfterInvite, checklists.AssignAtInvite)
 	router.registerOperations(handlers{
-		authHandler:      auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
-		profileHandler:   profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
-		employeeHandler:  employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employee.Hooks{}),
-		setupHandler:     newSetupHandler(deps),
-		companyHandler:   company.NewHandler(deps.pool, deps.files, deps.publisher),
-		healthHandler:    health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),
-		homeHandler:      home.NewHandler(deps.pool),
-		leaveHandler:     leave.NewHandler(deps.pool, deps.publisher, deps.now),
-		holidayHandler:   holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
-		allowanceHandler: allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
-		approvalHandler:  approval.NewHandler(deps.pool, deps.publisher, deps.now),
-		expenseHandler:   expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
-		filesHandler:     files.NewHandler(deps.files),
-		uploadHandler:    deps.uploadPage,
+		authHandler:       auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
+		profileHandler:    profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
+		employeeHandler:   employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employeeHooks),
+		setupHandler:      newSetupHandler(deps),
+		companyHandler:    company.NewHandler(deps.pool, deps.files, deps.publisher),
+		healthHandler:     health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),
+		homeHandler:       home.NewHandler(deps.pool),
+		leaveHandler:      leave.NewHandler(deps.pool, deps.publisher, deps.now),
+		holidayHandler:    holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
+		allowanceHandler:  allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
+		approvalHandler:   approval.NewHandler(deps.pool, deps.publisher, deps.now),
+		expenseHandler:    expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
+		onboardingHandler: checklists,
+		documentHandler:   document.NewHandler(deps.pool, deps.pdfViewer, deps.publisher, deps.now),
+		filesHandler:      files.NewHandler(deps.files),
+		uploadHandler:     deps.uploadPage,
 	})
 }
 

@@ -73,6 +73,12 @@ func countBadges(summary api.HomeSummary) api.HomeBadges {
 	if summary.Expenses != nil {
 		badges.Expenses = summary.Expenses.RejectedCount
 	}
+	if summary.Onboarding != nil {
+		badges.Onboarding = summary.Onboarding.TaskCount - summary.Onboarding.DoneCount
+	}
+	if summary.Documents != nil {
+		badges.Documents = summary.Documents.PendingCount
+	}
 	return badges
 }
 

@@ -1,0 +1,38 @@
+CREATE TABLE documents (
+    id                       uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    company_id               uuid NOT NULL REFERENCES companies,
+    title                    text NOT NULL,
+    file_id                  uuid NOT NULL UNIQUE REFERENCES files,
+    file_name                text NOT NULL,
+    requires_acknowledgement boolean NOT NULL,
+    -- Rises when HR asks again. Only an acknowledgement of the current version counts.
+    version                  integer NOT NULL DEFAULT 1,
+    -- When the file was added or last replaced.
+    published_at             timestamptz NOT NULL,
+    CONSTRAINT documents_title_key UNIQUE (company_id, title),
+    UNIQUE (company_id, id)
+);
+CREATE INDEX documents_required_idx ON documents (company_id) INCLUDE (id, version) WHERE requires_acknowledgement;
+
+CREATE TABLE document_acknowledgements (
+    company_id      uuid NOT NULL,
+    document_id     uuid NOT NULL,
+    version         integer NOT NULL,
+    employee_id     uuid NOT NULL,
+    acknowledged_at timestamptz NOT NULL,
+    PRIMARY KEY (document_id, version, employee_id),
+    FOREIGN KEY (company_id, document_id) REFERENCES documents (company_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id)
+);
+CREATE INDEX document_acknowledgements_employee_idx ON document_acknowledgements (employee_id);
+
+-- HomeDocumentsSummary
+CREATE FUNCTION home_documents_json(company uuid, employee uuid) RETURNS json LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN json_build_object('pendingCount', count(*))
+    FROM documents d
+    WHERE d.company_id = company AND d.requires_acknowledgement
+      AND NOT EXISTS (SELECT FROM document_acknowledgements a
+                      WHERE a.document_id = d.id AND a.version = d.version AND a.employee_id = employee);
+END
+$$;
