@@ -153,14 +153,16 @@ func (d *deployment) startS3() {
 			"-volume.port=" + findFreePort(d.t), "-filer.port=" + findFreePort(d.t),
 		},
 		environment: []string{"AWS_ACCESS_KEY_ID=" + s3AccessKey, "AWS_SECRET_ACCESS_KEY=" + secretKey},
+		// SeaweedFS answers several seconds before it can store an object.
 		isReady: func() bool {
-			_, err := client.ListBuckets(d.t.Context(), &s3.ListBucketsInput{})
+			_, _ = client.CreateBucket(d.t.Context(), &s3.CreateBucketInput{Bucket: aws.String(bucketName)}) // Fails once it exists.
+			_, err := client.PutObject(d.t.Context(), &s3.PutObjectInput{
+				Bucket: aws.String(bucketName), Key: aws.String("probe"), Body: strings.NewReader(rand.Text() + rand.Text()),
+			})
 			return err == nil
 		},
 	}
 	d.s3.start()
-	_, err := client.CreateBucket(d.t.Context(), &s3.CreateBucketInput{Bucket: aws.String(bucketName)})
-	require.NoError(d.t, err)
 	d.settings = append(d.settings,
 		"S3_ENDPOINT="+endpoint, "S3_BUCKET="+bucketName, "S3_ACCESS_KEY_ID="+s3AccessKey, "S3_SECRET_ACCESS_KEY="+secretKey)
 }
