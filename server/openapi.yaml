@@ -1164,6 +1164,10 @@ components:
           type: string
           format: uuid
           description: A new upload or the claim's current receipt.
+        keepReceipt:
+          description: Keeps the stored claim's receipt, for an app that does not know its id.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
     ExpenseClaim:
       type: object
       required:
@@ -3677,7 +3681,7 @@ paths:
           $ref: "#/components/responses/Error"
   /expenses/{id}/withdraw:
     post:
-      operationId: withdrawExpenseClaim
+      operationId: withdrawClaim
       summary: Turns the caller's submitted claim into a draft.
       description: Refuses with 409 `claim_not_editable` once the claim is decided.
       x-roles:

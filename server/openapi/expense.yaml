@@ -79,7 +79,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /expenses/{id}/withdraw:
     post:
-      operationId: withdrawExpenseClaim
+      operationId: withdrawClaim
       summary: Turns the caller's submitted claim into a draft.
       description: >-
         Refuses with 409 `claim_not_editable` once the claim is decided.
@@ -176,6 +176,10 @@ components:
         description: { type: string, maxLength: 2000, x-go-type-skip-optional-pointer: true }
         receiptId:
           { type: string, format: uuid, description: A new upload or the claim's current receipt. }
+        keepReceipt:
+          description: Keeps the stored claim's receipt, for an app that does not know its id.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
     ExpenseClaim:
       type: object
       required: [id, employeeId, clientId, status, date, currency, isDuplicate, updatedAt]

@@ -17,6 +17,14 @@ export const MODULES = [
     requires: ['leave'],
   },
   {
+    key: 'expenses',
+    icon: 'receipt-text-outline',
+    route: 'Expenses',
+    roles: ALL_ROLES,
+    requires: ['expenses'],
+    badge: 'expenses',
+  },
+  {
     key: 'approvals',
     icon: 'check-decagram-outline',
     route: 'Approvals',

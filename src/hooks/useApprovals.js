@@ -2,7 +2,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../context/SessionContext';
-import { decideApproval, getApproval, listApprovals } from '../services/approval.service';
+import {
+  approveRequests,
+  decideApproval,
+  getApproval,
+  listApprovals,
+} from '../services/approval.service';
 import { useListedDetailQuery } from './useListedDetailQuery';
 import { usePagedQuery } from './useScreenQuery';
 
@@ -35,11 +40,19 @@ export const useApproval = id => {
   });
 };
 
-const removeItem = (list, id) =>
-  list && {
-    ...list,
-    pages: list.pages.map(page => ({ ...page, items: page.items.filter(item => item.id !== id) })),
-  };
+// The cards leave the list now, so that they cannot be opened again while the list is refetched.
+const removePendingItems = (queryClient, ids) =>
+  queryClient.setQueriesData(
+    { queryKey: [...LIST_KEY, { state: 'pending' }] },
+    list =>
+      list && {
+        ...list,
+        pages: list.pages.map(page => ({
+          ...page,
+          items: page.items.filter(item => !ids.includes(item.id)),
+        })),
+      },
+  );
 
 /** `topic` is the query topic of the request's own module, which a decision also changes. */
 export const useDecideApproval = (id, topic) => {
@@ -47,12 +60,25 @@ export const useDecideApproval = (id, topic) => {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: decision => decideApproval(api, id, decision),
-    // The card leaves the list now, so that it cannot be opened again while the list is refetched.
-    onSuccess: () => {
-      queryClient.setQueriesData({ queryKey: [...LIST_KEY, { state: 'pending' }] }, list =>
-        removeItem(list, id),
-      );
-    },
+    onSuccess: () => removePendingItems(queryClient, [id]),
+    meta: { invalidates: [APPROVALS_TOPIC, topic] },
+  });
+};
+
+export const useApproveRequests = topic => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: approvals =>
+      approveRequests(
+        api,
+        approvals.map(({ id, version }) => ({ id, version })),
+      ),
+    onSuccess: ({ items }) =>
+      removePendingItems(
+        queryClient,
+        items.filter(item => !item.errorCode).map(item => item.id),
+      ),
     meta: { invalidates: [APPROVALS_TOPIC, topic] },
   });
 };

@@ -2,6 +2,7 @@
 // describes the stored format.
 import uuid from 'react-native-uuid';
 
+import { ApiError } from '../services/ApiError';
 import { createItemAttempt } from './attempt';
 import { createRecordStore } from './recordStore';
 import { createSender } from './sender';
@@ -53,10 +54,17 @@ export const createOutbox = ({ employeeId, platform, isOnline, onError, ...attem
 
   const discardItem = async id => deletePhoto(await store.updateRecord(id, () => undefined));
 
+  // A restored draft can name a photo that the system has deleted since.
+  const copyPhoto = photoUri =>
+    files.copyToDocuments(photoUri).catch(error => {
+      onError(error);
+      throw new ApiError({ code: 'file_unavailable' });
+    });
+
   // The system can empty the cache directory at any time, so the item keeps its own copy.
   const storePhoto = async (photoUri, item) => {
     const isStored = item?.photoName && photoUri === files.getDocumentUri(item.photoName);
-    return isStored ? item.photoName : photoUri && files.copyToDocuments(photoUri);
+    return isStored ? item.photoName : photoUri && copyPhoto(photoUri);
   };
 
   /**

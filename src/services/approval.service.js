@@ -13,3 +13,9 @@ export const getApproval = (api, id) => api.get(`/approvals/${id}`);
  * @returns {Promise<Schemas['ApprovalResult']>}
  */
 export const decideApproval = (api, id, decision) => api.post(`/approvals/${id}/decide`, decision);
+
+/**
+ * @param {Schemas['ApprovalReference'][]} items
+ * @returns {Promise<Schemas['ApprovalBatchResult']>}
+ */
+export const approveRequests = (api, items) => api.post('/approvals/approve', { items });

@@ -69,19 +69,19 @@ func (h *Handler) UpdateExpenseClaim(ctx context.Context, request api.UpdateExpe
 	return api.UpdateExpenseClaim200JSONResponse(claim), err
 }
 
-// WithdrawExpenseClaim turns one of the caller's submitted claims into a draft. It is safe to repeat.
-func (h *Handler) WithdrawExpenseClaim(ctx context.Context, request api.WithdrawExpenseClaimRequestObject) (api.WithdrawExpenseClaimResponseObject, error) {
+// WithdrawClaim turns one of the caller's submitted claims into a draft. It is safe to repeat.
+func (h *Handler) WithdrawClaim(ctx context.Context, request api.WithdrawClaimRequestObject) (api.WithdrawClaimResponseObject, error) {
 	previous, err := h.changeOwnClaim(ctx, request.ID, func(queries *db.Queries, stored db.ExpenseClaim) error {
 		if stored.DecidedBy != nil {
 			return errNotEditable
 		}
-		return queries.WithdrawExpenseClaim(ctx, db.WithdrawExpenseClaimParams{CompanyID: stored.CompanyID, ID: stored.ID, UpdatedAt: h.now()})
+		return queries.WithdrawClaim(ctx, db.WithdrawClaimParams{CompanyID: stored.CompanyID, ID: stored.ID, UpdatedAt: h.now()})
 	})
 	if err != nil {
 		return nil, err
 	}
 	claim, err := h.publishAndReload(ctx, previous)
-	return api.WithdrawExpenseClaim200JSONResponse(claim), err
+	return api.WithdrawClaim200JSONResponse(claim), err
 }
 
 // DeleteExpenseClaim deletes one of the caller's draft or rejected claims, and releases its receipt.
@@ -134,6 +134,9 @@ func (h *Handler) changeOwnClaim(ctx context.Context, id uuid.UUID, change func(
 }
 
 func (h *Handler) saveInput(ctx context.Context, queries *db.Queries, stored db.ExpenseClaim, input api.ExpenseClaimInput) error {
+	if input.KeepReceipt {
+		input.ReceiptID = stored.ReceiptID
+	}
 	companyCurrency, err := queries.GetClaimCurrencyDefault(ctx, stored.CompanyID)
 	if err != nil {
 		return fmt.Errorf("get company currency: %w", err)

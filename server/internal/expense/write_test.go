@@ -63,6 +63,17 @@ func TestCreateExpenseClaim_AppliesLaterRevision(t *testing.T) {
 	assert.EqualValues(t, 1400, *edited.AmountMinor)
 }
 
+func TestCreateExpenseClaim_KeepsReceiptOfEarlierRevisionOnRequest(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	first := team.CreateClaim(team.Employee, apitest.Claim{ReceiptID: team.UploadReceipt(team.Employee)})
+	body := apitest.Claim{ClientID: first.ClientID, Revision: 2, AmountMinor: 3000}.Body()
+	body.KeepReceipt = true
+
+	edited := apitest.Decode[api.ExpenseClaim](team.Post(team.Employee, "/expenses", body), http.StatusCreated)
+
+	assert.Equal(t, first.ReceiptID, edited.ReceiptID)
+}
+
 func TestCreateExpenseClaim_Returns409ForLaterRevisionOfApprovedClaim(t *testing.T) {
 	team, clientID := apitest.NewTeam(t, apitest.Company{}), uuid.New()
 	team.CreateApprovedClaim(team.Employee, apitest.Claim{ClientID: clientID})
@@ -122,7 +133,7 @@ func TestUpdateExpenseClaim_ReleasesReplacedReceipt(t *testing.T) {
 	assert.Equal(t, "released", getFileStatus(team, draft.ReceiptID))
 }
 
-func TestWithdrawExpenseClaim_ReturnsDraft(t *testing.T) {
+func TestWithdrawClaim_ReturnsDraft(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateClaim(team.Employee, apitest.Claim{}).ID
 
@@ -131,7 +142,7 @@ func TestWithdrawExpenseClaim_ReturnsDraft(t *testing.T) {
 	assert.Equal(t, api.ExpenseStatusDraft, claim.Status)
 }
 
-func TestWithdrawExpenseClaim_Returns409ForApprovedClaim(t *testing.T) {
+func TestWithdrawClaim_Returns409ForApprovedClaim(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreateApprovedClaim(team.Employee, apitest.Claim{})
 

@@ -10,7 +10,7 @@ import { AppButton, ButtonRow, InlineMessage, PageFooter, ReasonSheet, displayTo
 import { APPROVAL_KINDS } from './approvalKinds';
 
 /** Calls `onSettled` once the request is no longer pending, whoever decided it. */
-export const DecisionFooter = ({ approval: { id, kind, employee }, onSettled }) => {
+export const DecisionFooter = ({ approval: { id, kind, version, employee }, onSettled }) => {
   const { t } = useTranslation('approvals');
   const isOnline = useIsOnline();
   const decision = useDecideApproval(id, APPROVAL_KINDS[kind].topic);
@@ -31,7 +31,7 @@ export const DecisionFooter = ({ approval: { id, kind, employee }, onSettled }) 
   };
 
   const sendDecision = (body, successKey) =>
-    decision.mutateAsync(body).then(
+    decision.mutateAsync({ ...body, version }).then(
       () => finishDecision(t(`${kind}.${successKey}`, { name }), 'success'),
       // Any other failure stays on screen as `errorMessage`.
       error => error.status === 409 && finishDecision(translateError(error), 'info'),

@@ -8,7 +8,7 @@ import { AppText, ListItem, PersonAvatar, PressableArea, RowDivider } from '../u
 import { LeaveApprovalFacts } from './LeaveApprovalFacts';
 import { useSentLabel } from './useSentLabel';
 
-export const LeaveApprovalCard = memo(({ approval, today, onOpen }) => {
+export const LeaveApprovalCard = memo(({ approval, today, onOpen, hasChevron = true }) => {
   const { id, employee, createdAt, leave } = approval;
   const { status, days } = leave.request;
   const sentLabel = useSentLabel(createdAt, today);
@@ -31,7 +31,7 @@ export const LeaveApprovalCard = memo(({ approval, today, onOpen }) => {
             )}
           </>
         }
-        hasChevron
+        hasChevron={hasChevron}
       />
       {isPending && (
         <>

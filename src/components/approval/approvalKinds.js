@@ -1,11 +1,14 @@
 // The kinds of request that Approvals shows. Each has its texts under `<kind>` in approvals.json.
+import { EXPENSES_TOPIC } from '../../hooks/useExpenses';
 import { LEAVE_TOPIC } from '../../hooks/useLeave';
+import { ExpenseApprovalCard } from './ExpenseApprovalCard';
+import { ExpenseApprovalDetail } from './ExpenseApprovalDetail';
 import { LeaveApprovalCard } from './LeaveApprovalCard';
 import { LeaveApprovalDetail } from './LeaveApprovalDetail';
 
 /**
  * - `module` is the company module that must be on; `topic` the queries that a decision changes.
- * - `Card` receives `{ approval, today, onOpen }`, and `Detail` receives `{ approval, today }`.
+ * - `Card` receives `{ approval, today, onOpen, hasChevron }`, and `Detail` `{ approval, today }`.
  */
 export const APPROVAL_KINDS = {
   leave: {
@@ -13,6 +16,12 @@ export const APPROVAL_KINDS = {
     topic: LEAVE_TOPIC,
     Card: LeaveApprovalCard,
     Detail: LeaveApprovalDetail,
+  },
+  expense: {
+    module: 'expenses',
+    topic: EXPENSES_TOPIC,
+    Card: ExpenseApprovalCard,
+    Detail: ExpenseApprovalDetail,
   },
 };
 

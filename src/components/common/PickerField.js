@@ -6,7 +6,7 @@ import { usePlatform } from '../../context/PlatformContext';
 import { AppButton, BottomSheet, SelectRow, useFormField } from '../ui';
 
 // The iOS wheel reports no change for the option it starts on, so Done confirms the value.
-const PickerPanel = ({ label, options, initialValue, onConfirm, onDismiss }) => {
+export const PickerPanel = ({ label, options, initialValue, onConfirm, onDismiss }) => {
   const { t } = useTranslation();
   const { Picker } = usePlatform().views;
   const [value, setValue] = useState(initialValue);

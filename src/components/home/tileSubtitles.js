@@ -1,11 +1,25 @@
 // The line under each tile's title, by module key, from the Home summary.
 // A module that has no entry, or whose entry returns nothing, shows `tiles.<key>.idle`.
+import { formatAmount } from '../../i18n';
+
 const TILE_SUBTITLES = {
   leave: ({ leave }, t) =>
     formatCount(t, 'leave.pending', leave?.pendingCount) ??
     formatCount(t, 'leave.booked', leave?.bookedDays),
+  expenses: ({ expenses }, t, { company }) =>
+    formatCount(t, 'expenses.rejected', expenses?.rejectedCount) ??
+    (expenses?.approvedMinor > 0
+      ? t('tiles.expenses.approved', {
+          amount: formatAmount(expenses.approvedMinor, company.currencyDefault),
+        })
+      : formatCount(t, 'expenses.submitted', expenses?.submittedCount)),
   approvals: ({ approvals }, t) =>
-    [formatCount(t, 'approvals.leave', approvals?.leaveCount)].filter(Boolean).join(', '),
+    [
+      formatCount(t, 'approvals.leave', approvals?.leaveCount),
+      formatCount(t, 'approvals.expense', approvals?.expenseCount),
+    ]
+      .filter(Boolean)
+      .join(', '),
   teamCalendar: ({ team }, t) => formatCount(t, 'teamCalendar.away', team?.awayTodayCount),
 };
 

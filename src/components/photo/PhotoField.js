@@ -16,7 +16,7 @@ import { PhotoSources } from './PhotoSources';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 /**
- * `photo` is `{ uri, size? }` or null, and `name` says what it shows: "Receipt photo". `title` and
+ * `photo` is `{ uri, size?, hasFailed? }` or null, and `name` says what it shows: "Receipt photo". `title` and
  * `hint` go above the card. Other props are the options of usePhotoPicker.
  */
 export const PhotoField = ({ title, hint, name, photo, onChange, error, ...pickerOptions }) => {
@@ -28,7 +28,7 @@ export const PhotoField = ({ title, hint, name, photo, onChange, error, ...picke
         {photo && (
           <>
             <View style={styles.photo}>
-              <PhotoThumbnail uri={photo.uri} name={name} />
+              <PhotoThumbnail uri={photo.uri} hasFailed={photo.hasFailed} name={name} />
               <View style={styles.texts}>
                 <AppText variant="rowTitle">{name}</AppText>
                 <View style={styles.status}>

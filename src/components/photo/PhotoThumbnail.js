@@ -10,7 +10,7 @@ import { PhotoViewer } from './PhotoViewer';
 const ASPECT_RATIO = 0.9;
 
 /** `onPress` replaces the built-in viewer. */
-export const PhotoThumbnail = ({ uri, name, width = 80, onPress }) => {
+export const PhotoThumbnail = ({ uri, name, width = 80, hasFailed, onPress }) => {
   const { t } = useTranslation('photo');
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -25,7 +25,9 @@ export const PhotoThumbnail = ({ uri, name, width = 80, onPress }) => {
         <AppIcon name="image-outline" color="caption" />
         {uri && <Image aria-hidden source={{ uri }} style={StyleSheet.absoluteFill} />}
       </PressableArea>
-      {isOpen && <PhotoViewer uri={uri} name={name} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <PhotoViewer uri={uri} name={name} hasFailed={hasFailed} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 };

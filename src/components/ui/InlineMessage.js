@@ -1,4 +1,4 @@
-// A tinted notice inside a page. `action` is `{ label, onPress }`; a danger message is announced.
+// A tinted notice inside a page. `action` is `{ label, onPress }`; by default only danger is announced.
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useAppTheme } from '../../theme';
@@ -22,16 +22,16 @@ export const InlineMessage = ({
   title,
   message,
   action,
+  isAnnounced = tone === 'danger',
   style,
 }) => {
   const { background, text } = useAppTheme().tones[tone];
-  const isError = tone === 'danger';
-  useAnnouncement(isError ? message : undefined);
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>
       {icon && <AppIcon name={icon} size={18} color={text} />}
       <AppText
-        role={isError ? 'alert' : undefined}
+        role={isAnnounced ? 'alert' : undefined}
         variant="secondary"
         color={text}
         style={styles.message}

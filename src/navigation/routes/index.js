@@ -5,6 +5,7 @@ import { UploadPageScreen } from '../../screens/shared/UploadPageScreen';
 import { adminRoutes } from './adminRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
+import { expensesRoutes } from './expensesRoutes';
 import { homeRoutes } from './homeRoutes';
 import { leaveRoutes } from './leaveRoutes';
 import { profileRoutes } from './profileRoutes';
@@ -17,6 +18,7 @@ export const signedInRoutes = [
   { name: 'UploadPage', getComponent: () => UploadPageScreen, roles: ['hr_admin'] },
   ...profileRoutes,
   ...leaveRoutes,
+  ...expensesRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
   ...authLinkRoutes,

@@ -1,10 +1,12 @@
 // What can be queued. A kind has its `module`, the query `topics` that a delivery changes, the
 // `editRoute` that opens an item from the parameter `outboxId`, and
-// `send(api, { payload, clientId, isEditedAfterAttempt, photoUri, onProgress })`, which must be
-// safe to repeat. If `isEditedAfterAttempt`, the server may answer with an earlier version: `send`
+// `send(api, { payload, clientId, revision, isEditedAfterAttempt, photoUri, onProgress })`, which must
+// be safe to repeat. If `isEditedAfterAttempt`, the server may answer with an earlier version: `send`
 // then applies the edit or throws `already_sent`.
+import { expenseKind } from './expense';
 import { leaveKind } from './leave';
 
 export const outboxKinds = {
   leave: leaveKind,
+  expense: expenseKind,
 };

@@ -7,6 +7,7 @@ import { listEnabledKinds } from '../../components/approval/approvalKinds';
 import { ApprovalList } from '../../components/approval/ApprovalList';
 import { ApprovalListSkeleton } from '../../components/approval/ApprovalListSkeleton';
 import { QueryContent } from '../../components/common';
+import { PaymentList } from '../../components/expense/PaymentList';
 import { PageLayout } from '../../components/ui';
 import { getModule, isModuleEnabled } from '../../config/modules';
 import { useApprovals } from '../../hooks/useApprovals';
@@ -14,20 +15,32 @@ import { useHome } from '../../hooks/useHome';
 
 const FILTERS_BY_VIEW = {
   pending: { state: 'pending', scope: 'mine' },
+  // The payments have their own query. This one supplies the counts in the tabs.
+  toPay: { state: 'pending', scope: 'mine' },
   company: { state: 'pending', scope: 'company' },
   decided: { state: 'decided', scope: 'mine' },
 };
-const VIEWS_BY_ROLE = {
-  manager: ['pending', 'decided'],
-  hr_admin: ['pending', 'company', 'decided'],
+
+const listViews = (role, kind) => {
+  if (role !== 'hr_admin') {
+    return ['pending', 'decided'];
+  }
+  return ['pending', ...(kind === 'expense' ? ['toPay'] : []), 'company', 'decided'];
 };
+
+// Without a choice, the first kind that has a pending request saves a tap.
+const findInitialKind = (kinds, summary) =>
+  kinds.find(kind => summary.approvals?.[`${kind}Count`] > 0) ?? kinds[0];
 
 export const ApprovalsScreen = ({ navigation, route }) => {
   const { t } = useTranslation('approvals');
   const home = useHome().data;
-  const [view, setView] = useState('pending');
+  const [selectedView, setView] = useState('pending');
   const kinds = listEnabledKinds(home.modules);
-  const kind = kinds.includes(route.params?.kind) ? route.params.kind : kinds[0];
+  const [initialKind] = useState(() => findInitialKind(kinds, home.summary));
+  const kind = [route.params?.kind, initialKind, kinds[0]].find(name => kinds.includes(name));
+  const views = listViews(home.employee.role, kind);
+  const view = views.includes(selectedView) ? selectedView : 'pending';
   const query = useApprovals({ kind, ...FILTERS_BY_VIEW[view] });
 
   const openApproval = useCallback(id => navigation.navigate('Approval', { id }), [navigation]);
@@ -44,22 +57,31 @@ export const ApprovalsScreen = ({ navigation, route }) => {
         kinds={kinds}
         kind={kind}
         counts={query.firstPage?.counts}
-        views={VIEWS_BY_ROLE[home.employee.role]}
+        views={views}
         view={view}
         onKindChange={value => navigation.setParams({ kind: value })}
         onViewChange={setView}
       />
-      <QueryContent query={query} skeleton={<ApprovalListSkeleton />} errorTitle={t('errorTitle')}>
-        {() => (
-          <ApprovalList
-            query={query}
-            kind={kind}
-            view={view}
-            onViewChange={setView}
-            onOpen={openApproval}
-          />
-        )}
-      </QueryContent>
+      {view === 'toPay' ? (
+        <PaymentList onShowPending={() => setView('company')} />
+      ) : (
+        <QueryContent
+          query={query}
+          skeleton={<ApprovalListSkeleton />}
+          errorTitle={t('errorTitle')}
+        >
+          {() => (
+            <ApprovalList
+              key={`${kind}:${view}`}
+              query={query}
+              kind={kind}
+              view={view}
+              onViewChange={setView}
+              onOpen={openApproval}
+            />
+          )}
+        </QueryContent>
+      )}
     </PageLayout>
   );
 };

@@ -41,7 +41,7 @@ SET last_client_id = @client_id, last_revision = @revision, version = version + 
     decided_by = NULL, decided_at = NULL, decision_reason = NULL, updated_at = @updated_at
 WHERE company_id = @company_id AND id = @id;
 
--- name: WithdrawExpenseClaim :exec
+-- name: WithdrawClaim :exec
 UPDATE expense_claims SET status = 'draft', submitted_at = NULL, updated_at = @updated_at
 WHERE company_id = @company_id AND id = @id;
 
