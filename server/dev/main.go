@@ -12,6 +12,7 @@ import (
 	"os"
 	"os/signal"
 	"strconv"
+	"strings"
 	"syscall"
 	"time"
 
@@ -110,12 +111,13 @@ func runServer() error {
 // The services are always the fakes, so that development never sends real mail.
 func loadSettings(opts options, services *fakeServices) (config.Config, error) {
 	environment := map[string]string{
-		"DATABASE_URL":       opts.DatabaseURL,
-		"PUBLIC_URL":         "http://" + net.JoinHostPort(opts.Host, strconv.Itoa(opts.Port)),
-		"TOKEN_SECRET":       "development-only-token-secret-0123456789",
-		"LOG_LEVEL":          "warn",
-		"BCRYPT_COST":        "4",
-		"COMPANY_SETUP_OPEN": "true",
+		"DATABASE_URL":         opts.DatabaseURL,
+		"PUBLIC_URL":           "http://" + net.JoinHostPort(opts.Host, strconv.Itoa(opts.Port)),
+		"TOKEN_SECRET":         "development-only-token-secret-0123456789",
+		"LOG_LEVEL":            "warn",
+		"BCRYPT_COST":          "4",
+		"CASE_ENCRYPTION_KEYS": "1:" + strings.Repeat("de", 32),
+		"COMPANY_SETUP_OPEN":   "true",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	maps.Copy(environment, services.getEnvironment())

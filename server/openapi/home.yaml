@@ -56,11 +56,13 @@ components:
       description: The number of items that need the caller's action, by tile.
       required:
         - approvals
+        - cases
         - expenses
         - onboarding
         - documents
       properties:
         approvals: { type: integer }
+        cases: { type: integer }
         expenses: { type: integer }
         onboarding: { type: integer }
         documents: { type: integer }
@@ -75,6 +77,8 @@ components:
         approvals: { $ref: '#/components/schemas/HomeApprovalsSummary' }
         setup: { $ref: '#/components/schemas/HomeSetupSummary' }
         team: { $ref: '#/components/schemas/HomeTeamSummary' }
+        whistle: { $ref: '#/components/schemas/HomeWhistleSummary' }
+        cases: { $ref: '#/components/schemas/HomeCasesSummary' }
     HomeLeaveSummary:
       type: object
       required: [remainingDays, totalDays, bookedDays, pendingCount]

@@ -21,8 +21,10 @@ import (
 )
 
 var errUsage = errors.New(`expected a command:
-  migrate  apply pending database migrations
-  serve    run the API and the background workers`)
+  migrate                           apply pending database migrations
+  serve                             run the API and the background workers
+  list-cases EMAIL                  list the whistle-blower cases of one HR admin
+  add-case-recipient CASE_ID EMAIL  let another HR admin read a case`)
 
 func main() {
 	if err := runCommand(os.Args[1:], env.ToMap(os.Environ())); err != nil {
@@ -43,6 +45,10 @@ func runCommand(arguments []string, environment map[string]string) error {
 		return runMigrations(environment)
 	case "serve":
 		return runServer(ctx, environment)
+	case "list-cases":
+		return listCases(ctx, arguments[1:], environment)
+	case "add-case-recipient":
+		return addCaseRecipient(ctx, arguments[1:], environment)
 	default:
 		return errUsage
 	}

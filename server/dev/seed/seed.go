@@ -22,6 +22,7 @@ var sections = []section{
 	newSection("publicHolidays", (*seeder).insertPublicHolidays),
 	newSection("employees", (*seeder).insertEmployees),
 	newSection("leaveRequests", (*seeder).insertLeaveRequests),
+	newSection("cases", (*seeder).insertCases),
 }
 
 // Options holds what a seed needs besides its JSON.
@@ -38,6 +39,7 @@ type Options struct {
 type Company struct {
 	ID        uuid.UUID            `json:"id"`
 	Employees map[string]*Employee `json:"employees"`
+	CaseCodes []string             `json:"caseCodes"`
 }
 
 type seeder struct {

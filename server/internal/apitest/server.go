@@ -49,6 +49,7 @@ func NewServer(t testing.TB, overrides ...map[string]string) *Server {
 		"S3_ACCESS_KEY_ID":     "test",
 		"S3_SECRET_ACCESS_KEY": "test",
 		"BCRYPT_COST":          "4",
+		"CASE_ENCRYPTION_KEYS": CaseKey,
 	}
 	mailServices := startMailServices(t, environment)
 	for _, override := range overrides {

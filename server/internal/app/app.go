@@ -28,6 +28,7 @@ const (
 type App struct {
 	dependencies *dependencies
 	handler      http.Handler
+	deferredLog  *deferredLog
 }
 
 // New connects to the services in settings and registers every route. It does not migrate the database.
@@ -42,7 +43,7 @@ func New(ctx context.Context, settings config.Config, logger *slog.Logger, now f
 	}
 	router := newRouter(operations, deps.authenticator, logger, deps.metrics)
 	registerFeatures(router, deps)
-	return &App{dependencies: deps, handler: ratelimit.WithClientAddress(settings.TrustedProxies, router)}, nil
+	return &App{dependencies: deps, deferredLog: router.deferredLog, handler: ratelimit.WithClientAddress(settings.TrustedProxies, router)}, nil
 }
 
 // RunJob runs a periodic job to completion, outside its schedule.
@@ -68,7 +69,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		ErrorLog: slog.NewLogLogger(slog.DiscardHandler, slog.LevelError),
 	}
 	group, ctx := errgroup.WithContext(ctx)
-	for _, runWorker := range a.dependencies.listWorkers() {
+	for _, runWorker := range append(a.dependencies.listWorkers(), a.deferredLog.run) {
 		group.Go(func() error { return runWorker(ctx) })
 	}
 	group.Go(func() error {

@@ -50,8 +50,7 @@ func (rt *router) writeError(w http.ResponseWriter, r *http.Request, err error) 
 	status := statusByKind[appError.Kind]
 	hasClientDisconnected := errors.Is(r.Context().Err(), context.Canceled)
 	if status >= http.StatusInternalServerError && !hasClientDisconnected {
-		// Error() of a PgError omits Detail, which quotes row values.
-		rt.logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err.Error())
+		rt.logFailure(r, err)
 	}
 
 	body := api.Error{Code: appError.Code, Message: appError.Message}
@@ -68,6 +67,16 @@ func (rt *router) writeError(w http.ResponseWriter, r *http.Request, err error) 
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(status)
 	_ = json.NewEncoder(w).Encode(body) // Fails only if the client has disconnected.
+}
+
+// logFailure logs the text of err, which for a PgError omits Detail and so any row values.
+func (rt *router) logFailure(r *http.Request, err error) {
+	// Health checks, the only unlogged GETs, reveal nobody's timing.
+	if operation := rt.operations[r.Pattern]; operation != nil && operation.IsUnlogged && r.Method != http.MethodGet {
+		rt.deferredLog.addFailure(r.Pattern, err)
+		return
+	}
+	rt.logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err.Error())
 }
 
 // writeBindingError replaces the generated handlers, whose messages quote the submitted value.

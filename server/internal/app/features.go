@@ -19,6 +19,7 @@ import (
 	"staffnook/server/internal/profile"
 	"staffnook/server/internal/setup"
 	"staffnook/server/internal/uploadpage"
+	"staffnook/server/internal/whistle"
 )
 
 // The aliases give each embedded Handler a distinct field name.
@@ -38,6 +39,7 @@ type (
 	approvalHandler   = approval.Handler
 	expenseHandler    = expense.Handler
 	filesHandler      = files.Handler
+	whistleHandler    = whistle.Handler
 	uploadHandler     = uploadpage.Handler
 )
 
@@ -56,6 +58,7 @@ type handlers struct {
 	*approvalHandler
 	*expenseHandler
 	*filesHandler
+	*whistleHandler
 	*onboardingHandler
 	*documentHandler
 	*uploadHandler
@@ -70,6 +73,7 @@ func registerFeatures(router *router, deps *dependencies) {
 	deps.uploadPage.RegisterPurpose(uploadpage.NewPDFPurpose(document.FilePurpose, api.ModuleDocuments, deps.pdfEngine))
 	checklists := onboarding.NewHandler(deps.pool, deps.files, deps.pdfViewer, deps.publisher, deps.runner, deps.now)
 	employeeHooks := employee.Hooks{}
+	employeeHooks.BeforeAdminRemoval = append(employeeHooks.BeforeAdminRemoval, whistle.RefuseLastRecipient)
 	employeeHooks.AfterInvite = append(employeeHooks.AfterInvite, checklists.AssignAtInvite)
 	router.registerOperations(handlers{
 		authHandler:       auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
@@ -87,6 +91,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		onboardingHandler: checklists,
 		documentHandler:   document.NewHandler(deps.pool, deps.pdfViewer, deps.publisher, deps.now),
 		filesHandler:      files.NewHandler(deps.files),
+		whistleHandler:    whistle.NewHandler(deps.pool, deps.settings.CaseKeyring, deps.passwords, deps.limiter, deps.publisher, deps.mailer, deps.runner, deps.now),
 		uploadHandler:     deps.uploadPage,
 	})
 }

@@ -24,11 +24,12 @@ type router struct {
 	operations    map[string]*spec.Operation
 	authenticator *access.Authenticator
 	logger        *slog.Logger
+	deferredLog   *deferredLog
 	metrics       *metrics.Metrics
 }
 
 func newRouter(operations map[string]*spec.Operation, authenticator *access.Authenticator, logger *slog.Logger, requestMetrics *metrics.Metrics) *router {
-	rt := &router{mux: http.NewServeMux(), operations: operations, authenticator: authenticator, logger: logger, metrics: requestMetrics}
+	rt := &router{mux: http.NewServeMux(), operations: operations, authenticator: authenticator, logger: logger, deferredLog: newDeferredLog(logger), metrics: requestMetrics}
 	rt.registerPublicRoute(fallbackPattern, http.HandlerFunc(rt.handleUnknownRoute))
 	return rt
 }

@@ -29,12 +29,16 @@ func GenerateCode() string {
 	return code.String()
 }
 
-// HashCode returns the stored form of a typed or pasted code. It ignores case and separators,
-// reads O as 0 and I or L as 1, and accepts the whole link.
+// HashCode returns the stored form of a typed or pasted code. It also accepts the whole link.
 func HashCode(input string) []byte {
 	fragment := input[strings.LastIndex(input, "#")+1:]
-	hash := sha256.Sum256([]byte(strings.Map(normalizeCodeRune, strings.ToUpper(fragment))))
+	hash := sha256.Sum256([]byte(NormalizeCode(fragment)))
 	return hash[:]
+}
+
+// NormalizeCode drops separators, converts to upper case, and reads O as 0 and I or L as 1.
+func NormalizeCode(input string) string {
+	return strings.Map(normalizeCodeRune, strings.ToUpper(input))
 }
 
 func normalizeCodeRune(character rune) rune {

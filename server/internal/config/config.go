@@ -10,6 +10,8 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+
+	"staffnook/server/internal/encryption"
 )
 
 const minSecretLength = 32
@@ -36,6 +38,10 @@ type Config struct {
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	AppLinks       AppLinks
+
+	CaseEncryptionKeys string `env:"CASE_ENCRYPTION_KEYS,notEmpty"`
+	// CaseKeyring is CaseEncryptionKeys, parsed by Load.
+	CaseKeyring *encryption.Keyring
 
 	// CompanySetupOpen lets anyone set up a further company. The first needs no permission.
 	CompanySetupOpen bool `env:"COMPANY_SETUP_OPEN"`
@@ -89,6 +95,9 @@ func Load(environment map[string]string) (Config, error) {
 	publicURL, err := url.Parse(settings.PublicURL)
 	if err != nil || publicURL.Host == "" || (publicURL.Scheme != "http" && publicURL.Scheme != "https") {
 		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute http or https URL", settings.PublicURL)
+	}
+	if settings.CaseKeyring, err = encryption.ParseKeyring(settings.CaseEncryptionKeys); err != nil {
+		return Config{}, fmt.Errorf("parse CASE_ENCRYPTION_KEYS: %w", err)
 	}
 	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
 	return settings, nil

@@ -79,6 +79,9 @@ func countBadges(summary api.HomeSummary) api.HomeBadges {
 	if summary.Documents != nil {
 		badges.Documents = summary.Documents.PendingCount
 	}
+	if summary.Cases != nil {
+		badges.Cases = summary.Cases.NewCount
+	}
 	return badges
 }
 

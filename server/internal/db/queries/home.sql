@@ -10,6 +10,8 @@ SELECT e.full_name, e.email, e.job_title,
        json_build_object(
            'setup', CASE WHEN c.has_setup_checklist AND e.role = 'hr_admin' THEN home_setup_json(c, e.id) END,
            'approvals', CASE WHEN e.role <> 'employee' THEN home_approvals_json(team.ids, c.enabled_modules) END,
+           'whistle', CASE WHEN 'whistle' = ANY (c.enabled_modules) THEN home_whistle_json(c.id, c.reporting_key) END,
+           'cases', CASE WHEN e.role = 'hr_admin' AND 'whistle' = ANY (c.enabled_modules) THEN home_cases_json(c.id, e.id) END,
            'team', CASE WHEN e.role <> 'employee' AND 'leave' = ANY (c.enabled_modules) THEN home_team_json(team.ids, @today::date) END,
            'expenses', CASE WHEN 'expenses' = ANY (c.enabled_modules) THEN home_expenses_json(e.id, c.currency_default) END,
            'onboarding', CASE WHEN 'onboarding' = ANY (c.enabled_modules) THEN home_onboarding_json(e.id) END,
