@@ -238,7 +238,7 @@ components:
         locale: { $ref: '#/components/schemas/Locale' }
     InviteInput:
       type: object
-      description: entitledDays is for the current leave year or, if later, that of startDate.
+      description: entitledDays is for the leave year of suggestAllowance, and defaults to its suggestion.
       additionalProperties: false
       required: [employee, workingDays, holidayCalendarId]
       properties:

@@ -41,8 +41,9 @@ export const useEmployee = id => {
   return useScreenQuery({ queryKey: getDetailKey(id), queryFn: () => getEmployee(api, id) });
 };
 
-export const useAllowanceSuggestion = params => {
+export const useAllowanceSuggestion = ({ startDate, workingDays }) => {
   const api = useApi();
+  const params = { startDate, workingDayCount: workingDays.length };
   return useQuery({
     queryKey: [LEAVE_TOPIC, 'suggestion', params],
     queryFn: () => suggestAllowance(api, params),

@@ -10,6 +10,7 @@ import {
   signIn,
   verifyMagicLink,
 } from '../services/auth.service';
+import { confirmCompanySetup } from '../services/company.service';
 
 const usePublicMutation = (operation, options) => {
   const api = usePublicApi();
@@ -25,7 +26,8 @@ export const useSignIn = () => useSessionMutation(signIn);
 
 export const useVerifyMagicLink = () => useSessionMutation(verifyMagicLink);
 
-export const useSetPassword = () => useSessionMutation(setPassword);
+export const useSetPassword = purpose =>
+  useSessionMutation(purpose === 'setup' ? confirmCompanySetup : setPassword);
 
 export const useRequestMagicLink = () => usePublicMutation(requestMagicLink);
 

@@ -19,6 +19,10 @@ export const formatDate = (date, formatName = 'dayMonthShort') =>
 /** Formats a `YYYY-MM` month: "March 2027". */
 export const formatMonth = month => formatDate(getMonthStart(month), 'monthYear');
 
+/** Names a month from 1 to 12: "March". */
+export const formatMonthName = month =>
+  formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'month');
+
 /** Formats an ISO timestamp or epoch milliseconds in the device's zone: "Wed 6 Jan, 09:12". */
 export const formatTimestamp = (timestamp, formatName = 'weekdayDateTime') =>
   applyFormat(new Date(timestamp), formatName);

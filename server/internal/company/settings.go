@@ -83,8 +83,8 @@ func writeSettings(ctx context.Context, queries *db.Queries, principal *access.P
 		TimeZone:                input.TimeZone,
 		CurrencyDefault:         input.CurrencyDefault,
 		LeaveYearStartMonth:     input.LeaveYearStartMonth,
-		DefaultEntitledHalfDays: int32(input.DefaultEntitledDays * 2),
-		CarryOverLimitHalfDays:  int32(input.CarryOverLimitDays * 2),
+		DefaultEntitledHalfDays: leave.ToHalfDays(input.DefaultEntitledDays),
+		CarryOverLimitHalfDays:  leave.ToHalfDays(input.CarryOverLimitDays),
 	})
 	if err != nil {
 		return fmt.Errorf("update company settings: %w", err)
@@ -122,7 +122,7 @@ func protectBalances(ctx context.Context, queries *db.Queries, previous db.Compa
 		CompanyID:       previous.ID,
 		StartMonth:      input.LeaveYearStartMonth,
 		EffectiveDate:   firstYear.Start,
-		DefaultHalfDays: int32(input.DefaultEntitledDays * 2),
+		DefaultHalfDays: leave.ToHalfDays(input.DefaultEntitledDays),
 	})
 	if err != nil {
 		return fmt.Errorf("count employees over the default allowance: %w", err)

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
@@ -88,29 +87,25 @@ func createInvitee(ctx context.Context, queries *db.Queries, input api.InviteInp
 	if err != nil {
 		return uuid.Nil, ExplainWriteError(err)
 	}
-
-	// An employee without a row of their own follows later changes of the default.
-	if input.EntitledDays == nil || *input.EntitledDays == leave.ToDays(company.DefaultEntitledHalfDays) {
-		return employeeID, nil
-	}
-	err = queries.CreateJoinerAllowance(ctx, db.CreateJoinerAllowanceParams{
-		CompanyID:        company.ID,
-		EmployeeID:       employeeID,
-		YearStart:        findFirstLeaveYear(details.StartDate.Time, principal.Today, time.Month(company.LeaveYearStartMonth)).Start,
-		EntitledHalfDays: int32(*input.EntitledDays * 2),
-	})
-	if err != nil {
-		return uuid.Nil, fmt.Errorf("create allowance: %w", err)
-	}
-	return employeeID, nil
+	return employeeID, createAllowance(ctx, queries, company, employeeID, input)
 }
 
-// findFirstLeaveYear returns the current leave year, or that of a later startDate.
-func findFirstLeaveYear(startDate, today time.Time, startMonth time.Month) leave.Year {
-	if startDate.After(today) {
-		return leave.FindYear(startDate, startMonth)
+func createAllowance(ctx context.Context, queries *db.Queries, company db.Company, employeeID uuid.UUID, input api.InviteInput) error {
+	year, halfDays := suggestHalfDays(company, input.Employee.StartDate.Time, int32(len(input.WorkingDays)), access.GetPrincipal(ctx).Today)
+	if input.EntitledDays != nil {
+		halfDays = leave.ToHalfDays(*input.EntitledDays)
 	}
-	return leave.FindYear(today, startMonth)
+	// An employee without a row of their own follows later changes of the default.
+	if halfDays == company.DefaultEntitledHalfDays {
+		return nil
+	}
+	err := queries.CreateJoinerAllowance(ctx, db.CreateJoinerAllowanceParams{
+		CompanyID: company.ID, EmployeeID: employeeID, YearStart: year.Start, EntitledHalfDays: halfDays,
+	})
+	if err != nil {
+		return fmt.Errorf("create allowance: %w", err)
+	}
+	return nil
 }
 
 // ResendInvite mails a new invite, which replaces any earlier one.

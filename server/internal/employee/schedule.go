@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -58,12 +59,17 @@ func (h *Handler) SuggestAllowance(ctx context.Context, request api.SuggestAllow
 	if err != nil {
 		return nil, fmt.Errorf("get company: %w", err)
 	}
-	dayCount := min(request.Params.WorkingDayCount, fullTimeDayCount)
+	year, halfDays := suggestHalfDays(company, startDate, request.Params.WorkingDayCount, principal.Today)
+	return api.SuggestAllowance200JSONResponse{EntitledDays: leave.ToDays(halfDays), YearEnd: dates.ToAPI(year.End)}, nil
+}
+
+// suggestHalfDays returns a joiner's first leave year, which is never a past one, and their share of the default in it.
+func suggestHalfDays(company db.Company, startDate time.Time, workingDayCount int32, today time.Time) (leave.Year, int32) {
+	year := leave.FindYear(today, time.Month(company.LeaveYearStartMonth))
+	if startDate.After(today) {
+		year = leave.FindYear(startDate, time.Month(company.LeaveYearStartMonth))
+	}
 	// Adding fullTimeDayCount - 1 rounds the division up.
-	fullYearHalfDays := (company.DefaultEntitledHalfDays*dayCount + fullTimeDayCount - 1) / fullTimeDayCount
-	year := findFirstLeaveYear(startDate, principal.Today, principal.LeaveYearStartMonth)
-	return api.SuggestAllowance200JSONResponse{
-		EntitledDays: leave.ToDays(leave.CalculateProRataHalfDays(fullYearHalfDays, year, startDate, nil)),
-		YearEnd:      dates.ToAPI(year.End),
-	}, nil
+	fullYearHalfDays := (company.DefaultEntitledHalfDays*min(workingDayCount, fullTimeDayCount) + fullTimeDayCount - 1) / fullTimeDayCount
+	return year, leave.CalculateProRataHalfDays(fullYearHalfDays, year, startDate, nil)
 }

@@ -99,7 +99,7 @@ func createCompany(ctx context.Context, queries *db.Queries, input api.CompanySe
 		TimeZone:                input.TimeZone,
 		CurrencyDefault:         input.CurrencyDefault,
 		LeaveYearStartMonth:     input.LeaveYearStartMonth,
-		DefaultEntitledHalfDays: int32(input.DefaultEntitledDays * 2),
+		DefaultEntitledHalfDays: leave.ToHalfDays(input.DefaultEntitledDays),
 		EnabledModules:          initialModules,
 	})
 	if err != nil {

@@ -35,7 +35,7 @@ export const LinkResult = messageProps => {
   );
 };
 
-/** `purpose` is signIn, invite, reset or confirmEmail. */
+/** `purpose` is signIn, invite, reset, setup or confirmEmail. */
 export const LinkFailure = ({ error, purpose, onRetry }) => {
   const { t } = useTranslation('auth');
   if (error.code === 'invalid_code') {

@@ -1,4 +1,4 @@
-// The form that exchanges an invite or reset code and a new password for a session.
+// The form that exchanges an invite, reset or set-up code and a new password for a session.
 import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ const FIELDS_BY_CODE = {
 export const SetPasswordPage = ({ purpose, linkCode, icon, heading, subtitle, children }) => {
   const { t } = useTranslation('auth');
   const { isSignedIn } = useSession();
-  const setPassword = useSetPassword();
+  const setPassword = useSetPassword(purpose);
   const passwordInputRef = useRef(null);
   const form = useForm({
     initialValues: { code: linkCode ?? '', password: '' },

@@ -10,5 +10,6 @@ export { default as pdf } from './pdf.json';
 export { default as people } from './people.json';
 export { default as photo } from './photo.json';
 export { default as profile } from './profile.json';
+export { default as setup } from './setup.json';
 export { default as ui } from './ui.json';
 export { default as uploads } from './uploads.json';

@@ -6,12 +6,15 @@ import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
 import { ResetMailSentScreen } from '../../screens/auth/ResetMailSentScreen';
 import { SetPasswordScreen } from '../../screens/auth/SetPasswordScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { CompanySetupScreen } from '../../screens/setup/CompanySetupScreen';
+import { ConfirmSetupScreen } from '../../screens/setup/ConfirmSetupScreen';
 
 export const authRoutes = [
   { name: 'SignIn', getComponent: () => SignInScreen },
   { name: 'CheckMail', getComponent: () => CheckMailScreen },
   { name: 'PasswordReset', getComponent: () => PasswordResetScreen },
   { name: 'ResetMailSent', getComponent: () => ResetMailSentScreen },
+  { name: 'CompanySetup', getComponent: () => CompanySetupScreen },
 ];
 
 // A link from a mail can be opened signed in or signed out.
@@ -30,4 +33,5 @@ export const authLinkRoutes = [
     initialParams: { purpose: 'reset' },
   },
   { name: 'ConfirmEmail', getComponent: () => ConfirmEmailScreen, mailLink: 'confirm-email' },
+  { name: 'ConfirmSetup', getComponent: () => ConfirmSetupScreen, mailLink: 'setup' },
 ];

@@ -1,9 +1,14 @@
 // The tabs of the admin console. `key` is the tab's deep link, `admin/<key>`, and names its title,
 // `tabs.<key>` in admin.json. `module` hides it while that company module is off, and `badge` is a
 // key of `badges` in the Home response. Metro evaluates a tab's files when `getComponent` is called.
+import { BrandingTab } from './branding/BrandingTab';
 import { ModulesTab } from './modules/ModulesTab';
+import { PeopleTab } from './people/PeopleTab';
+import { SettingsTab } from './settings/SettingsTab';
 
 export const ADMIN_TABS = [
-  // Order: people, allowances, payslips, onboarding, surveys, cases, announcements, documents, then:
+  { key: 'people', getComponent: () => PeopleTab },
   { key: 'modules', getComponent: () => ModulesTab },
+  { key: 'branding', getComponent: () => BrandingTab },
+  { key: 'settings', getComponent: () => SettingsTab },
 ];

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormEmailInput } from '../../components/auth/authInputs';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { MagicLinkOption } from '../../components/auth/MagicLinkOption';
+import { SignInFooter } from '../../components/auth/SignInFooter';
 import { SubmitButton } from '../../components/common';
 import {
   AppButton,
@@ -57,6 +58,7 @@ export const SignInScreen = ({ navigation }) => {
         illustration={<Wordmark />}
         heading={t('signIn.title')}
         subtitle={t('signIn.subtitle')}
+        footer={<SignInFooter />}
       >
         {hasExpired && <InlineMessage message={t('signIn.sessionExpired')} />}
         <FormEmailInput

@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../../components/common';
+import { SetupChecklist } from '../../../components/company/SetupChecklist';
 import { AwayThisWeek } from '../../../components/home/AwayThisWeek';
 import { BrandHeader } from '../../../components/home/BrandHeader';
 import { HomeLayout } from '../../../components/home/HomeLayout';
@@ -12,14 +13,14 @@ import { SummaryCard, listSummaryCells } from '../../../components/home/SummaryC
 import { RefusedItemNotices } from '../../../components/outbox/RefusedItemNotices';
 import { SignOutButton } from '../../../components/profile/SignOutButton';
 import { PageLayout } from '../../../components/ui';
-import { useApi } from '../../../context/SessionContext';
+import { useLogoUri } from '../../../hooks/useCompany';
 import { useHomeScreenQuery } from '../../../hooks/useHome';
 
 export const HomeScreen = () => {
   const { t } = useTranslation('home');
-  const api = useApi();
   const query = useHomeScreenQuery();
   const home = query.data;
+  const logoUri = useLogoUri(home?.company.logoUrl);
 
   if (!home) {
     // Profile cannot be reached from here, so a failed load offers Sign out itself.
@@ -36,7 +37,7 @@ export const HomeScreen = () => {
     <>
       <BrandHeader
         companyName={company.name}
-        logoUri={company.logoUrl && api.resolveUrl(company.logoUrl)}
+        logoUri={logoUri}
         fullName={employee.fullName}
         today={today}
         hasOverlap={hasSummary}
@@ -50,6 +51,7 @@ export const HomeScreen = () => {
   return (
     <HomeLayout header={header} onRefresh={query.refetch}>
       <RefusedItemNotices modules={home.modules} />
+      {home.summary.setup && <SetupChecklist progress={home.summary.setup} employee={employee} />}
       <ModuleGrid home={home} />
       {home.modules.includes('leave') && <AwayThisWeek periods={home.away} today={today} />}
     </HomeLayout>

@@ -1,0 +1,51 @@
+// Input rules of the forms that invite, edit and offboard an employee. The messages are error codes.
+import { z } from 'zod/v3';
+
+import { allowanceDaysSchema } from './allowanceDays';
+import { emailSchema } from './authForms';
+
+export const requiredTextSchema = maxLength =>
+  z.string().trim().min(1, 'required').max(maxLength, 'too_long');
+
+const optionalTextSchema = maxLength => z.string().trim().max(maxLength, 'too_long');
+const employeeRefSchema = z.object({ id: z.string() }).nullable();
+
+const detailsShape = {
+  fullName: requiredTextSchema(200),
+  email: emailSchema,
+  jobTitle: optionalTextSchema(200),
+  employeeNumber: optionalTextSchema(50),
+  role: z.string(),
+  manager: employeeRefSchema,
+  startDate: z.string(),
+  locale: z.string(),
+};
+
+const toEmployeeInput = ({ manager, ...details }) => ({ ...details, managerId: manager?.id });
+
+export const employeeSchema = z.object(detailsShape).transform(toEmployeeInput);
+
+export const scheduleSchema = z.object({
+  workingDays: z.array(z.number()).min(1, 'working_days_required'),
+  holidayCalendarId: z.string(),
+});
+
+/** An empty `entitledDays` stands for the suggested allowance. */
+export const inviteSchema = scheduleSchema
+  .extend(detailsShape)
+  .extend({
+    entitledDays: z
+      .string()
+      .transform(text => text.trim() || undefined)
+      .pipe(allowanceDaysSchema.optional()),
+  })
+  .transform(({ workingDays, holidayCalendarId, entitledDays, ...details }) => ({
+    employee: toEmployeeInput(details),
+    workingDays,
+    holidayCalendarId,
+    entitledDays,
+  }));
+
+export const departureSchema = z
+  .object({ endDate: z.string(), successor: employeeRefSchema })
+  .transform(({ endDate, successor }) => ({ endDate, successorId: successor?.id }));

@@ -1,0 +1,81 @@
+// Adds one employee and mails their invite.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AdminFormLoader, AdminFormPage } from '../../../components/admin/AdminFormPage';
+import { EMPLOYEE_FIELDS_BY_CODE, EmployeeFields } from '../../../components/people/EmployeeFields';
+import { ScheduleFields } from '../../../components/people/ScheduleFields';
+import { FormRowInput, ListSection, displayToast } from '../../../components/ui';
+import { useCompanySettings } from '../../../hooks/useCompany';
+import { useAllowanceSuggestion, useInviteEmployee } from '../../../hooks/useEmployees';
+import { useForm } from '../../../hooks/useForm';
+import { useHome } from '../../../hooks/useHome';
+import { formatDate, formatDayCount, formatNumber } from '../../../i18n';
+import { inviteSchema } from '../../../rules/employeeForms';
+
+const AllowanceSection = ({ values }) => {
+  const { t } = useTranslation('people');
+  const { data: suggestion } = useAllowanceSuggestion(values);
+  const footnote =
+    suggestion &&
+    t('invite.suggestion', {
+      days: formatDayCount(suggestion.entitledDays),
+      date: formatDate(suggestion.yearEnd, 'dayMonthYear'),
+    });
+  return (
+    <ListSection title={t('sections.allowance')} footnote={footnote}>
+      <FormRowInput
+        name="entitledDays"
+        label={t('fields.entitledDays')}
+        placeholder={suggestion && formatNumber(suggestion.entitledDays)}
+        inputMode="decimal"
+      />
+    </ListSection>
+  );
+};
+
+const InviteForm = ({ calendars }) => {
+  const { t } = useTranslation('people');
+  const navigation = useNavigation();
+  const { today, employee: admin, modules } = useHome().data;
+  const inviteEmployee = useInviteEmployee();
+  const form = useForm({
+    initialValues: {
+      fullName: '',
+      email: '',
+      locale: admin.locale,
+      jobTitle: '',
+      employeeNumber: '',
+      startDate: today,
+      manager: null,
+      role: 'employee',
+      workingDays: [1, 2, 3, 4, 5],
+      holidayCalendarId: calendars[0].id,
+      entitledDays: '',
+    },
+    schema: inviteSchema,
+    fieldsByCode: EMPLOYEE_FIELDS_BY_CODE,
+    onSubmit: async invite => {
+      const { employee } = await inviteEmployee.mutateAsync(invite);
+      displayToast(t('invite.sent', { email: employee.email }));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <AdminFormPage form={form} title={t('invite.title')} submit={{ label: t('invite.send') }}>
+      <EmployeeFields />
+      <ScheduleFields title={t('sections.schedule')} calendars={calendars} />
+      {modules.includes('leave') && <AllowanceSection values={form.values} />}
+    </AdminFormPage>
+  );
+};
+
+export const InviteEmployeeScreen = () => {
+  const { t } = useTranslation('people');
+  return (
+    <AdminFormLoader title={t('invite.title')} queries={[useCompanySettings()]}>
+      {settings => <InviteForm calendars={settings.holidayCalendars} />}
+    </AdminFormLoader>
+  );
+};

@@ -1,0 +1,93 @@
+// Everyone in the company, by name, with search and a status filter.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryContent } from '../../../components/common';
+import { EmployeeRow } from '../../../components/people/EmployeeRow';
+import {
+  AppButton,
+  GroupedList,
+  InlineMessage,
+  PageFooter,
+  SearchInput,
+  SegmentedControl,
+  StateMessage,
+} from '../../../components/ui';
+import { useEmployees } from '../../../hooks/useEmployees';
+import { useHome } from '../../../hooks/useHome';
+import { formatNumber } from '../../../i18n';
+import { spacing } from '../../../theme';
+
+const FILTERS = ['all', 'active', 'invited', 'left'];
+
+export const PeopleTab = () => {
+  const { t } = useTranslation('people');
+  const navigation = useNavigation();
+  const { today } = useHome().data;
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState('all');
+  // Only the unfiltered list has the counts. Without a filter both hooks share one request.
+  const counts = useEmployees().firstPage?.counts;
+  const query = useEmployees({ status, search });
+
+  const countByFilter = counts && { ...counts, all: counts.active + counts.invited + counts.left };
+  const options = FILTERS.map(value => ({
+    value,
+    label: t(`status.${value}`),
+    count: counts && !search ? formatNumber(countByFilter[value]) : undefined,
+  }));
+  const emptyKey = search ? 'noMatch' : `empty.${status}`;
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchInput label={t('search')} value={search} onChangeText={setSearch} maxLength={200} />
+        <SegmentedControl
+          label={t('filter')}
+          options={options}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+      <View style={styles.list}>
+        <QueryContent query={query} errorTitle={t('errorTitle')}>
+          {() => (
+            <GroupedList
+              key={status}
+              sections={[{ key: 'people', data: query.items }]}
+              renderItem={({ item }) => <EmployeeRow employee={item} today={today} />}
+              footer={
+                countByFilter?.all === 1 &&
+                query.items.length === 1 && <InlineMessage tone="brand" message={t('onlyYou')} />
+              }
+              empty={
+                <StateMessage
+                  icon="account-search-outline"
+                  title={t(`${emptyKey}.title`)}
+                  message={t(`${emptyKey}.message`)}
+                />
+              }
+              paging={query}
+              onRefresh={query.refetch}
+              keyboardDismissMode="on-drag"
+            />
+          )}
+        </QueryContent>
+      </View>
+      <PageFooter>
+        <AppButton
+          icon="account-plus-outline"
+          label={t('invite.title')}
+          onPress={() => navigation.navigate('InviteEmployee')}
+        />
+      </PageFooter>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  list: { flex: 1 },
+});
