@@ -1038,7 +1038,7 @@ components:
           $ref: "#/components/schemas/Locale"
     InviteInput:
       type: object
-      description: entitledDays is for the current leave year or, if later, that of startDate.
+      description: entitledDays is for the leave year of suggestAllowance, and defaults to its suggestion.
       additionalProperties: false
       required:
         - employee

@@ -28,7 +28,7 @@ describe('header', () => {
   });
 
   it('replaces a logo that fails to load with the company initials', async () => {
-    await renderRoute('Home', {
+    await renderApp({
       home: buildHome({ company: { logoUrl: '/logos/1' } }),
       routes: { 'GET /logos/1/data': { dataUri: 'data:image/png;base64,AAAA' } },
     });
