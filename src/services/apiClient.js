@@ -8,10 +8,10 @@ import { refreshTokens } from './auth.service';
  */
 export const createPublicApiClient = ({ sendRequest, sendUpload, resolveUrl }) => ({
   get: (path, { params } = {}) => sendRequest({ method: 'GET', path, params }),
-  post: (path, body) => sendRequest({ method: 'POST', path, body }),
-  put: (path, body) => sendRequest({ method: 'PUT', path, body }),
+  post: (path, body, { params } = {}) => sendRequest({ method: 'POST', path, body, params }),
+  put: (path, body, { params } = {}) => sendRequest({ method: 'PUT', path, body, params }),
   patch: (path, body) => sendRequest({ method: 'PATCH', path, body }),
-  delete: path => sendRequest({ method: 'DELETE', path }),
+  delete: (path, { params } = {}) => sendRequest({ method: 'DELETE', path, params }),
   /** `options` is `{ method?, fields?, files: [{ fieldName, uri, type }], onProgress? }`. */
   upload: (path, options) => sendUpload({ ...options, path }),
   resolveUrl,

@@ -1,4 +1,6 @@
 // Leave and approval API responses for tests. Today is Monday 11 January 2027.
+import { EMPLOYEE_ID } from './builders';
+
 const TODAY = '2027-01-11';
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const REQUESTER = { id: 'employee-maya', fullName: 'Maya Okafor' };
@@ -38,7 +40,7 @@ export const buildLeaveRequestPage = overrides => ({
 
 export const buildLeaveRequestDetail = overrides => ({
   request: buildLeaveRequest(),
-  employee: REQUESTER,
+  employee: { ...REQUESTER, id: EMPLOYEE_ID },
   approver: { id: 'employee-daniel', fullName: 'Daniel Reid' },
   balance: buildLeaveBalance(),
   returnDate: '2027-02-01',

@@ -5,16 +5,12 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/rickar/cal/v2/gb"
-
 	"staffnook/server/internal/dates"
+	"staffnook/server/internal/db"
+	"staffnook/server/internal/holiday"
 )
 
-const (
-	englandCalendarName = "England"
-	// holidayYearRange is the number of years before and after today that get public holidays.
-	holidayYearRange = 2
-)
+const englandCalendarName = "England"
 
 type companyEntry struct {
 	Name                string   `json:"name"`
@@ -28,6 +24,11 @@ type companyEntry struct {
 	EnabledModules      []string `json:"enabledModules"`
 	// HolidayCalendar names the default calendar. "England" is filled with its bank holidays.
 	HolidayCalendar string `json:"holidayCalendar"`
+}
+
+type holidayCalendarEntry struct {
+	Name       string `json:"name"`
+	RegionCode string `json:"regionCode"`
 }
 
 type publicHolidayEntry struct {
@@ -52,13 +53,25 @@ func (s *seeder) insertCompany(ctx context.Context, entry companyEntry) error {
 	if err != nil {
 		return err
 	}
-	err = s.tx.QueryRow(ctx,
-		`INSERT INTO holiday_calendars (company_id, name, is_default) VALUES ($1, $2, true) RETURNING id`,
-		s.ID, cmp.Or(entry.HolidayCalendar, "Public holidays")).Scan(&s.calendarID)
-	if err != nil || entry.HolidayCalendar != englandCalendarName {
+	calendar := holiday.NewCalendar{CompanyID: s.ID, Name: cmp.Or(entry.HolidayCalendar, "Public holidays"), IsDefault: true}
+	if entry.HolidayCalendar == englandCalendarName {
+		calendar.RegionCode = "GB-ENG"
+	}
+	if s.calendarID, err = holiday.ImportCalendar(ctx, db.New(s.tx), calendar, s.today); err != nil {
 		return err
 	}
-	return s.insertPublicHolidays(ctx, listEnglandHolidays(s.today.Year()))
+	return s.tx.QueryRow(ctx, `SELECT ARRAY(SELECT date FROM public_holidays WHERE calendar_id = $1)`, s.calendarID).Scan(&s.publicHolidays)
+}
+
+// insertHolidayCalendars adds calendars besides the default one.
+func (s *seeder) insertHolidayCalendars(ctx context.Context, entries []holidayCalendarEntry) error {
+	for _, entry := range entries {
+		calendar := holiday.NewCalendar{CompanyID: s.ID, Name: entry.Name, RegionCode: entry.RegionCode}
+		if _, err := holiday.ImportCalendar(ctx, db.New(s.tx), calendar, s.today); err != nil {
+			return fmt.Errorf("import %q: %w", entry.Name, err)
+		}
+	}
+	return nil
 }
 
 func (s *seeder) insertPublicHolidays(ctx context.Context, entries []publicHolidayEntry) error {
@@ -73,19 +86,6 @@ func (s *seeder) insertPublicHolidays(ctx context.Context, entries []publicHolid
 		s.publicHolidays = append(s.publicHolidays, date)
 	}
 	return nil
-}
-
-func listEnglandHolidays(currentYear int) []publicHolidayEntry {
-	var entries []publicHolidayEntry
-	for year := currentYear - holidayYearRange; year <= currentYear+holidayYearRange; year++ {
-		for _, holiday := range gb.Holidays {
-			// A one-off holiday has no date in other years.
-			if _, observed := holiday.Calc(year); !observed.IsZero() {
-				entries = append(entries, publicHolidayEntry{relativeDate{absolute: dates.New(observed.Date())}, holiday.Name})
-			}
-		}
-	}
-	return entries
 }
 
 func toHalfDays(days float64) int {

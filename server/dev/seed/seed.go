@@ -19,6 +19,7 @@ import (
 // sections lists the top-level keys of a seed in insertion order. A module adds a line here.
 var sections = []section{
 	newSection("company", (*seeder).insertCompany),
+	newSection("holidayCalendars", (*seeder).insertHolidayCalendars),
 	newSection("publicHolidays", (*seeder).insertPublicHolidays),
 	newSection("employees", (*seeder).insertEmployees),
 	newSection("leaveRequests", (*seeder).insertLeaveRequests),

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { translateError } from '../../i18n';
+import { i18n, translateError } from '../../i18n';
 import { containsDate } from '../../rules/leavePreview';
 import { spacing } from '../../theme';
 import { AppIcon, AppText, useAnnouncement } from '../ui';
@@ -28,8 +28,20 @@ const RefusalLine = ({ message, detail }) => {
   );
 };
 
-/** `preview` is the result of previewLeaveRequest, or null while no date is selected. */
-export const LeavePreviewLine = memo(({ preview, submitError, today }) => {
+// The usual messages address the employee, so those about someone else's leave name them instead.
+const describeRefusal = (error, name) =>
+  name
+    ? i18n.t(`allowances:record.refusals.${error.code}`, {
+        name,
+        defaultValue: translateError(error),
+      })
+    : translateError(error);
+
+/**
+ * `preview` is the result of previewLeaveRequest, or null while no date is selected. `ownerName` is
+ * set when the leave is not the user's own.
+ */
+export const LeavePreviewLine = memo(({ preview, submitError, today, ownerName }) => {
   const { t } = useTranslation('leave', { keyPrefix: 'form' });
   if (!preview) {
     return (
@@ -41,15 +53,22 @@ export const LeavePreviewLine = memo(({ preview, submitError, today }) => {
 
   const { errorCode, boundaryDate, days, balance, remainingDays } = preview;
   if (errorCode) {
+    const shortfall = { days, available: balance?.remainingDays, name: ownerName };
     return (
       <RefusalLine
-        message={translateError({ code: errorCode, params: boundaryDate && { boundaryDate } })}
-        detail={balance && t('shortfall', { days, available: balance.remainingDays })}
+        message={describeRefusal(
+          { code: errorCode, params: boundaryDate && { boundaryDate } },
+          ownerName,
+        )}
+        detail={
+          balance &&
+          i18n.t(ownerName ? 'allowances:record.shortfall' : 'leave:form.shortfall', shortfall)
+        }
       />
     );
   }
   if (submitError) {
-    return <RefusalLine message={translateError(submitError)} />;
+    return <RefusalLine message={describeRefusal(submitError, ownerName)} />;
   }
 
   const isCurrentYear = containsDate(

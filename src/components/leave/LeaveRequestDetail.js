@@ -1,4 +1,4 @@
-// The body of the employee's own request: dates, figures, timeline and note.
+// The body of a request: dates, figures, timeline and note.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,9 +11,9 @@ import { LeavePeriodHeading } from './LeavePeriodHeading';
 import { LeaveStatusLabel } from './LeaveStatusLabel';
 import { LeaveTimeline } from './LeaveTimeline';
 
-export const LeaveRequestDetail = ({ detail }) => {
+export const LeaveRequestDetail = ({ detail, isOwn }) => {
   const { t } = useTranslation('leave');
-  const { request, balance, approver, returnDate, today } = detail;
+  const { request, balance, approver, cancelledByName, returnDate, today } = detail;
   const figures = [
     { label: t('detail.workingDays', { count: request.days }), value: formatNumber(request.days) },
     usesAllowance(request) && {
@@ -33,8 +33,13 @@ export const LeaveRequestDetail = ({ detail }) => {
         <RowDivider inset="none" />
         <SummaryPanel items={figures.filter(Boolean)} />
       </Card>
-      <LeaveTimeline request={request} approver={approver} today={today} />
-      <TextSection title={t('detail.note')} text={request.note} />
+      <LeaveTimeline
+        request={request}
+        approver={approver}
+        cancelledByName={cancelledByName}
+        today={today}
+      />
+      <TextSection title={t(isOwn ? 'detail.note' : 'detail.othersNote')} text={request.note} />
     </>
   );
 };

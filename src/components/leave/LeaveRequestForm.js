@@ -1,27 +1,16 @@
-// The New request form: calendar, dates, note, colleagues away, and the live preview.
+// The New request form: calendar, dates, note, suggestions, colleagues away, and the live preview.
 import { FormikProvider } from 'formik';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHome } from '../../hooks/useHome';
 import { useLeaveRequestForm } from '../../hooks/useLeaveRequestForm';
-import { getMonth } from '../../rules/dates';
-import { selectDate } from '../../rules/leaveForm';
-import { getInitialDate } from '../../rules/leavePreview';
 import { DiscardChangesGuard } from '../common';
 import { EditedItemNotice } from '../outbox/EditedItemNotice';
-import {
-  AppButton,
-  FormRowInput,
-  InlineMessage,
-  ListSection,
-  PageFooter,
-  PageScrollView,
-} from '../ui';
+import { AppButton, FormRowInput, InlineMessage, PageFooter, PageScrollView } from '../ui';
 import { AlsoAwayCard } from './AlsoAwayCard';
-import { LeavePeriodRows } from './LeavePeriodRows';
+import { LeavePeriodFields } from './LeavePeriodFields';
 import { LeavePreviewLine } from './LeavePreviewLine';
-import { RangeCalendar } from './RangeCalendar';
 
 /** `onDone` receives the outbox's outcome, or null if `editedItem` was discarded. */
 export const LeaveRequestForm = ({ serverPlanner, editedItem, onDone }) => {
@@ -33,17 +22,6 @@ export const LeaveRequestForm = ({ serverPlanner, editedItem, onDone }) => {
   );
   const [isDiscarded, setIsDiscarded] = useState(false);
   const { period } = form.values;
-  const [selectedMonth, setMonth] = useState(null);
-  const month = selectedMonth ?? getMonth(period.startDate || getInitialDate(planner));
-
-  const handleSelectDate = useCallback(
-    date => {
-      setMonth(getMonth(date));
-      updatePeriod(current => selectDate(current, date));
-    },
-    [updatePeriod],
-  );
-  const showMonthOf = useCallback(date => setMonth(getMonth(date)), []);
 
   // An effect, so that the discard guard is off before `onDone` leaves the screen.
   const reportDone = useEffectEvent(onDone);
@@ -67,27 +45,19 @@ export const LeaveRequestForm = ({ serverPlanner, editedItem, onDone }) => {
           />
         )}
         {!hasApprover && <InlineMessage tone="warning" message={t('form.noApprover')} />}
-        <RangeCalendar
+        <LeavePeriodFields
           planner={planner}
           period={period}
-          month={month}
-          onMonthChange={setMonth}
-          onSelectDate={handleSelectDate}
-        />
-        <ListSection>
-          <LeavePeriodRows
-            planner={planner}
-            period={period}
-            onChange={updatePeriod}
-            onDatePicked={showMonthOf}
-          />
+          onChange={updatePeriod}
+          hasSuggestions={!editedItem}
+        >
           <FormRowInput
             name="note"
             label={t('form.note')}
             placeholder={t('form.notePlaceholder')}
             multiline
           />
-        </ListSection>
+        </LeavePeriodFields>
         <AlsoAwayCard colleaguesAway={planner.colleaguesAway} period={period} />
       </PageScrollView>
       <PageFooter>

@@ -19,13 +19,14 @@ const buildDecisionStep = (t, request, approver) => {
     return null;
   }
   const isRejected = request.status === 'rejected';
+  const titleKey = request.isRecorded ? 'timeline.recorded' : 'timeline.approved';
   return {
     state: isRejected ? 'rejected' : 'done',
-    title: t(isRejected ? 'timeline.rejected' : 'timeline.approved', {
+    title: t(isRejected ? 'timeline.rejected' : titleKey, {
       name: request.decidedByName,
     }),
     subtitle: formatTimestamp(request.decidedAt),
-    reason: request.status === 'cancelled' ? undefined : request.decisionReason,
+    reason: request.decisionReason,
   };
 };
 
@@ -38,17 +39,23 @@ const buildStartStep = (t, { status, startDate }, today) => {
   };
 };
 
-export const LeaveTimeline = ({ request, approver, today }) => {
+export const LeaveTimeline = ({ request, approver, cancelledByName, today }) => {
   const { t } = useTranslation('leave');
   const steps = [
-    { state: 'done', title: t('timeline.requested'), subtitle: formatTimestamp(request.createdAt) },
+    !request.isRecorded && {
+      state: 'done',
+      title: t('timeline.requested'),
+      subtitle: formatTimestamp(request.createdAt),
+    },
     buildDecisionStep(t, request, approver),
     usesAllowance(request) && buildStartStep(t, request, today),
     request.status === 'cancelled' && {
       state: 'cancelled',
-      title: t('timeline.cancelled'),
+      title: cancelledByName
+        ? t('timeline.cancelledBy', { name: cancelledByName })
+        : t('timeline.cancelled'),
       subtitle: request.cancelledAt && formatTimestamp(request.cancelledAt),
-      reason: request.decisionReason,
+      reason: request.cancellationReason,
     },
   ];
   return <Timeline title={t('detail.status')} steps={steps.filter(Boolean)} />;

@@ -1,4 +1,5 @@
 export { default as admin } from './admin.json';
+export { default as allowances } from './allowances.json';
 export { default as approvals } from './approvals.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';

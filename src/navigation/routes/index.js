@@ -3,6 +3,7 @@ import { NotFoundScreen } from '../../screens/NotFoundScreen';
 import { PdfViewerScreen } from '../../screens/shared/PdfViewerScreen';
 import { UploadPageScreen } from '../../screens/shared/UploadPageScreen';
 import { adminRoutes } from './adminRoutes';
+import { allowanceRoutes } from './allowanceRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
 import { expensesRoutes } from './expensesRoutes';
@@ -21,6 +22,7 @@ export const signedInRoutes = [
   ...expensesRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
+  ...allowanceRoutes,
   ...authLinkRoutes,
 ];
 

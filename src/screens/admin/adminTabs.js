@@ -1,6 +1,7 @@
 // The tabs of the admin console. `key` is the tab's deep link, `admin/<key>`, and names its title,
 // `tabs.<key>` in admin.json. `module` hides it while that company module is off, and `badge` is a
 // key of `badges` in the Home response. Metro evaluates a tab's files when `getComponent` is called.
+import { AllowancesTab } from './allowances/AllowancesTab';
 import { BrandingTab } from './branding/BrandingTab';
 import { ModulesTab } from './modules/ModulesTab';
 import { PeopleTab } from './people/PeopleTab';
@@ -8,6 +9,7 @@ import { SettingsTab } from './settings/SettingsTab';
 
 export const ADMIN_TABS = [
   { key: 'people', getComponent: () => PeopleTab },
+  { key: 'allowances', getComponent: () => AllowancesTab, module: 'leave' },
   { key: 'modules', getComponent: () => ModulesTab },
   { key: 'branding', getComponent: () => BrandingTab },
   { key: 'settings', getComponent: () => SettingsTab },

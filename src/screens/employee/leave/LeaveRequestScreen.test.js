@@ -43,6 +43,18 @@ it('shows the reason for a rejection', async () => {
   expect(await screen.findByText(/Audit week/)).toBeOnTheScreen();
 });
 
+it('shows who cancelled for the employee, and why', async () => {
+  const request = buildLeaveRequest({
+    status: 'cancelled',
+    cancellationReason: 'Worked those days',
+  });
+
+  await renderDetail(buildLeaveRequestDetail({ request, cancelledByName: 'Chloe Whitmore' }));
+
+  expect(await screen.findByText('Cancelled by Chloe Whitmore')).toBeOnTheScreen();
+  expect(screen.getByText('Worked those days')).toBeOnTheScreen();
+});
+
 it('sends no cancellation before it is confirmed', async () => {
   const { server } = await renderDetail();
 

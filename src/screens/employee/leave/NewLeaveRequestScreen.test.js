@@ -168,3 +168,25 @@ describe('sending', () => {
     expect(screen.getByDisplayValue('Cork')).toBeOnTheScreen();
   });
 });
+
+describe('suggestions', () => {
+  const planner = { publicHolidays: [{ date: '2027-05-06', name: 'Ascension Day' }] };
+  const SUGGESTION = /Book 1 day, get 4 off/;
+
+  it('fills in the dates with one tap', async () => {
+    const { getSentBodies } = await renderForm({ planner });
+
+    await pressButton(SUGGESTION);
+    await pressButton('Send request');
+
+    expect(getSentBodies()).toMatchObject([{ startDate: '2027-05-07', endDate: '2027-05-07' }]);
+  });
+
+  it('makes way once other dates are selected', async () => {
+    await renderForm({ planner });
+
+    await selectDays(25);
+
+    expect(screen.queryByText(SUGGESTION)).toBeNull();
+  });
+});
