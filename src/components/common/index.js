@@ -8,5 +8,6 @@ export { NotFoundState } from './NotFoundState';
 export { FormPickerField, PickerField } from './PickerField';
 export { PrivateScreen, useIsAppActive } from './PrivateScreen';
 export { QueryContent } from './QueryContent';
+export { ReorderableList } from './ReorderableList';
 export { SubmitButton } from './SubmitButton';
 export { SubmitError } from './SubmitError';
