@@ -23,6 +23,7 @@ var sections = []section{
 	newSection("publicHolidays", (*seeder).insertPublicHolidays),
 	newSection("employees", (*seeder).insertEmployees),
 	newSection("leaveRequests", (*seeder).insertLeaveRequests),
+	newSection("expenseClaims", (*seeder).insertExpenseClaims),
 	newSection("cases", (*seeder).insertCases),
 }
 

@@ -71,12 +71,12 @@ func (s *Store) Export(ctx context.Context, creator *access.Principal, downloadN
 
 // Read returns the content of a file.
 func (s *Store) Read(ctx context.Context, companyID, fileID uuid.UUID) ([]byte, error) {
-	return s.bucket.Get(ctx, buildObjectKey(companyID, fileID))
+	return s.bucket.Get(ctx, BuildObjectKey(companyID, fileID))
 }
 
 // Copy streams a file of sizeBytes to destination. Use it for a file that is too large to hold in memory.
 func (s *Store) Copy(ctx context.Context, companyID, fileID uuid.UUID, sizeBytes int64, destination io.Writer) error {
-	return s.bucket.Copy(ctx, buildObjectKey(companyID, fileID), sizeBytes, destination)
+	return s.bucket.Copy(ctx, BuildObjectKey(companyID, fileID), sizeBytes, destination)
 }
 
 // CreateViewLink returns a 5-minute link that shows a file. It makes no query and no network call.
@@ -86,7 +86,7 @@ func (s *Store) CreateViewLink(ctx context.Context, companyID, fileID uuid.UUID)
 
 // CreateDownloadLink returns a 5-minute link that saves a file as downloadName.
 func (s *Store) CreateDownloadLink(ctx context.Context, companyID, fileID uuid.UUID, downloadName string) (api.FileLink, error) {
-	url, err := s.bucket.Presign(ctx, buildObjectKey(companyID, fileID), downloadName)
+	url, err := s.bucket.Presign(ctx, BuildObjectKey(companyID, fileID), downloadName)
 	if err != nil {
 		return api.FileLink{}, err
 	}
@@ -112,7 +112,7 @@ func (s *Store) DeleteUnused(ctx context.Context) error {
 			return errors.Join(rowErrors...)
 		}
 		for _, file := range released {
-			if err := s.bucket.Delete(ctx, buildObjectKey(file.CompanyID, file.ID)); err != nil {
+			if err := s.bucket.Delete(ctx, BuildObjectKey(file.CompanyID, file.ID)); err != nil {
 				return err
 			}
 			// A row that a foreign key still references must not block the remaining files.
@@ -136,12 +136,13 @@ func (s *Store) savePending(ctx context.Context, creator *access.Principal, purp
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("create file: %w", err)
 	}
-	if err := s.bucket.Put(ctx, buildObjectKey(creator.CompanyID, fileID), content.Type, content.Reader, content.SizeBytes); err != nil {
+	if err := s.bucket.Put(ctx, BuildObjectKey(creator.CompanyID, fileID), content.Type, content.Reader, content.SizeBytes); err != nil {
 		return uuid.Nil, err
 	}
 	return fileID, nil
 }
 
-func buildObjectKey(companyID, fileID uuid.UUID) string {
+// BuildObjectKey returns the S3 key of a file.
+func BuildObjectKey(companyID, fileID uuid.UUID) string {
 	return companyID.String() + "/" + fileID.String()
 }
