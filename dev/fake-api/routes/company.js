@@ -1,0 +1,120 @@
+// The company's branding and modules, and read-only settings, people and audit log.
+import { Router } from 'express';
+import { isHexColor } from '../../../src/rules/color';
+import { ApiError } from '../ApiError';
+import { findEmployee, toEmployeeRef } from '../employees';
+import { getBalance } from '../leaveRequests';
+
+const requireAdmin = ({ employee }, response, next) =>
+  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
+
+const toBranding = ({ name, primaryColor, accentColor, logoId, logoUrl }) => ({
+  name,
+  primaryColor,
+  accentColor,
+  logoId,
+  logoUrl,
+});
+
+const getCalendar = ({ company }) => ({ id: company.id, name: company.holidayCalendar });
+
+const toSummary = (state, employee) => {
+  const { id, fullName, email, employeeNumber, jobTitle, role, status, startDate } = employee;
+  const reports = state.employees.filter(
+    other => other.manager === employee && other.status !== 'left',
+  );
+  return {
+    id,
+    fullName,
+    email,
+    employeeNumber,
+    jobTitle,
+    role,
+    status,
+    startDate,
+    manager: toEmployeeRef(employee.manager),
+    reportCount: reports.length,
+  };
+};
+
+const listEmployees = (state, { status = 'all', search = '' }) => {
+  const statuses = { all: ['active', 'invited', 'left'], current: ['active', 'invited'] }[
+    status
+  ] ?? [status];
+  const countStatus = name => state.employees.filter(employee => employee.status === name).length;
+  return {
+    items: state.employees
+      .filter(employee => statuses.includes(employee.status))
+      .filter(({ fullName, email }) =>
+        `${fullName} ${email}`.toLowerCase().includes(search.toLowerCase()),
+      )
+      .sort((first, second) => first.fullName.localeCompare(second.fullName))
+      .map(employee => toSummary(state, employee)),
+    counts: {
+      active: countStatus('active'),
+      invited: countStatus('invited'),
+      left: countStatus('left'),
+    },
+  };
+};
+
+export const createCompanyRouter = state =>
+  Router()
+    .get('/company/branding', (request, response) => response.json(toBranding(state.company)))
+    .put('/company/branding', requireAdmin, ({ body }, response) => {
+      if (![body.primaryColor, body.accentColor].every(isHexColor)) {
+        throw new ApiError(422, 'validation_failed');
+      }
+      Object.assign(
+        state.company,
+        toBranding({ ...body, logoUrl: body.logoId && `/logos/${body.logoId}` }),
+      );
+      response.json(toBranding(state.company));
+    })
+    .put('/company/modules/:module', requireAdmin, ({ body, params }, response) => {
+      const otherModules = state.company.enabledModules.filter(name => name !== params.module);
+      state.company.enabledModules = body.isEnabled
+        ? [...otherModules, params.module]
+        : otherModules;
+      response.json({ modules: state.company.enabledModules });
+    })
+    .get('/company/settings', requireAdmin, (request, response) => {
+      const {
+        timeZone,
+        currencyDefault,
+        leaveYearStartMonth,
+        defaultEntitledDays,
+        carryOverLimitDays,
+      } = state.company;
+      response.json({
+        timeZone,
+        currencyDefault,
+        leaveYearStartMonth,
+        defaultEntitledDays,
+        carryOverLimitDays,
+        isLeaveYearLocked: true,
+        holidayCalendars: [getCalendar(state)],
+      });
+    })
+    .get('/time-zones', (request, response) =>
+      response.json({ items: Intl.supportedValuesOf('timeZone') }),
+    )
+    .get('/audit-entries', requireAdmin, (request, response) => response.json({ items: [] }))
+    .get('/employees', requireAdmin, ({ query }, response) =>
+      response.json(listEmployees(state, query)),
+    )
+    .get('/employees/:id', requireAdmin, ({ params }, response) => {
+      const employee = findEmployee(state, params.id);
+      if (!employee) {
+        throw new ApiError(404, 'not_found');
+      }
+      response.json({
+        employee: toSummary(state, employee),
+        endDate: employee.endDate,
+        locale: employee.locale,
+        workingDays: employee.workingDays,
+        holidayCalendar: getCalendar(state),
+        hasOpenInvite: employee.status === 'invited',
+        balance: getBalance(state, employee, state.today),
+      });
+    });
