@@ -136,7 +136,7 @@ test('recounts a holiday after the preview of new working days', async ({ openAp
   await pressButton(page, 'Change working pattern');
   await page.getByRole('checkbox', { name: 'Friday' }).click();
   await pressButton(page, 'Save');
-  await page.getByRole('dialog').getByRole('button').last().click();
+  await pressButton(page, 'Confirm');
   await page.getByText('Working pattern saved').waitFor();
 
   expect((await api.get(`/leave-requests/${id}`)).request.days).toBe(0);

@@ -17,12 +17,14 @@ import {
 } from '../services/employee.service';
 import { useDebouncedValue } from './useDebouncedValue';
 import { LEAVE_TOPIC } from './useLeave';
+import { usePreviewedChange } from './useLeaveChange';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
 export const PEOPLE_TOPIC = 'people';
 const MUTATION_META = { invalidates: [PEOPLE_TOPIC, LEAVE_TOPIC, 'approvals'] };
 
-const getDetailKey = id => [PEOPLE_TOPIC, 'detail', id];
+// The detail has the leave balance. The server announces the leave topic with each change to a person.
+const getDetailKey = id => [LEAVE_TOPIC, 'employeeDetail', id];
 
 /** `status` is all, current, active, invited or left. `search` is the text as it is typed. */
 export const useEmployees = ({ status = 'all', search: typedSearch = '' } = {}) => {
@@ -79,7 +81,6 @@ export const useDeleteEmployee = id => {
   return useMutation({ mutationFn: () => deleteEmployee(api, id), meta: MUTATION_META });
 };
 
-export const useUpdateSchedule = id => {
-  const api = useApi();
-  return useMutation({ mutationFn: input => updateSchedule(api, id, input), meta: MUTATION_META });
-};
+/** Saves at once unless a request's count changes. */
+export const useUpdateSchedule = () =>
+  usePreviewedChange(updateSchedule, recount => recount.requestCount > 0);

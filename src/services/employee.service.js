@@ -15,8 +15,8 @@ export const updateEmployee = (api, id, input) => api.put(`/employees/${id}`, in
 export const deleteEmployee = (api, id) => api.delete(`/employees/${id}`);
 
 /** @returns {Promise<import('./api').components['schemas']['LeaveRecount']>} */
-export const updateSchedule = (api, id, { isPreview, ...schedule }) =>
-  api.put(`/employees/${id}/schedule?preview=${isPreview}`, schedule);
+export const updateSchedule = (api, { id, preview, ...schedule }) =>
+  api.put(`/employees/${id}/schedule`, schedule, { params: { preview } });
 
 export const resendInvite = (api, id) => api.post(`/employees/${id}/invite`);
 

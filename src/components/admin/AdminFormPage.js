@@ -5,14 +5,7 @@ import { DiscardChangesGuard, QueryContent, SubmitButton } from '../common';
 import { PageLayout } from '../ui';
 
 /** `submit` holds the button's props. */
-export const AdminFormPage = ({
-  form,
-  title,
-  submit,
-  footerHint,
-  isDirty = form.dirty,
-  children,
-}) => (
+export const AdminFormPage = ({ form, title, submit, footerHint, children }) => (
   <FormikProvider value={form}>
     <PageLayout
       title={title}
@@ -22,7 +15,7 @@ export const AdminFormPage = ({
     >
       {children}
     </PageLayout>
-    <DiscardChangesGuard isDirty={isDirty && !form.isSubmitting} />
+    <DiscardChangesGuard isDirty={form.dirty && !form.isSubmitting} />
   </FormikProvider>
 );
 

@@ -2,6 +2,7 @@
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { EditEmployeeScreen } from '../../screens/admin/people/EditEmployeeScreen';
 import { EmployeeDepartureScreen } from '../../screens/admin/people/EmployeeDepartureScreen';
+import { EmployeeScheduleScreen } from '../../screens/admin/people/EmployeeScheduleScreen';
 import { EmployeeScreen } from '../../screens/admin/people/EmployeeScreen';
 import { InviteEmployeeScreen } from '../../screens/admin/people/InviteEmployeeScreen';
 import { AuditLogScreen } from '../../screens/admin/settings/AuditLogScreen';
@@ -13,6 +14,7 @@ export const adminRoutes = [
   { name: 'Employee', getComponent: () => EmployeeScreen, path: 'people/:id', module: 'admin' },
   { name: 'InviteEmployee', getComponent: () => InviteEmployeeScreen, ...FORM },
   { name: 'EditEmployee', getComponent: () => EditEmployeeScreen, ...FORM },
+  { name: 'EmployeeSchedule', getComponent: () => EmployeeScheduleScreen, ...FORM },
   { name: 'EmployeeDeparture', getComponent: () => EmployeeDepartureScreen, ...FORM },
   { name: 'AuditLog', getComponent: () => AuditLogScreen, path: 'audit-log', module: 'admin' },
 ];

@@ -1,6 +1,5 @@
 // Changes an employee's working days and holiday calendar, after showing the holidays it recounts.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdminFormLoader, AdminFormPage } from '../../../components/admin/AdminFormPage';
@@ -10,32 +9,20 @@ import { displayToast } from '../../../components/ui';
 import { useCompanySettings } from '../../../hooks/useCompany';
 import { useEmployee, useUpdateSchedule } from '../../../hooks/useEmployees';
 import { useForm } from '../../../hooks/useForm';
-import { translateError } from '../../../i18n';
 import { scheduleSchema } from '../../../rules/employeeForms';
 
 const ScheduleForm = ({ detail: { employee, workingDays, holidayCalendar }, calendars }) => {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
-  const updateSchedule = useUpdateSchedule(employee.id);
-  const [recount, setRecount] = useState(null);
-
-  const closeScreen = () => {
-    setRecount(null);
-    displayToast(t('schedule.saved'));
-    navigation.goBack();
-  };
-
+  const updateSchedule = useUpdateSchedule();
   const form = useForm({
     initialValues: { workingDays, holidayCalendarId: holidayCalendar.id },
     schema: scheduleSchema,
     onSubmit: async schedule => {
-      const preview = await updateSchedule.mutateAsync({ ...schedule, isPreview: true });
-      if (preview.requestCount > 0) {
-        setRecount(preview);
-        return;
+      if (await updateSchedule.run({ id: employee.id, ...schedule })) {
+        displayToast(t('schedule.saved'));
+        navigation.goBack();
       }
-      await updateSchedule.mutateAsync({ ...schedule, isPreview: false });
-      closeScreen();
     },
   });
 
@@ -44,22 +31,13 @@ const ScheduleForm = ({ detail: { employee, workingDays, holidayCalendar }, cale
       form={form}
       title={t('schedule.title')}
       submit={{ label: t('common:actions.save') }}
-      isDirty={form.dirty && !recount}
     >
       <ScheduleFields
         title={employee.fullName}
         footnote={t('schedule.hint')}
         calendars={calendars}
       />
-      <RecountSheet
-        recount={recount}
-        loading={updateSchedule.isPending}
-        error={updateSchedule.error && translateError(updateSchedule.error)}
-        onConfirm={() =>
-          updateSchedule.mutate({ ...form.values, isPreview: false }, { onSuccess: closeScreen })
-        }
-        onDismiss={() => setRecount(null)}
-      />
+      <RecountSheet recount={updateSchedule.preview} {...updateSchedule.sheetProps} />
     </AdminFormPage>
   );
 };
