@@ -1,4 +1,5 @@
 // The admin console against the server: branding, modules, people and the audit log.
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import {
   createApiClient,
@@ -127,7 +128,7 @@ test('recounts a holiday after the preview of new working days', async ({ openAp
   const api = await createApiClient(employees['maya.okafor']);
   const friday = getDate('fri+2');
   const { id } = await api.post('/leave-requests', {
-    clientId: crypto.randomUUID(),
+    clientId: randomUUID(),
     startDate: friday,
     endDate: friday,
   });
