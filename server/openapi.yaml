@@ -238,7 +238,7 @@ components:
           $ref: "#/components/schemas/OnBehalfReason"
     BulkAllowanceRule:
       type: string
-      description: "`everyone`, `matching` (who now has `currentDays`) and `joiners` (who starts within the year) get `entitledDays`, pro rata for part of a year except with `matching`. `previous_year` repeats the entitled days of those who were employed for all of the previous year."
+      description: "`everyone`, `matching` (who now has `currentDays`) and `joiners` (who starts within the year) get `entitledDays`, pro rata for part of a year or week except with `matching`. `previous_year` repeats the entitled days of those who were employed for all of the previous year."
       enum:
         - everyone
         - matching

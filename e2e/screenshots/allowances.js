@@ -29,9 +29,9 @@ defineScreenshots('allowances', async ({ openAs, capture, t }) => {
   await captureLoadStates(page, {
     capture,
     name: 'allowances',
-    link: CALENDARS_LINK,
-    apiPath: '/holiday-calendars',
-    errorTitle: t('allowances:calendars.errorTitle'),
+    link: TAB_LINK,
+    apiPath: '/allowances',
+    errorTitle: t('allowances:errorTitle'),
   });
 });
 

@@ -223,7 +223,7 @@ components:
       type: string
       description: >-
         `everyone`, `matching` (who now has `currentDays`) and `joiners` (who starts within the year) get
-        `entitledDays`, pro rata for part of a year except with `matching`. `previous_year` repeats the entitled
+        `entitledDays`, pro rata for part of a year or week except with `matching`. `previous_year` repeats the entitled
         days of those who were employed for all of the previous year.
       enum: [everyone, matching, joiners, previous_year]
     BulkAllowanceInput:

@@ -10,7 +10,11 @@ import (
 	"staffnook/server/internal/holiday"
 )
 
-const englandCalendarName = "England"
+const (
+	englandCalendarName = "England"
+	// companyAgeYears gives the company a previous leave year to carry over from.
+	companyAgeYears = 1
+)
 
 type companyEntry struct {
 	Name                string   `json:"name"`
@@ -45,11 +49,11 @@ func (s *seeder) insertCompany(ctx context.Context, entry companyEntry) error {
 
 	err = s.exec(ctx, `
 		INSERT INTO companies (id, name, primary_color, accent_color, currency_default, time_zone,
-			leave_year_start_month, default_entitled_half_days, carry_over_limit_half_days, enabled_modules)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+			leave_year_start_month, default_entitled_half_days, carry_over_limit_half_days, enabled_modules, created_at)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
 		s.ID, entry.Name, entry.PrimaryColor, entry.AccentColor, entry.CurrencyDefault, entry.TimeZone,
 		entry.LeaveYearStartMonth, toHalfDays(entry.DefaultEntitledDays), toHalfDays(entry.CarryOverLimitDays),
-		entry.EnabledModules)
+		entry.EnabledModules, s.Now.AddDate(-companyAgeYears, 0, 0))
 	if err != nil {
 		return err
 	}

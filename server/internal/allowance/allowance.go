@@ -134,9 +134,10 @@ func suggestProRata(row db.GetEmployeeAllowanceRow, year leave.Year) *api.ProRat
 	if last.Before(first) || (first.Equal(year.Start) && last.Equal(year.End)) {
 		return nil
 	}
+	fullYearHalfDays := leave.ScaleToWorkingWeek(row.DefaultEntitledHalfDays, row.WorkingDayCount)
 	return &api.ProRataSuggestion{
-		Days:         leave.ToDays(leave.CalculateProRataHalfDays(row.DefaultEntitledHalfDays, year, row.StartDate, row.EndDate)),
-		FullYearDays: leave.ToDays(row.DefaultEntitledHalfDays),
+		Days:         leave.ToDays(leave.CalculateProRataHalfDays(fullYearHalfDays, year, row.StartDate, row.EndDate)),
+		FullYearDays: leave.ToDays(fullYearHalfDays),
 		StartDate:    dates.ToAPI(first),
 		EndDate:      dates.ToAPI(last),
 	}

@@ -2,7 +2,6 @@ package allowance
 
 import (
 	"context"
-	"fmt"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
@@ -37,7 +36,8 @@ func calculateEntitledHalfDays(input api.BulkAllowanceInput, year leave.Year, cu
 	switch input.Rule {
 	case api.BulkAllowanceRuleEveryone, api.BulkAllowanceRuleJoiners:
 		if input.Rule == api.BulkAllowanceRuleEveryone || !current.StartDate.Before(year.Start) {
-			return leave.CalculateProRataHalfDays(leave.ToHalfDays(*input.EntitledDays), year, current.StartDate, current.EndDate)
+			fullYearHalfDays := leave.ScaleToWorkingWeek(leave.ToHalfDays(*input.EntitledDays), current.WorkingDayCount)
+			return leave.CalculateProRataHalfDays(fullYearHalfDays, year, current.StartDate, current.EndDate)
 		}
 	case api.BulkAllowanceRuleMatching:
 		if current.EntitledHalfDays == leave.ToHalfDays(*input.CurrentDays) {
@@ -50,28 +50,4 @@ func calculateEntitledHalfDays(input api.BulkAllowanceInput, year leave.Year, cu
 		}
 	}
 	return current.EntitledHalfDays
-}
-
-// CarryOverAllowances carries from the previous leave year only: the days of a year that has not ended
-// could be carried and then still be taken. It replaces carried days instead of adding to them.
-func (h *Handler) CarryOverAllowances(ctx context.Context, request api.CarryOverAllowancesRequestObject) (api.CarryOverAllowancesResponseObject, error) {
-	principal := access.GetPrincipal(ctx)
-	limitHalfDays, err := h.queries.GetCarryOverLimit(ctx, principal.CompanyID)
-	if err != nil {
-		return nil, fmt.Errorf("get carry-over limit: %w", err)
-	}
-	limitDays := leave.ToDays(limitHalfDays)
-
-	changes, err := h.runBulkChange(ctx, bulkChange{
-		year: resolveYear(principal, nil), isPreview: request.Params.Preview,
-		action: "allowance.carried_over", details: map[string]string{"limitDays": formatDays(limitDays)},
-		calculate: func(current yearAllowance, previous *yearAllowance) (int32, int32) {
-			if previous == nil {
-				return current.EntitledHalfDays, current.CarriedHalfDays
-			}
-			return current.EntitledHalfDays, min(max(previous.RemainingHalfDays, 0), limitHalfDays)
-		},
-	})
-	changes.LimitDays = &limitDays
-	return api.CarryOverAllowances200JSONResponse(changes), err
 }

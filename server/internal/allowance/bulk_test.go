@@ -27,11 +27,11 @@ func listEntitledDays(team *apitest.Team, year string, employees ...*apitest.Emp
 	return days
 }
 
-// newCarryOverTeam returns a team whose company carries over at most 5 days.
+// newCarryOverTeam returns a team whose company, set up in 2025, carries over at most 5 days.
 func newCarryOverTeam(t *testing.T) *apitest.Team {
 	t.Helper()
 	team := apitest.NewTeam(t, apitest.Company{})
-	team.Exec(`UPDATE companies SET carry_over_limit_half_days = 10`)
+	team.Exec(`UPDATE companies SET carry_over_limit_half_days = 10, created_at = '2025-06-01'`)
 	return team
 }
 
@@ -68,6 +68,16 @@ func TestSetInBulk_RepeatsPreviousYearExceptForItsJoiners(t *testing.T) {
 	setInBulk(team, "yearStart="+nextYear, api.BulkAllowanceInput{Rule: api.BulkAllowanceRulePreviousYear})
 
 	assert.Equal(t, []float64{28, 20}, listEntitledDays(team, nextYear, team.Employee, joiner))
+}
+
+func TestSetInBulk_ScalesToWorkingWeekUpToFiveDays(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	onThreeDays := team.CreateEmployee(team.Company, apitest.Employee{WorkingDays: []int{1, 2, 3}})
+	onSixDays := team.CreateEmployee(team.Company, apitest.Employee{WorkingDays: []int{1, 2, 3, 4, 5, 6}})
+
+	setInBulk(team, "", api.BulkAllowanceInput{Rule: api.BulkAllowanceRuleEveryone, EntitledDays: new(28.0)})
+
+	assert.Equal(t, []float64{17, 28}, listEntitledDays(team, thisYear, onThreeDays, onSixDays))
 }
 
 func TestSetInBulk_KeepsCarriedDays(t *testing.T) {
@@ -129,6 +139,17 @@ func TestCarryOver_SkipsEmployeeWhoJoinedThisYear(t *testing.T) {
 	carryOver(team, "")
 
 	assert.Zero(t, team.GetBalance(joiner, thisYear).CarriedDays)
+}
+
+func TestCarryOver_InFirstYearSkipsEmployeeWithoutEarlierRecords(t *testing.T) {
+	team := newCarryOverTeam(t)
+	team.Exec(`UPDATE companies SET created_at = '2027-02-01'`)
+	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2026-06-08"})
+
+	changes := carryOver(team, "")
+
+	require.Len(t, changes.Items, 1)
+	assert.Equal(t, team.Employee.Ref(), changes.Items[0].Employee)
 }
 
 func TestCarryOver_SecondRunChangesNothing(t *testing.T) {

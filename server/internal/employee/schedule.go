@@ -16,8 +16,6 @@ import (
 	"staffnook/server/internal/postgres"
 )
 
-const fullTimeDayCount = 5
-
 // UpdateSchedule sets an employee's working days and holiday calendar, and recounts their leave.
 func (h *Handler) UpdateSchedule(ctx context.Context, request api.UpdateScheduleRequestObject) (api.UpdateScheduleResponseObject, error) {
 	principal, isPreview := access.GetPrincipal(ctx), request.Params.Preview
@@ -69,7 +67,6 @@ func suggestHalfDays(company db.Company, startDate time.Time, workingDayCount in
 	if startDate.After(today) {
 		year = leave.FindYear(startDate, time.Month(company.LeaveYearStartMonth))
 	}
-	// Adding fullTimeDayCount - 1 rounds the division up.
-	fullYearHalfDays := (company.DefaultEntitledHalfDays*min(workingDayCount, fullTimeDayCount) + fullTimeDayCount - 1) / fullTimeDayCount
+	fullYearHalfDays := leave.ScaleToWorkingWeek(company.DefaultEntitledHalfDays, workingDayCount)
 	return year, leave.CalculateProRataHalfDays(fullYearHalfDays, year, startDate, nil)
 }

@@ -2,6 +2,14 @@ package leave
 
 import "time"
 
+const fullTimeDayCount = 5
+
+// ScaleToWorkingWeek returns the share of a full-time allowance for workingDayCount days a week,
+// rounded up to a half day. More than fullTimeDayCount days add nothing.
+func ScaleToWorkingWeek(fullTimeHalfDays, workingDayCount int32) int32 {
+	return (fullTimeHalfDays*min(workingDayCount, fullTimeDayCount) + fullTimeDayCount - 1) / fullTimeDayCount
+}
+
 // CalculateProRataHalfDays returns the share of fullHalfDays for the calendar days of year that lie
 // within the employment, rounded up to a half day. endDate is nil for an open-ended employment.
 func CalculateProRataHalfDays(fullHalfDays int32, year Year, startDate time.Time, endDate *time.Time) int32 {

@@ -24,7 +24,7 @@ export const DaysChangeRow = ({ change, subtitle }) => {
       trailing={
         <AppText color="textSecondary" aria-label={t('change', { previousDays, days })}>
           {`${formatNumber(previousDays)} → `}
-          <AppText variant="bodyStrong">{formatNumber(days)}</AppText>
+          <AppText variant="bodyStrong">{t('common:units.days', { count: days })}</AppText>
         </AppText>
       }
     />

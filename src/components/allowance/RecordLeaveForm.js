@@ -52,7 +52,8 @@ export const RecordLeaveForm = ({ employeeId, name, currentPlanner, onRecorded }
         </LeavePeriodFields>
         <Footnote text={t('hint', { name })} />
       </PageScrollView>
-      <PageFooter>
+      {/* On a small phone the reason and its error are below the fold. */}
+      <PageFooter hint={form.submitCount > 0 && form.errors.reason && t('reasonHint')}>
         <LeavePreviewLine
           preview={preview}
           submitError={form.submitError}

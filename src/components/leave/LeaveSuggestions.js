@@ -67,6 +67,12 @@ export const LeaveSuggestions = memo(({ planner, period, onSelect }) => {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   dates: { maxWidth: 220 },
 });

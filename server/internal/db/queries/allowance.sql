@@ -6,7 +6,7 @@ SELECT array_to_json(ARRAY(
 ))::json;
 
 -- name: GetEmployeeAllowance :one
-SELECT e.full_name, e.start_date, e.end_date, c.default_entitled_half_days,
+SELECT e.full_name, e.start_date, e.end_date, cardinality(e.working_days)::integer AS working_day_count, c.default_entitled_half_days,
        leave_balance_json(e.company_id, e.id, @year_start::date, @today::date)::json AS balance
 FROM employees e
 JOIN companies c ON c.id = e.company_id
@@ -25,19 +25,20 @@ SELECT id FROM employees WHERE company_id = @company_id AND status <> 'left' ORD
 -- name: ListYearAllowances :many
 -- Everyone who is employed on at least one date of the leave year.
 SELECT e.id, e.full_name, e.email, e.employee_number, e.status, e.start_date, e.end_date,
+       cardinality(e.working_days)::integer AS working_day_count,
+       (a.id IS NOT NULL)::boolean AS has_stored_allowance,
        b.entitled_half_days::integer AS entitled_half_days,
        b.carried_half_days::integer AS carried_half_days,
        b.taken_half_days::integer AS taken_half_days,
        b.booked_half_days::integer AS booked_half_days,
        b.pending_half_days::integer AS pending_half_days,
        b.remaining_half_days::integer AS remaining_half_days
-FROM employees e, LATERAL leave_balance(e.company_id, e.id, @year_start::date, @today::date) b
+FROM employees e
+LEFT JOIN leave_allowances a ON a.employee_id = e.id AND a.year_start = @year_start::date,
+LATERAL leave_balance(e.company_id, e.id, @year_start::date, @today::date) b
 WHERE e.company_id = @company_id AND e.start_date <= @year_end::date
   AND (e.end_date IS NULL OR e.end_date >= @year_start::date)
 ORDER BY e.full_name COLLATE "und-x-icu", e.id;
-
--- name: GetCarryOverLimit :one
-SELECT carry_over_limit_half_days FROM companies WHERE id = @company_id;
 
 -- name: ApproveRecordedLeave :one
 UPDATE leave_requests
