@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppCrashBoundary } from './components/common';
 import { ToastHost } from './components/ui';
 import { AppearanceProvider } from './context/AppearanceProvider';
 import { PlatformContext } from './context/PlatformContext';
@@ -14,7 +15,7 @@ export const AppProviders = ({ platform, children }) => (
       <PlatformContext value={platform}>
         <SessionProvider>
           <AppearanceProvider>
-            {children}
+            <AppCrashBoundary>{children}</AppCrashBoundary>
             <ToastHost />
           </AppearanceProvider>
         </SessionProvider>

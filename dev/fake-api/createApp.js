@@ -7,12 +7,14 @@ import { createHomeRouter } from './routes/home';
 import { createLeaveRouter } from './routes/leave';
 import { createProfileRouter } from './routes/profile';
 import { createTeamCalendarRouter } from './routes/teamCalendar';
+import { createCaseRouter, createReporterRouter } from './routes/whistle';
 import { createSwitchRouter } from './switches';
 
-const PUBLIC_ROUTERS = [createAuthRouter];
+const PUBLIC_ROUTERS = [createAuthRouter, createReporterRouter];
 
 const SIGNED_IN_ROUTERS = [
   createApprovalRouter,
+  createCaseRouter,
   createHomeRouter,
   createLeaveRouter,
   createProfileRouter,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getDateInTimeZone } from '../../src/rules/dates';
 import { resolveDate } from '../demo/dates';
 import { listEnglandHolidays } from '../demo/englandHolidays';
+import { seedCases } from './cases';
 import { seedLeaveRequests } from './leaveRequests';
 
 const seedEmployees = (entries, today) => {
@@ -37,5 +38,6 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
     linkCodes: new Map(),
   };
   state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);
+  state.cases = seedCases(state, seed.cases);
   return state;
 };

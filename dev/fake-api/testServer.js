@@ -28,7 +28,10 @@ const checkResponse = (method, pathname, status, body) => {
   if (!declaredResponse) {
     throw new Error(`openapi.yaml does not declare ${status} for ${method} ${pathname}`);
   }
-  const schema = declaredResponse.content?.['application/json'].schema ?? { type: 'null' };
+  const sharedResponse = spec.components.responses[declaredResponse.$ref?.split('/').at(-1)];
+  const schema = (sharedResponse ?? declaredResponse).content?.['application/json'].schema ?? {
+    type: 'null',
+  };
   if (!ajv.validate({ allOf: [schema], components: spec.components }, body)) {
     throw new Error(`${method} ${pathname} breaks openapi.yaml: ${ajv.errorsText()}`);
   }
@@ -43,10 +46,14 @@ export const startTestServer = async () => {
 
   const createClient = accessToken => async (method, target, requestBody) => {
     const url = new URL(target, `http://127.0.0.1:${server.address().port}`);
+    const isForm = requestBody instanceof FormData;
     const response = await fetch(url, {
       method,
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${accessToken}` },
-      body: JSON.stringify(requestBody),
+      headers: {
+        ...(!isForm && { 'Content-Type': 'application/json' }),
+        Authorization: `Bearer ${accessToken}`,
+      },
+      body: isForm ? requestBody : JSON.stringify(requestBody),
     });
     const body = JSON.parse((await response.text()) || 'null');
     if (url.pathname !== '/__switches') {

@@ -47,6 +47,7 @@ func startDeployment(t *testing.T) *deployment {
 	d.settings = []string{
 		"PUBLIC_URL=https://hr.example.com",
 		"TOKEN_SECRET=" + rand.Text() + rand.Text(),
+		"CASE_ENCRYPTION_KEYS=1:" + strings.Repeat("ab", 32),
 		"DRAIN_DELAY=1s",
 	}
 	d.startPostgres()

@@ -25,6 +25,13 @@ export const MODULES = [
     badge: 'expenses',
   },
   {
+    key: 'whistle',
+    icon: 'shield-lock-outline',
+    route: 'Whistle',
+    roles: ALL_ROLES,
+    requires: ['whistle'],
+  },
+  {
     key: 'approvals',
     icon: 'check-decagram-outline',
     route: 'Approvals',
@@ -39,7 +46,7 @@ export const MODULES = [
     roles: APPROVER_ROLES,
     requires: ['leave'],
   },
-  { key: 'admin', icon: 'cog-outline', route: 'Admin', roles: ['hr_admin'] },
+  { key: 'admin', icon: 'cog-outline', route: 'Admin', roles: ['hr_admin'], badge: 'cases' },
 ];
 
 export const getModule = key => MODULES.find(module => module.key === key);

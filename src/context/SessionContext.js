@@ -36,6 +36,7 @@ export const SessionProvider = ({ children }) => {
         outbox: session.outbox,
         drafts: session.drafts,
         publicApi: store.publicApi,
+        privacyGuard: store.privacyGuard,
         startSession: store.startSession,
         signOut: store.signOut,
       },

@@ -10,8 +10,11 @@ export const invalidateTopics = (queryClient, topics) =>
     predicate: ({ queryKey: [topic] }) => topic === HOME_TOPIC || topics.includes(topic),
   });
 
-/** @param {(error: Error) => void} onError Receives every failed query and mutation. */
-export const createQueryClient = onError => {
+/**
+ * @param {(error: Error) => void} onError Receives every failed query and mutation.
+ * @param {() => boolean} getIsQuiet Suspends automatic refetching; see privacyGuard.js.
+ */
+export const createQueryClient = (onError, getIsQuiet) => {
   const queryCache = new QueryCache({
     onError: (error, query) => {
       onError(error);
@@ -39,7 +42,8 @@ export const createQueryClient = onError => {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: true,
+        refetchOnReconnect: () => !getIsQuiet(),
+        refetchOnWindowFocus: () => !getIsQuiet(),
         retry: false,
         staleTime: STALE_TIME_MS,
         // A collected query would also leave the offline copy.

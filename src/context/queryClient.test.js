@@ -6,7 +6,10 @@ import { createQueryClient } from './queryClient';
 const TOPICS = ['approvals', 'home', 'leave'];
 
 const listInvalidatedTopics = async mutationOptions => {
-  const queryClient = createQueryClient(() => {});
+  const queryClient = createQueryClient(
+    () => {},
+    () => false,
+  );
   TOPICS.forEach(topic => queryClient.setQueryData([topic, 'list'], []));
   await Promise.allSettled([new MutationObserver(queryClient, mutationOptions).mutate()]);
   return TOPICS.filter(topic => queryClient.getQueryState([topic, 'list']).isInvalidated);

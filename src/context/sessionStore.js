@@ -6,6 +6,7 @@ import { createTokenStore } from '../services/tokenStore';
 import { createTransport } from '../services/transport';
 import { getIsOnline } from './deviceState';
 import { createOfflineData } from './offlineData';
+import { createPrivacyGuard } from './privacyGuard';
 import { createQueryClient } from './queryClient';
 import { createQueryPersistence } from './queryPersistence';
 import { startSessionSync } from './sessionSync';
@@ -18,6 +19,8 @@ export const createSessionStore = platform => {
   const transport = createTransport({ apiUrl: config.apiUrl, uploads, isOnline: getIsOnline });
   const publicApi = createPublicApiClient(transport);
   const tokenStore = createTokenStore(platform);
+  const privacyGuard = createPrivacyGuard(crashReporter);
+  const { getIsQuiet } = privacyGuard;
   const listeners = new Set();
   let session = null;
   let persistence = null;
@@ -40,7 +43,7 @@ export const createSessionStore = platform => {
     publishSession({
       employeeId: null,
       api: null,
-      queryClient: createQueryClient(reportError),
+      queryClient: createQueryClient(reportError, getIsQuiet),
       hasExpired,
     });
 
@@ -61,7 +64,7 @@ export const createSessionStore = platform => {
       employeeId,
       onSessionExpired: expireSession,
     });
-    const queryClient = createQueryClient(reportError);
+    const queryClient = createQueryClient(reportError, getIsQuiet);
     persistence = createQueryPersistence({ queryClient, storage, employeeId });
     offlineData = createOfflineData({
       platform,
@@ -76,7 +79,7 @@ export const createSessionStore = platform => {
       persistence.start().catch(reportError),
       offlineData.load().catch(reportError),
     ]);
-    stopSync = startSessionSync({ api, queryClient, outbox });
+    stopSync = startSessionSync({ api, queryClient, outbox, getIsQuiet });
     publishSession({ employeeId, api, queryClient, outbox, drafts, hasExpired: false });
   };
 
@@ -91,6 +94,7 @@ export const createSessionStore = platform => {
 
   return {
     publicApi,
+    privacyGuard,
     stopSync: () => stopSync?.(),
     /** Returns null until `restoreSession` has finished. */
     getSession: () => session,

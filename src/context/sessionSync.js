@@ -4,8 +4,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ALL_TOPICS, createLiveConnection } from './liveConnection';
 import { invalidateTopics } from './queryClient';
 
+const QUIET_CHECK_INTERVAL_MS = 20_000;
+
 /** Returns the function that stops the work. */
-export const startSessionSync = ({ api, queryClient, outbox }) => {
+export const startSessionSync = ({ api, queryClient, outbox, getIsQuiet }) => {
   const liveConnection = createLiveConnection({
     api,
     onChange: topics =>
@@ -14,11 +16,21 @@ export const startSessionSync = ({ api, queryClient, outbox }) => {
         : invalidateTopics(queryClient, topics),
   });
 
+  let quietTimerId;
+
   const applyDeviceState = () => {
-    if (onlineManager.isOnline() && focusManager.isFocused()) {
-      liveConnection.start();
-    } else {
+    const isActive = onlineManager.isOnline() && focusManager.isFocused();
+    clearTimeout(quietTimerId);
+    if (!isActive) {
       liveConnection.stop();
+    }
+    // Picking a photo for a report leaves the app and returns to it.
+    if (getIsQuiet()) {
+      quietTimerId = setTimeout(applyDeviceState, QUIET_CHECK_INTERVAL_MS);
+      return;
+    }
+    if (isActive) {
+      liveConnection.start();
     }
     outbox.sendAllItems();
   };
@@ -30,6 +42,7 @@ export const startSessionSync = ({ api, queryClient, outbox }) => {
   applyDeviceState();
 
   return () => {
+    clearTimeout(quietTimerId);
     subscriptions.forEach(unsubscribe => unsubscribe());
     liveConnection.stop();
     outbox.stop();

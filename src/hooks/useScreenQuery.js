@@ -4,21 +4,29 @@ import { useFocusEffect } from '@react-navigation/native';
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo } from 'react';
 
+import { HOME_TOPIC } from '../context/queryClient';
 import { ScreenStatusContext } from '../context/ScreenStatusContext';
+import { useSession } from '../context/SessionContext';
 
 const useScreenBinding = (queryKey, { dataUpdatedAt, error, isRefetchError, refetch }) => {
   const queryClient = useQueryClient();
   const reportStatus = useContext(ScreenStatusContext);
+  const { getIsQuiet } = useSession().privacyGuard;
+  const isHome = queryKey[0] === HOME_TOPIC;
   const queryHash = hashKey(queryKey);
   const hasRefreshFailed = isRefetchError && !error.isRefusal && error.kind !== 'offline';
 
   useFocusEffect(
     useCallback(() => {
+      // A reporter returns to Home moments after their anonymous request.
+      if (isHome && getIsQuiet()) {
+        return;
+      }
       queryClient.refetchQueries(
         { predicate: query => query.queryHash === queryHash, type: 'active', stale: true },
         { cancelRefetch: false },
       );
-    }, [queryClient, queryHash]),
+    }, [queryClient, queryHash, isHome, getIsQuiet]),
   );
 
   useEffect(() => {

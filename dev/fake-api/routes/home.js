@@ -1,6 +1,7 @@
 // Everything that Home shows.
 import { Router } from 'express';
 import { addDays, getWeekStart } from '../../../src/rules/dates';
+import { summarizeCases } from '../cases';
 import { findEmployee, isApprover, toEmployeeRef } from '../employees';
 import { getBalance, listAwayPeriods, listOwnRequests, listTeamLeave } from '../leaveRequests';
 import { listPendingRequests } from './approvals';
@@ -60,6 +61,7 @@ export const createHomeRouter = state =>
     const weekStart = getWeekStart(state.today);
     const summary = {
       leave: summarizeLeave(state, employee),
+      ...summarizeCases(state, employee),
       ...(employee.role !== 'employee' && {
         approvals: summarizeApprovals(state, employee),
         team: summarizeTeam(state, employee),
@@ -75,6 +77,7 @@ export const createHomeRouter = state =>
       company: pickFields(state.company, COMPANY_FIELDS),
       modules: state.company.enabledModules,
       badges: {
+        cases: summary.cases.newCount,
         approvals: summary.approvals?.leaveCount ?? 0,
         expenses: 0,
         onboarding: 0,

@@ -13,6 +13,11 @@ export const SignInFooter = () => {
     <View style={styles.links}>
       <TextLink
         variant="bodyStrong"
+        label={t('whistle:followUp.link')}
+        onPress={() => navigation.navigate('FollowUp')}
+      />
+      <TextLink
+        variant="bodyStrong"
         label={t('setup:title')}
         onPress={() => navigation.navigate('CompanySetup')}
       />

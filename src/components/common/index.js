@@ -1,6 +1,8 @@
 // Shared components that need a context or the platform.
+export { AppCrashBoundary } from './AppCrashBoundary';
 export { ChooseFiles } from './ChooseFiles';
 export { ConnectionBanner } from './ConnectionBanner';
+export { CrashBoundary } from './CrashBoundary';
 export { DateField, FormDateField } from './DateField';
 export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard';
 export { InAppBrowser, WebPageSkeleton } from './InAppBrowser';

@@ -20,6 +20,7 @@ const TILE_SUBTITLES = {
     ]
       .filter(Boolean)
       .join(', '),
+  admin: ({ cases }, t) => formatCount(t, 'admin.cases', cases?.newCount),
   teamCalendar: ({ team }, t) => formatCount(t, 'teamCalendar.away', team?.awayTodayCount),
 };
 

@@ -14,3 +14,4 @@ export { default as profile } from './profile.json';
 export { default as setup } from './setup.json';
 export { default as ui } from './ui.json';
 export { default as uploads } from './uploads.json';
+export { default as whistle } from './whistle.json';

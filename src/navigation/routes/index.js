@@ -10,6 +10,7 @@ import { expensesRoutes } from './expensesRoutes';
 import { homeRoutes } from './homeRoutes';
 import { leaveRoutes } from './leaveRoutes';
 import { profileRoutes } from './profileRoutes';
+import { followUpRoute, whistleRoutes } from './whistleRoutes';
 
 // The first route of each list is its initial screen. `*` matches only what no other path does.
 export const signedInRoutes = [
@@ -20,10 +21,11 @@ export const signedInRoutes = [
   ...profileRoutes,
   ...leaveRoutes,
   ...expensesRoutes,
+  ...whistleRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
   ...allowanceRoutes,
   ...authLinkRoutes,
 ];
 
-export const signedOutRoutes = [...authRoutes, ...authLinkRoutes];
+export const signedOutRoutes = [...authRoutes, followUpRoute, ...authLinkRoutes];

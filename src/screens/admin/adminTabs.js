@@ -3,6 +3,7 @@
 // key of `badges` in the Home response. Metro evaluates a tab's files when `getComponent` is called.
 import { AllowancesTab } from './allowances/AllowancesTab';
 import { BrandingTab } from './branding/BrandingTab';
+import { CasesTab } from './cases/CasesTab';
 import { ModulesTab } from './modules/ModulesTab';
 import { PeopleTab } from './people/PeopleTab';
 import { SettingsTab } from './settings/SettingsTab';
@@ -10,6 +11,7 @@ import { SettingsTab } from './settings/SettingsTab';
 export const ADMIN_TABS = [
   { key: 'people', getComponent: () => PeopleTab },
   { key: 'allowances', getComponent: () => AllowancesTab, module: 'leave' },
+  { key: 'cases', getComponent: () => CasesTab, module: 'whistle', badge: 'cases' },
   { key: 'modules', getComponent: () => ModulesTab },
   { key: 'branding', getComponent: () => BrandingTab },
   { key: 'settings', getComponent: () => SettingsTab },

@@ -13,6 +13,7 @@ import { SummaryCard, listSummaryCells } from '../../../components/home/SummaryC
 import { RefusedItemNotices } from '../../../components/outbox/RefusedItemNotices';
 import { SignOutButton } from '../../../components/profile/SignOutButton';
 import { PageLayout } from '../../../components/ui';
+import { FollowUpLink } from '../../../components/whistle/FollowUpLink';
 import { useLogoUri } from '../../../hooks/useCompany';
 import { useHomeScreenQuery } from '../../../hooks/useHome';
 
@@ -54,6 +55,7 @@ export const HomeScreen = () => {
       {home.summary.setup && <SetupChecklist progress={home.summary.setup} employee={employee} />}
       <ModuleGrid home={home} />
       {home.modules.includes('leave') && <AwayThisWeek periods={home.away} today={today} />}
+      {!home.modules.includes('whistle') && <FollowUpLink />}
     </HomeLayout>
   );
 };

@@ -1,0 +1,89 @@
+// Shows the code and PIN of a sent report, once. It cannot be left until they are saved.
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate } from '../../i18n';
+import { spacing } from '../../theme';
+import {
+  AppButton,
+  AppText,
+  Card,
+  CheckboxRow,
+  displayToast,
+  IconTile,
+  InlineMessage,
+  ListItem,
+  ListSection,
+  PageLayout,
+  RowDivider,
+  useAnnouncement,
+} from '../ui';
+import { CredentialRow } from './CredentialRow';
+
+export const ReportReceipt = ({ caseCode, pin, acknowledgeDueDate, isAnonymous }) => {
+  const { t } = useTranslation('whistle');
+  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+  usePreventRemove(!isSaved, () => displayToast(t('receipt.saveFirst'), { tone: 'info' }));
+  useAnnouncement(t('receipt.title'));
+
+  const footer = (
+    <>
+      <View style={styles.confirmation}>
+        <CheckboxRow label={t('receipt.saved')} value={isSaved} onChange={setIsSaved} />
+      </View>
+      <AppButton
+        label={t('common:actions.done')}
+        disabled={!isSaved}
+        onPress={() => navigation.goBack()}
+      />
+    </>
+  );
+
+  return (
+    <PageLayout title={t('common:modules.whistle')} leading="none" footer={footer}>
+      <View style={styles.heading}>
+        <IconTile isRound icon="shield-check-outline" tone="solid" size={64} />
+        <AppText role="heading" variant="display" align="center" style={styles.title}>
+          {t('receipt.title')}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {t(isAnonymous ? 'receipt.anonymous' : 'receipt.named')}
+        </AppText>
+      </View>
+      <Card isPadded={false}>
+        <CredentialRow label={t('caseCode')} value={caseCode} />
+        <RowDivider />
+        <CredentialRow label={t('pin')} value={pin} />
+        <InlineMessage
+          tone="warning"
+          title={t('receipt.warningTitle')}
+          message={t('receipt.warning')}
+          style={styles.warning}
+        />
+      </Card>
+      <ListSection title={t('receipt.next')} dividerInset="icon">
+        <ListItem
+          icon="clock-outline"
+          title={t('receipt.acknowledge', {
+            date: formatDate(acknowledgeDueDate, 'weekdayShortDayMonthShort'),
+          })}
+        />
+        <ListItem icon="message-text-outline" title={t('receipt.followUp')} />
+      </ListSection>
+    </PageLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm },
+  title: { marginTop: spacing.sm },
+  warning: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  confirmation: {
+    marginHorizontal: -spacing.lg,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+});
