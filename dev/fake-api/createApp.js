@@ -3,6 +3,7 @@ import express from 'express';
 import { ApiError } from './ApiError';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
+import { createCompanyRouter } from './routes/company';
 import { createHomeRouter } from './routes/home';
 import { createLeaveRouter } from './routes/leave';
 import { createProfileRouter } from './routes/profile';
@@ -14,6 +15,7 @@ const PUBLIC_ROUTERS = [createAuthRouter, createReporterRouter];
 
 const SIGNED_IN_ROUTERS = [
   createApprovalRouter,
+  createCompanyRouter,
   createCaseRouter,
   createHomeRouter,
   createLeaveRouter,

@@ -71,6 +71,9 @@ export const createCompanyRouter = state =>
       );
       response.json(toBranding(state.company));
     })
+    .get('/logos/:id/data', ({ params }, response) =>
+      response.json({ dataUri: state.imageUrls.get(params.id) }),
+    )
     .put('/company/modules/:module', requireAdmin, ({ body, params }, response) => {
       const otherModules = state.company.enabledModules.filter(name => name !== params.module);
       state.company.enabledModules = body.isEnabled

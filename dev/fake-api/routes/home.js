@@ -13,6 +13,7 @@ const COMPANY_FIELDS = [
   'name',
   'primaryColor',
   'accentColor',
+  'logoUrl',
   'timeZone',
   'currencyDefault',
   'leaveYearStartMonth',
