@@ -19,14 +19,21 @@ const FIELDS_BY_CODE = {
   invalid_image: 'receipt',
 };
 
-// `receipt` is `{ uri }` for a photo on the phone, and `{ id }` for one on the server.
+// A photo on the phone has a `uri`. One on the server has an `id`, if the app knows it.
+const toReceipt = ({ receiptId, keepReceipt }, photoUri) => {
+  if (photoUri) {
+    return { uri: photoUri };
+  }
+  return receiptId || keepReceipt ? { id: receiptId, isKept: keepReceipt } : null;
+};
+
 const toValues = (claim, photoUri) => ({
   amount: claim.amountMinor ? formatAmountNumber(claim.amountMinor, claim.currency) : '',
   currency: claim.currency,
   category: claim.category ?? '',
   date: claim.date,
   description: claim.description ?? '',
-  receipt: (photoUri && { uri: photoUri }) || (claim.receiptId ? { id: claim.receiptId } : null),
+  receipt: toReceipt(claim, photoUri),
 });
 
 const useLooksLikeDuplicate = (values, claimId, editedItem) => {
@@ -77,7 +84,7 @@ export const useClaimForm = ({ claim, editedItem }) => {
         date,
         description,
         receiptId: receipt?.id,
-        keepReceipt: isPhotoDelivered || undefined,
+        keepReceipt: isPhotoDelivered || receipt?.isKept,
       },
     };
   };

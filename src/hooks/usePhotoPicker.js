@@ -10,11 +10,22 @@ const JPEG_QUALITIES = [80, 60, 40, 20];
 /**
  * `pickPhoto('camera' | 'library')` calls `onPick({ uri, width, height, size })` on success, and
  * otherwise sets `errorCode`: `camera_denied`, `library_denied` or `photo_unreadable`.
+ * `onProcessingChange(isProcessing)` lets a form wait for the photo before it is sent.
  */
-export const usePhotoPicker = ({ onPick, maxEdge = MAX_EDGE, format = 'JPEG' }) => {
+export const usePhotoPicker = ({
+  onPick,
+  onProcessingChange,
+  maxEdge = MAX_EDGE,
+  format = 'JPEG',
+}) => {
   const { images, files, crashReporter } = usePlatform();
   const [isProcessing, setIsProcessing] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
+
+  const reportProcessing = value => {
+    setIsProcessing(value);
+    onProcessingChange?.(value);
+  };
 
   const deleteFile = uri => files.deleteFile(uri).catch(crashReporter.recordError);
 
@@ -37,7 +48,7 @@ export const usePhotoPicker = ({ onPick, maxEdge = MAX_EDGE, format = 'JPEG' }) 
         setErrorCode(`${source}_denied`);
       }
       if (status === 'picked') {
-        setIsProcessing(true);
+        reportProcessing(true);
         // The picker's copy is full size and has the photo's location.
         onPick(await resizeToLimit(image.uri).finally(() => deleteFile(image.uri)));
       }
@@ -45,7 +56,7 @@ export const usePhotoPicker = ({ onPick, maxEdge = MAX_EDGE, format = 'JPEG' }) 
       crashReporter.recordError(error);
       setErrorCode('photo_unreadable');
     } finally {
-      setIsProcessing(false);
+      reportProcessing(false);
     }
   };
 

@@ -37,6 +37,7 @@ export const ClaimForm = ({ claim, editedItem }) => {
     useClaimForm({ claim, editedItem });
   const scrollRef = useRef(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
+  const [isPhotoProcessing, setIsPhotoProcessing] = useState(false);
   const rejection = claim?.decisionReason ?? claim?.previousRejection;
   const isDone = Boolean(outcome) || isDiscarded;
 
@@ -105,6 +106,7 @@ export const ClaimForm = ({ claim, editedItem }) => {
         <ReceiptField
           claimId={claimId}
           currency={form.values.currency}
+          onProcessingChange={setIsPhotoProcessing}
           companyCurrency={company.currencyDefault}
         />
       </PageScrollView>
@@ -115,13 +117,13 @@ export const ClaimForm = ({ claim, editedItem }) => {
             variant="secondary"
             label={t('form.saveDraft')}
             loading={savingStatus === 'draft'}
-            disabled={savingStatus === 'submitted'}
+            disabled={isPhotoProcessing || savingStatus === 'submitted'}
             onPress={() => saveClaim('draft')}
           />
           <AppButton
             label={t(rejection ? 'form.resubmit' : 'form.submit')}
             loading={savingStatus === 'submitted'}
-            disabled={savingStatus === 'draft'}
+            disabled={isPhotoProcessing || savingStatus === 'draft'}
             onPress={() => saveClaim('submitted')}
           />
         </ButtonRow>

@@ -7,10 +7,11 @@ import { useReceiptLink } from '../../hooks/useExpenses';
 import { formatDate } from '../../i18n';
 import { spacing } from '../../theme';
 import { PhotoThumbnail, PhotoViewer } from '../photo';
-import { AppText, ListSection, ValueRow } from '../ui';
-import { formatCategory, formatClaimAmount, formatClaimTitle } from './claimText';
+import { AppText, IconTile, ListItem, ListSection, ValueRow } from '../ui';
+import { ClaimStatusLabel } from './ClaimStatusLabel';
+import { formatCategory, formatClaimAmount, formatClaimTitle, getCategoryIcon } from './claimText';
 
-/** `header` is a row above the amount. */
+/** `header` replaces the first row, which shows the category and the status. */
 export const ClaimSummary = ({ claim, header }) => {
   const { t } = useTranslation('expenses');
   const link = useReceiptLink(claim.id, claim.receiptId);
@@ -27,7 +28,13 @@ export const ClaimSummary = ({ claim, header }) => {
   return (
     <>
       <ListSection dividerInset="none">
-        {header}
+        {header ?? (
+          <ListItem
+            leading={<IconTile icon={getCategoryIcon(claim)} />}
+            title={formatCategory(claim.category)}
+            trailing={<ClaimStatusLabel status={claim.status} />}
+          />
+        )}
         <View style={styles.headline}>
           <View style={styles.texts}>
             <AppText variant="displayLarge" numberOfLines={1} adjustsFontSizeToFit>
@@ -41,7 +48,7 @@ export const ClaimSummary = ({ claim, header }) => {
         </View>
       </ListSection>
       <ListSection>
-        <ValueRow label={t('form.category')} value={formatCategory(claim.category)} />
+        {header && <ValueRow label={t('form.category')} value={formatCategory(claim.category)} />}
         <ValueRow
           label={t('form.date')}
           value={formatDate(claim.date, 'weekdayShortDayMonthShortYear')}

@@ -7,7 +7,7 @@ import { getReceiptThresholdMinor } from '../../rules/claimForm';
 import { PhotoField } from '../photo';
 import { useFormField } from '../ui';
 
-export const ReceiptField = ({ claimId, currency, companyCurrency }) => {
+export const ReceiptField = ({ claimId, currency, companyCurrency, onProcessingChange }) => {
   const { t } = useTranslation('expenses');
   const { value, error, setValue } = useFormField('receipt');
   const link = useReceiptLink(claimId, value?.id);
@@ -21,9 +21,10 @@ export const ReceiptField = ({ claimId, currency, companyCurrency }) => {
           : t('receipt.otherCurrency', { currency })
       }
       name={t('receipt.name')}
-      photo={value?.id ? { uri: link.data?.url, hasFailed: link.isError } : value}
+      photo={value && { uri: link.data?.url, hasFailed: !link.isFetching, ...value }}
       error={error}
       onChange={setValue}
+      onProcessingChange={onProcessingChange}
     />
   );
 };

@@ -101,6 +101,16 @@ it('shows the reason while a rejected claim is edited, and resubmits it', async 
   expect(server.getRequests('PUT /expenses/claim-1')[0].body.status).toBe('submitted');
 });
 
+it('disables Submit while the photo is being resized', async () => {
+  const { platform } = await renderExpenses();
+  await fillNewClaim('12');
+  platform.images.resizeImage = () => new Promise(() => {});
+
+  await pressButton('Camera');
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
 it('keeps the claim editable and uploads nothing when the resizer fails on a HEIC photo', async () => {
   const { platform } = await renderExpenses();
   await fillNewClaim('34.60');

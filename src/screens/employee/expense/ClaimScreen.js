@@ -3,18 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../../components/common';
 import { ClaimFooter } from '../../../components/expense/ClaimFooter';
-import { ClaimStatusLabel } from '../../../components/expense/ClaimStatusLabel';
 import { ClaimSummary } from '../../../components/expense/ClaimSummary';
-import { formatCategory, getCategoryIcon } from '../../../components/expense/claimText';
 import { ClaimTimeline } from '../../../components/expense/ClaimTimeline';
-import {
-  IconTile,
-  InlineMessage,
-  ListItem,
-  ListSkeleton,
-  PageLayout,
-  PageScrollView,
-} from '../../../components/ui';
+import { InlineMessage, ListSkeleton, PageLayout, PageScrollView } from '../../../components/ui';
 import { useExpenseClaim } from '../../../hooks/useExpenses';
 import { useHome } from '../../../hooks/useHome';
 
@@ -33,16 +24,7 @@ export const ClaimScreen = ({ route }) => {
           <>
             <PageScrollView onRefresh={query.refetch}>
               {claim.isDuplicate && <InlineMessage tone="warning" message={t('duplicate.own')} />}
-              <ClaimSummary
-                claim={claim}
-                header={
-                  <ListItem
-                    leading={<IconTile icon={getCategoryIcon(claim)} />}
-                    title={formatCategory(claim.category)}
-                    trailing={<ClaimStatusLabel status={claim.status} />}
-                  />
-                }
-              />
+              <ClaimSummary claim={claim} />
               {claim.status === 'draft' ? (
                 <InlineMessage tone="info" icon="lock-outline" message={t('draftHint')} />
               ) : (

@@ -37,7 +37,11 @@ export const ExpensesScreen = ({ navigation, route }) => {
     <PageLayout
       title={t('common:modules.expenses')}
       scroll={false}
-      footer={hasFooter && <AppButton {...newClaimAction} />}
+      footer={
+        hasFooter && (
+          <AppButton {...newClaimAction} variant={query.isLoadingError ? 'secondary' : 'primary'} />
+        )
+      }
     >
       {hasOnlyQueuedItems ? (
         list
