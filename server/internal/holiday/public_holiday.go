@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
+	"time"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
@@ -18,13 +19,20 @@ import (
 
 var errDateTaken = apperror.Invalid("holiday_date_taken", "calendar already has a holiday on this date").WithField("date")
 
+// holidayChange is the row that was written or deleted. previousDate is zero except for an update.
+type holidayChange struct {
+	db.PublicHoliday
+	previousDate time.Time
+}
+
 // CreatePublicHoliday adds a date to a calendar.
 func (h *Handler) CreatePublicHoliday(ctx context.Context, request api.CreatePublicHolidayRequestObject) (api.CreatePublicHolidayResponseObject, error) {
 	params := db.CreatePublicHolidayParams{
 		CompanyID: access.GetPrincipal(ctx).CompanyID, CalendarID: request.ID, Date: request.Body.Date.Time, Name: strings.TrimSpace(request.Body.Name),
 	}
-	recount, err := h.changeHoliday(ctx, request.Params.Preview, "public_holiday.created", func(queries *db.Queries) (db.PublicHoliday, error) {
-		return queries.CreatePublicHoliday(ctx, params)
+	recount, err := h.changeHoliday(ctx, request.Params.Preview, "public_holiday.created", func(queries *db.Queries) (change holidayChange, err error) {
+		change.PublicHoliday, err = queries.CreatePublicHoliday(ctx, params)
+		return change, err
 	})
 	return api.CreatePublicHoliday200JSONResponse(recount), err
 }
@@ -34,8 +42,13 @@ func (h *Handler) UpdatePublicHoliday(ctx context.Context, request api.UpdatePub
 	params := db.UpdatePublicHolidayParams{
 		CompanyID: access.GetPrincipal(ctx).CompanyID, ID: request.ID, Date: request.Body.Date.Time, Name: strings.TrimSpace(request.Body.Name),
 	}
-	recount, err := h.changeHoliday(ctx, request.Params.Preview, "public_holiday.updated", func(queries *db.Queries) (db.PublicHoliday, error) {
-		return queries.UpdatePublicHoliday(ctx, params)
+	recount, err := h.changeHoliday(ctx, request.Params.Preview, "public_holiday.updated", func(queries *db.Queries) (change holidayChange, err error) {
+		change.previousDate, err = queries.LockPublicHolidayDate(ctx, db.LockPublicHolidayDateParams{CompanyID: params.CompanyID, ID: params.ID})
+		if err != nil {
+			return change, err
+		}
+		change.PublicHoliday, err = queries.UpdatePublicHoliday(ctx, params)
+		return change, err
 	})
 	return api.UpdatePublicHoliday200JSONResponse(recount), err
 }
@@ -43,18 +56,19 @@ func (h *Handler) UpdatePublicHoliday(ctx context.Context, request api.UpdatePub
 // DeletePublicHoliday removes a date.
 func (h *Handler) DeletePublicHoliday(ctx context.Context, request api.DeletePublicHolidayRequestObject) (api.DeletePublicHolidayResponseObject, error) {
 	params := db.DeletePublicHolidayParams{CompanyID: access.GetPrincipal(ctx).CompanyID, ID: request.ID}
-	recount, err := h.changeHoliday(ctx, request.Params.Preview, "public_holiday.deleted", func(queries *db.Queries) (db.PublicHoliday, error) {
-		return queries.DeletePublicHoliday(ctx, params)
+	recount, err := h.changeHoliday(ctx, request.Params.Preview, "public_holiday.deleted", func(queries *db.Queries) (change holidayChange, err error) {
+		change.PublicHoliday, err = queries.DeletePublicHoliday(ctx, params)
+		return change, err
 	})
 	return api.DeletePublicHoliday200JSONResponse(recount), err
 }
 
-// changeHoliday runs change and recounts the requests of everyone on the holiday's calendar.
-func (h *Handler) changeHoliday(ctx context.Context, isPreview bool, action string, change func(*db.Queries) (db.PublicHoliday, error)) (api.LeaveRecount, error) {
+// changeHoliday runs write and recounts the requests of everyone on the holiday's calendar.
+func (h *Handler) changeHoliday(ctx context.Context, isPreview bool, action string, write func(*db.Queries) (holidayChange, error)) (api.LeaveRecount, error) {
 	principal := access.GetPrincipal(ctx)
 	var recount api.LeaveRecount
 	err := postgres.RunOrPreview(ctx, h.pool, isPreview, func(queries *db.Queries) error {
-		holiday, err := change(queries)
+		change, err := write(queries)
 		if postgres.IsConstraintViolation(err, "public_holidays_calendar_id_date_key") {
 			return errDateTaken
 		}
@@ -62,13 +76,14 @@ func (h *Handler) changeHoliday(ctx context.Context, isPreview bool, action stri
 			return fmt.Errorf("change public holiday (%s): %w", action, err)
 		}
 		recount, err = leave.RecountRequests(ctx, queries, leave.RecountScope{
-			CompanyID: principal.CompanyID, Today: principal.Today, CalendarID: &holiday.CalendarID,
+			CompanyID: principal.CompanyID, Today: principal.Today, CalendarID: &change.CalendarID,
+			Dates: []time.Time{change.Date, change.previousDate},
 		})
 		if err != nil {
 			return err
 		}
-		return audit.Record(ctx, queries, principal, audit.Entry{Action: action, RecordID: &holiday.ID, Details: map[string]string{
-			"date": dates.Format(holiday.Date), "requestCount": strconv.Itoa(recount.RequestCount),
+		return audit.Record(ctx, queries, principal, audit.Entry{Action: action, RecordID: &change.ID, Details: map[string]string{
+			"date": dates.Format(change.Date), "requestCount": strconv.Itoa(recount.RequestCount),
 		}})
 	})
 	if err == nil && !isPreview {

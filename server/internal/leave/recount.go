@@ -21,6 +21,8 @@ type RecountScope struct {
 	Today       time.Time
 	CalendarID  *uuid.UUID
 	EmployeeIDs []uuid.UUID
+	// Dates, unless nil, narrows the recount to the requests that contain one of them.
+	Dates []time.Time
 }
 
 // RecountRequests stores the new count of the pending and approved requests that start after today,
@@ -34,7 +36,7 @@ func RecountRequests(ctx context.Context, queries *db.Queries, scope RecountScop
 	if err != nil {
 		return api.LeaveRecount{}, fmt.Errorf("lock employees: %w", err)
 	}
-	requests, err := queries.ListUnstartedLeave(ctx, db.ListUnstartedLeaveParams{EmployeeIds: employeeIDs, Today: scope.Today})
+	requests, err := queries.ListUnstartedLeave(ctx, db.ListUnstartedLeaveParams{EmployeeIds: employeeIDs, Today: scope.Today, Dates: scope.Dates})
 	if err != nil {
 		return api.LeaveRecount{}, fmt.Errorf("list unstarted leave: %w", err)
 	}

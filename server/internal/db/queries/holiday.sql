@@ -47,6 +47,9 @@ SELECT c.company_id, c.id, @date::date, @name::text FROM holiday_calendars c
 WHERE c.company_id = @company_id AND c.id = @calendar_id
 RETURNING *;
 
+-- name: LockPublicHolidayDate :one
+SELECT date FROM public_holidays WHERE company_id = @company_id AND id = @id FOR UPDATE;
+
 -- name: UpdatePublicHoliday :one
 UPDATE public_holidays SET date = @date, name = @name WHERE company_id = @company_id AND id = @id
 RETURNING *;

@@ -18,7 +18,8 @@ SELECT r.id, r.start_date, r.end_date, r.half_start, r.half_end, r.half_days, e.
 FROM leave_requests r
 JOIN employees e ON e.id = r.employee_id
 WHERE r.employee_id = ANY (@employee_ids::uuid[]) AND r.status IN ('pending', 'approved')
-  AND r.end_date > @today AND r.start_date > @today;
+  AND r.end_date > @today AND r.start_date > @today
+  AND (@dates::date[] IS NULL OR daterange(r.start_date, r.end_date, '[]') @> ANY (@dates::date[]));
 
 -- name: SetLeaveHalfDays :exec
 UPDATE leave_requests r SET half_days = counted.half_days
