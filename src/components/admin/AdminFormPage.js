@@ -1,8 +1,9 @@
 // A full-screen form of the admin console, with its button pinned and a question before it is left.
 import { FormikProvider } from 'formik';
 
-import { DiscardChangesGuard, QueryContent, SubmitButton } from '../common';
+import { DiscardChangesGuard, QueryContent } from '../common';
 import { PageLayout } from '../ui';
+import { AdminSubmitButton } from './AdminSubmitButton';
 
 /** `submit` holds the button's props. */
 export const AdminFormPage = ({ form, title, submit, footerHint, children }) => (
@@ -10,7 +11,7 @@ export const AdminFormPage = ({ form, title, submit, footerHint, children }) => 
     <PageLayout
       title={title}
       leading="close"
-      footer={<SubmitButton {...submit} />}
+      footer={<AdminSubmitButton {...submit} />}
       footerHint={footerHint}
     >
       {children}

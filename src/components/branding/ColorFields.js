@@ -2,7 +2,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '../../i18n';
 import { WHITE, calculateContrastRatio, pickTextColor } from '../../rules/color';
 import { radii, spacing } from '../../theme';
 import { AppText, FormTextInput, ListItem, ListSection, TagLabel } from '../ui';
@@ -32,7 +31,7 @@ const ColorInput = ({ name, color }) => {
 const ContrastRow = ({ name, color }) => {
   const { t } = useTranslation('admin');
   const textColor = pickTextColor(color);
-  const ratio = Math.round(calculateContrastRatio(textColor, color) * 10) / 10;
+  const ratio = calculateContrastRatio(textColor, color);
   return (
     <ListItem
       title={t(`branding.${name}Text`, {
@@ -40,7 +39,7 @@ const ContrastRow = ({ name, color }) => {
       })}
       trailing={
         <View style={styles.result}>
-          <AppText variant="label">{`${formatNumber(ratio)}:1`}</AppText>
+          <AppText variant="label">{t('branding.ratio', { ratio })}</AppText>
           <TagLabel label={t('branding.readable')} tone="success" icon="check" />
         </View>
       }

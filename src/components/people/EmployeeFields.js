@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ALL_ROLES } from '../../config/modules';
 import { LANGUAGES } from '../../i18n';
 import { FormDateField, FormPickerField } from '../common';
-import { FormRowInput, ListSection, ValueRow } from '../ui';
+import { FormRowInput, ListSection, SelectRow } from '../ui';
 import { FormEmployeeField } from './FormEmployeeField';
 
 /** For `useForm`. */
@@ -32,11 +32,12 @@ export const EmployeeFields = ({ employee }) => {
         <FormRowInput
           name="fullName"
           label={t('fields.fullName')}
+          placeholder={t('form.namePlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
         />
         {isEmailLocked ? (
-          <ValueRow label={t('fields.email')} value={employee.email} />
+          <SelectRow icon="lock-outline" label={t('fields.email')} value={employee.email} />
         ) : (
           <FormRowInput
             name="email"

@@ -34,6 +34,8 @@ const pressControl = async (role, name) => {
   await flushUpdates();
 };
 
+afterEach(() => jest.restoreAllMocks());
+
 it('denies access to a manager', async () => {
   await renderTab('people', {}, buildHome({ employee: { role: 'manager' } }));
 
@@ -107,6 +109,21 @@ describe('Branding', () => {
 });
 
 describe('Settings', () => {
+  it('replaces cached settings with newer ones', async () => {
+    let settings = buildCompanySettings();
+    await renderTab('settings', {
+      'GET /company/settings': () => settings,
+    });
+    await screen.findByDisplayValue('25');
+    await pressControl('tab', 'Modules');
+    settings = buildCompanySettings({ defaultEntitledDays: 30 });
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+
+    await pressControl('tab', 'Settings');
+
+    expect(await screen.findByDisplayValue('30')).toBeOnTheScreen();
+  });
+
   it('applies a new default allowance from next year unless told otherwise', async () => {
     const { server } = await renderTab('settings', {
       'PUT /company/settings': buildCompanySettings(),

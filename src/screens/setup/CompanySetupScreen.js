@@ -43,12 +43,14 @@ const SetupForm = ({ countries }) => {
         <FormRowInput
           name="name"
           label={t('form.name')}
+          placeholder={t('form.namePlaceholder')}
           autoCapitalize="words"
           textContentType="organizationName"
         />
         <FormRowInput
           name="fullName"
           label={t('form.fullName')}
+          placeholder={t('people:form.namePlaceholder')}
           autoCapitalize="words"
           autoComplete="name"
         />

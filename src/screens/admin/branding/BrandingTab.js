@@ -9,7 +9,7 @@ import { LogoField } from '../../../components/branding/LogoField';
 import { QueryContent } from '../../../components/common';
 import { FormTextInput, displayToast } from '../../../components/ui';
 import { useBranding, useLogoUri, useUpdateBranding } from '../../../hooks/useCompany';
-import { useForm } from '../../../hooks/useForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { brandingSchema, hexColorSchema } from '../../../rules/companyForms';
 
 const toFormValues = ({ name, primaryColor, accentColor, logoId }) => ({
@@ -32,7 +32,7 @@ const useLastValidColor = text => {
 const BrandingForm = ({ branding }) => {
   const { t } = useTranslation('admin');
   const updateBranding = useUpdateBranding();
-  const form = useForm({
+  const form = useRecordForm({
     initialValues: toFormValues(branding),
     schema: brandingSchema,
     onSubmit: async (values, { resetForm }) => {

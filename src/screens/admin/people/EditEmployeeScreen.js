@@ -6,14 +6,14 @@ import { AdminFormLoader, AdminFormPage } from '../../../components/admin/AdminF
 import { EMPLOYEE_FIELDS_BY_CODE, EmployeeFields } from '../../../components/people/EmployeeFields';
 import { displayToast } from '../../../components/ui';
 import { useEmployee, useUpdateEmployee } from '../../../hooks/useEmployees';
-import { useForm } from '../../../hooks/useForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { employeeSchema } from '../../../rules/employeeForms';
 
 const EditForm = ({ employee, locale }) => {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
   const updateEmployee = useUpdateEmployee(employee.id);
-  const form = useForm({
+  const form = useRecordForm({
     initialValues: { jobTitle: '', employeeNumber: '', manager: null, ...employee, locale },
     schema: employeeSchema,
     fieldsByCode: EMPLOYEE_FIELDS_BY_CODE,

@@ -8,14 +8,14 @@ import { ScheduleFields } from '../../../components/people/ScheduleFields';
 import { displayToast } from '../../../components/ui';
 import { useCompanySettings } from '../../../hooks/useCompany';
 import { useEmployee, useUpdateSchedule } from '../../../hooks/useEmployees';
-import { useForm } from '../../../hooks/useForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { scheduleSchema } from '../../../rules/employeeForms';
 
 const ScheduleForm = ({ detail: { employee, workingDays, holidayCalendar }, calendars }) => {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
   const updateSchedule = useUpdateSchedule();
-  const form = useForm({
+  const form = useRecordForm({
     initialValues: { workingDays, holidayCalendarId: holidayCalendar.id },
     schema: scheduleSchema,
     onSubmit: async schedule => {

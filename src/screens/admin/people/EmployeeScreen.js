@@ -24,7 +24,7 @@ const StatusMessage = ({ detail: { employee, endDate, hasOpenInvite } }) => {
       <InlineMessage tone="warning" message={t('detail.noInvite')} />
     );
   }
-  return endDate ? (
+  return employee.status === 'left' && endDate ? (
     <InlineMessage
       tone="neutral"
       message={t('detail.left', { date: formatDate(endDate, 'dayMonthYear') })}

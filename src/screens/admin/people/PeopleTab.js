@@ -38,7 +38,7 @@ export const PeopleTab = () => {
     label: t(`status.${value}`),
     count: counts && !search ? formatNumber(countByFilter[value]) : undefined,
   }));
-  const emptyKey = search ? 'noMatch' : `empty.${status}`;
+  const emptyKey = !search && ['invited', 'left'].includes(status) ? `empty.${status}` : 'noMatch';
 
   return (
     <>

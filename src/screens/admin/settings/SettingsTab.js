@@ -16,11 +16,11 @@ import {
   IconTile,
   ListItem,
   ListSection,
-  ValueRow,
+  SelectRow,
   displayToast,
 } from '../../../components/ui';
 import { useCompanySettings, useUpdateCompanySettings } from '../../../hooks/useCompany';
-import { useForm } from '../../../hooks/useForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { formatMonthName, formatNumber } from '../../../i18n';
 import { settingsSchema } from '../../../rules/companyForms';
 
@@ -38,7 +38,7 @@ const SettingsForm = ({ settings }) => {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
   const updateSettings = useUpdateCompanySettings();
-  const form = useForm({
+  const form = useRecordForm({
     initialValues: toFormValues(settings),
     schema: settingsSchema,
     onSubmit: async (values, { resetForm }) => {
@@ -60,7 +60,8 @@ const SettingsForm = ({ settings }) => {
         footnote={isLeaveYearLocked && t('errors.leave_year_locked')}
       >
         {isLeaveYearLocked ? (
-          <ValueRow
+          <SelectRow
+            icon="lock-outline"
             label={t('settings.leaveYear')}
             value={formatMonthName(settings.leaveYearStartMonth)}
           />
