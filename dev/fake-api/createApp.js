@@ -1,6 +1,7 @@
 // The in-memory API. A module adds its router to one of the two lists.
 import express from 'express';
 import { ApiError } from './ApiError';
+import { createAllowanceRouter } from './routes/allowances';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
 import { createCompanyRouter } from './routes/company';
@@ -14,6 +15,7 @@ import { createSwitchRouter } from './switches';
 const PUBLIC_ROUTERS = [createAuthRouter, createReporterRouter];
 
 const SIGNED_IN_ROUTERS = [
+  createAllowanceRouter,
   createApprovalRouter,
   createCompanyRouter,
   createCaseRouter,

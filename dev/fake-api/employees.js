@@ -19,3 +19,6 @@ export const canDecideFor = (approver, requester) =>
 
 export const requireManager = (request, response, next) =>
   next(request.employee.role === 'employee' ? new ApiError(403, 'access_denied') : undefined);
+
+export const requireAdmin = ({ employee }, response, next) =>
+  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));

@@ -2,11 +2,8 @@
 import { Router } from 'express';
 import { isHexColor } from '../../../src/rules/color';
 import { ApiError } from '../ApiError';
-import { findEmployee, toEmployeeRef } from '../employees';
+import { findEmployee, requireAdmin, toEmployeeRef } from '../employees';
 import { getBalance } from '../leaveRequests';
-
-const requireAdmin = ({ employee }, response, next) =>
-  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
 
 const toBranding = ({ name, primaryColor, accentColor, logoId, logoUrl }) => ({
   name,

@@ -16,24 +16,27 @@ import {
   listOwnRequests,
 } from '../leaveRequests';
 
+const listYearStarts = state =>
+  [-1, 0, 1].map(yearOffset => getYearStart(state, state.today, yearOffset));
+
+export const buildPlanner = (state, employee) => ({
+  today: state.today,
+  workingDays: employee.workingDays,
+  leaveYearStartMonth: state.company.leaveYearStartMonth,
+  employmentStartDate: employee.startDate,
+  employmentEndDate: employee.endDate,
+  publicHolidays: state.publicHolidays,
+  balances: listYearStarts(state).map(yearStart => getBalance(state, employee, yearStart)),
+  requests: listOwnRequests(state, employee).filter(usesAllowance),
+  colleaguesAway: listAwayPeriods(state, employee, state.today, MAX_DATE),
+});
+
 export const createLeaveRouter = state => {
   const { today } = state;
-  const yearStarts = [-1, 0, 1].map(yearOffset => getYearStart(state, today, yearOffset));
-
-  const buildPlanner = employee => ({
-    today,
-    workingDays: employee.workingDays,
-    leaveYearStartMonth: state.company.leaveYearStartMonth,
-    employmentStartDate: employee.startDate,
-    employmentEndDate: employee.endDate,
-    publicHolidays: state.publicHolidays,
-    balances: yearStarts.map(yearStart => getBalance(state, employee, yearStart)),
-    requests: listOwnRequests(state, employee).filter(usesAllowance),
-    colleaguesAway: listAwayPeriods(state, employee, today, MAX_DATE),
-  });
+  const yearStarts = listYearStarts(state);
 
   const createRequest = (employee, fields) => {
-    const { errorCode, boundaryDate } = previewLeaveRequest(fields, buildPlanner(employee));
+    const { errorCode, boundaryDate } = previewLeaveRequest(fields, buildPlanner(state, employee));
     if (errorCode) {
       throw new ApiError(422, errorCode, boundaryDate && { params: { boundaryDate } });
     }
@@ -43,7 +46,7 @@ export const createLeaveRouter = state => {
   };
 
   return Router()
-    .get('/leave-planner', ({ employee }, response) => response.json(buildPlanner(employee)))
+    .get('/leave-planner', ({ employee }, response) => response.json(buildPlanner(state, employee)))
     .get('/leave-requests', ({ employee, query }, response) => {
       const balance = getBalance(state, employee, query.yearStart ?? today);
       const items = listOwnRequests(state, employee)
