@@ -18,6 +18,7 @@ import (
 	"staffnook/server/internal/onboarding"
 	"staffnook/server/internal/profile"
 	"staffnook/server/internal/setup"
+	"staffnook/server/internal/staffimport"
 	"staffnook/server/internal/uploadpage"
 	"staffnook/server/internal/whistle"
 )
@@ -41,6 +42,7 @@ type (
 	filesHandler      = files.Handler
 	whistleHandler    = whistle.Handler
 	uploadHandler     = uploadpage.Handler
+	importHandler     = staffimport.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -62,6 +64,7 @@ type handlers struct {
 	*onboardingHandler
 	*documentHandler
 	*uploadHandler
+	*importHandler
 }
 
 func registerFeatures(router *router, deps *dependencies) {
@@ -93,6 +96,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		filesHandler:      files.NewHandler(deps.files),
 		whistleHandler:    whistle.NewHandler(deps.pool, deps.settings.CaseKeyring, deps.passwords, deps.limiter, deps.publisher, deps.mailer, deps.runner, deps.now),
 		uploadHandler:     deps.uploadPage,
+		importHandler:     staffimport.NewHandler(deps.pool, deps.files, deps.publisher, deps.uploadPage),
 	})
 }
 

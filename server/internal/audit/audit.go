@@ -36,24 +36,36 @@ func RecordWithoutActor(ctx context.Context, queries *db.Queries, companyID uuid
 	return insertEntry(ctx, queries, companyID, nil, entry)
 }
 
+// RecordAll is Record for any number of entries, with one statement.
+func RecordAll(ctx context.Context, queries *db.Queries, actor *access.Principal, entries []Entry) error {
+	rows := make([]db.CreateAuditEntriesParams, len(entries))
+	for index, entry := range entries {
+		rows[index] = db.CreateAuditEntriesParams(buildRow(actor.CompanyID, &actor.EmployeeID, entry))
+	}
+	if _, err := queries.CreateAuditEntries(ctx, rows); err != nil {
+		return fmt.Errorf("record %d audit entries: %w", len(entries), err)
+	}
+	return nil
+}
+
 func insertEntry(ctx context.Context, queries *db.Queries, companyID uuid.UUID, actorID *uuid.UUID, entry Entry) error {
+	if err := queries.CreateAuditEntry(ctx, buildRow(companyID, actorID, entry)); err != nil {
+		return fmt.Errorf("record audit entry %q: %w", entry.Action, err)
+	}
+	return nil
+}
+
+func buildRow(companyID uuid.UUID, actorID *uuid.UUID, entry Entry) db.CreateAuditEntryParams {
 	if entry.Details == nil {
 		entry.Details = map[string]string{}
 	}
-	details, err := json.Marshal(entry.Details)
-	if err != nil {
-		return fmt.Errorf("encode details of %q: %w", entry.Action, err)
-	}
-	err = queries.CreateAuditEntry(ctx, db.CreateAuditEntryParams{
+	details, _ := json.Marshal(entry.Details) // A map of strings always encodes.
+	return db.CreateAuditEntryParams{
 		CompanyID:  companyID,
 		ActorID:    actorID,
 		Action:     entry.Action,
 		EmployeeID: entry.EmployeeID,
 		RecordID:   entry.RecordID,
 		Details:    details,
-	})
-	if err != nil {
-		return fmt.Errorf("record audit entry %q: %w", entry.Action, err)
 	}
-	return nil
 }
