@@ -91,7 +91,7 @@ func createInvitee(ctx context.Context, queries *db.Queries, input api.InviteInp
 }
 
 func createAllowance(ctx context.Context, queries *db.Queries, company db.Company, employeeID uuid.UUID, input api.InviteInput) error {
-	year, halfDays := suggestHalfDays(company, input.Employee.StartDate.Time, int32(len(input.WorkingDays)), access.GetPrincipal(ctx).Today)
+	year, halfDays := SuggestHalfDays(company, input.Employee.StartDate.Time, int32(len(input.WorkingDays)), access.GetPrincipal(ctx).Today)
 	if input.EntitledDays != nil {
 		halfDays = leave.ToHalfDays(*input.EntitledDays)
 	}

@@ -57,12 +57,12 @@ func (h *Handler) SuggestAllowance(ctx context.Context, request api.SuggestAllow
 	if err != nil {
 		return nil, fmt.Errorf("get company: %w", err)
 	}
-	year, halfDays := suggestHalfDays(company, startDate, request.Params.WorkingDayCount, principal.Today)
+	year, halfDays := SuggestHalfDays(company, startDate, request.Params.WorkingDayCount, principal.Today)
 	return api.SuggestAllowance200JSONResponse{EntitledDays: leave.ToDays(halfDays), YearEnd: dates.ToAPI(year.End)}, nil
 }
 
-// suggestHalfDays returns a joiner's first leave year, which is never a past one, and their share of the default in it.
-func suggestHalfDays(company db.Company, startDate time.Time, workingDayCount int32, today time.Time) (leave.Year, int32) {
+// SuggestHalfDays returns a joiner's first leave year, which is never a past one, and their share of the default in it.
+func SuggestHalfDays(company db.Company, startDate time.Time, workingDayCount int32, today time.Time) (leave.Year, int32) {
 	year := leave.FindYear(today, time.Month(company.LeaveYearStartMonth))
 	if startDate.After(today) {
 		year = leave.FindYear(startDate, time.Month(company.LeaveYearStartMonth))

@@ -223,12 +223,12 @@ func (r *rowReader) readDate(e *entry, field api.StaffField) (time.Time, bool) {
 }
 
 func (r *rowReader) readAllowance(e *entry) {
-	year := employee.FindFirstLeaveYear(e.planned.StartDate, r.admin.Today, r.admin.LeaveYearStartMonth)
+	year, suggestedHalfDays := employee.SuggestHalfDays(r.staff.company, e.planned.StartDate, int32(len(e.planned.WorkingDays)), r.admin.Today)
 	e.allowanceYearStart = year.Start
 	e.storedAllowance = r.staff.getAllowance(allowanceKey{e.planned.ID, year.Start})
 	e.plannedAllowance = e.storedAllowance
 	if e.stored == nil {
-		e.plannedAllowance.entitledHalfDays = leave.CalculateProRataHalfDays(e.storedAllowance.entitledHalfDays, year, e.planned.StartDate, nil)
+		e.plannedAllowance.entitledHalfDays = suggestedHalfDays
 	}
 	if halfDays, ok := r.readHalfDays(e, api.StaffFieldEntitledDays); ok {
 		e.plannedAllowance.entitledHalfDays = halfDays

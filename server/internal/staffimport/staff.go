@@ -41,12 +41,13 @@ type allowance struct {
 
 // staff is what a company has stored before the import.
 type staff struct {
+	company db.Company
+
 	people         []*person
 	peopleByEmail  map[string]*person
 	peopleByNumber map[string]*person
 
-	allowances       map[allowanceKey]allowance
-	defaultAllowance allowance
+	allowances map[allowanceKey]allowance
 
 	calendarNames     map[uuid.UUID]string
 	calendarIDsByName map[string]uuid.UUID
@@ -78,8 +79,8 @@ func loadStaff(ctx context.Context, queries *db.Queries, admin *access.Principal
 		}
 	}
 
-	if result.defaultAllowance.entitledHalfDays, err = queries.GetImportDefaultAllowance(ctx, admin.CompanyID); err != nil {
-		return nil, fmt.Errorf("get default allowance: %w", err)
+	if result.company, err = queries.GetImportCompany(ctx, admin.CompanyID); err != nil {
+		return nil, fmt.Errorf("get company: %w", err)
 	}
 	allowances, err := queries.ListImportAllowances(ctx, db.ListImportAllowancesParams{
 		CompanyID: admin.CompanyID, FirstYearStart: leave.FindYear(admin.Today, admin.LeaveYearStartMonth).Start,
@@ -114,5 +115,5 @@ func (s *staff) getAllowance(key allowanceKey) allowance {
 	if stored, ok := s.allowances[key]; ok {
 		return stored
 	}
-	return s.defaultAllowance
+	return allowance{entitledHalfDays: s.company.DefaultEntitledHalfDays}
 }

@@ -77,5 +77,5 @@ export const ChooseFiles = ({ purpose, subjectId, title, footnote, onUploaded })
 };
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.sm },
+  stack: { gap: spacing.md },
 });

@@ -24,7 +24,7 @@ export const SetupChecklist = ({ progress, employee }) => {
   const steps = [
     { key: 'branding', isDone: progress.hasBranding, route: ['Admin', { tab: 'branding' }] },
     { key: 'people', isDone: progress.hasPeople, route: ['Admin', { tab: 'people' }] },
-    { key: 'invites', isDone: progress.hasInvites, route: ['Admin', { tab: 'people' }] },
+    { key: 'invites', isDone: progress.hasInvites, route: ['StaffImport'] },
     { key: 'approver', isDone: employee.hasApprover, route: ['EditEmployee', { id: employee.id }] },
   ];
   const doneCount = steps.filter(step => step.isDone).length;

@@ -5,6 +5,7 @@ export { default as auth } from './auth.json';
 export { default as common } from './common.json';
 export { default as expenses } from './expenses.json';
 export { default as home } from './home.json';
+export { default as imports } from './imports.json';
 export { default as leave } from './leave.json';
 export { default as outbox } from './outbox.json';
 export { default as pdf } from './pdf.json';

@@ -8,6 +8,7 @@ import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
 import { expensesRoutes } from './expensesRoutes';
 import { homeRoutes } from './homeRoutes';
+import { importRoutes } from './importRoutes';
 import { leaveRoutes } from './leaveRoutes';
 import { profileRoutes } from './profileRoutes';
 import { followUpRoute, whistleRoutes } from './whistleRoutes';
@@ -24,6 +25,7 @@ export const signedInRoutes = [
   ...whistleRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
+  ...importRoutes,
   ...allowanceRoutes,
   ...authLinkRoutes,
 ];

@@ -22,8 +22,8 @@ UPDATE staff_imports SET options = @options, header = @header WHERE id = @id;
 WITH deleted AS (DELETE FROM staff_imports s WHERE s.id = @id RETURNING s.file_id)
 UPDATE files SET status = 'released' WHERE id IN (SELECT file_id FROM deleted);
 
--- name: GetImportDefaultAllowance :one
-SELECT default_entitled_half_days FROM companies WHERE id = @id;
+-- name: GetImportCompany :one
+SELECT * FROM companies WHERE id = @id;
 
 -- name: ListImportCalendars :many
 SELECT id, name, is_default FROM holiday_calendars WHERE company_id = @company_id;

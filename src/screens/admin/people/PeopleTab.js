@@ -8,6 +8,7 @@ import { QueryContent } from '../../../components/common';
 import { EmployeeRow } from '../../../components/people/EmployeeRow';
 import {
   AppButton,
+  ButtonRow,
   GroupedList,
   InlineMessage,
   PageFooter,
@@ -77,11 +78,19 @@ export const PeopleTab = () => {
         </QueryContent>
       </View>
       <PageFooter>
-        <AppButton
-          icon="account-plus-outline"
-          label={t('invite.title')}
-          onPress={() => navigation.navigate('InviteEmployee')}
-        />
+        <ButtonRow>
+          <AppButton
+            variant="secondary"
+            icon="tray-arrow-up"
+            label={t('imports:open')}
+            onPress={() => navigation.navigate('StaffImport')}
+          />
+          <AppButton
+            icon="account-plus-outline"
+            label={t('invite.title')}
+            onPress={() => navigation.navigate('InviteEmployee')}
+          />
+        </ButtonRow>
       </PageFooter>
     </>
   );
