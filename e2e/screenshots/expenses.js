@@ -25,10 +25,10 @@ defineScreenshots('expenses', async ({ openAs, capture, t }) => {
 
   await getButton(page, /Supplier lunch/).click();
   await capture(page, 'expenses-detail-rejected');
-  await getButton(page, t('expenses:receipt.view')).click();
+  await pressButton(page, t('photo:view', { name: t('expenses:receipt.name') }));
   await capture(page, 'expenses-receipt');
   await pressButton(page, t('ui:close'));
-  await pressButton(page, t('expenses:editClaim'));
+  await pressButton(page, t('expenses:editAction'));
   await capture(page, 'expenses-edit-rejected');
 });
 

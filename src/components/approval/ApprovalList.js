@@ -54,7 +54,7 @@ export const ApprovalList = ({ query, kind, view, onViewChange, onOpen }) => {
         isSelected={selection.isSelected(item)}
         onToggle={toggleItem}
       >
-        <Card {...cardProps} onOpen={toggleItem} hasChevron={false} />
+        <Card {...cardProps} onOpen={toggleItem} isSelecting />
       </SelectableCard>
     ) : (
       <Card {...cardProps} onOpen={onOpen} />

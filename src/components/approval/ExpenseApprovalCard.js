@@ -32,15 +32,15 @@ const ClaimFacts = ({ claim }) => {
   );
 };
 
-export const ExpenseApprovalCard = memo(({ approval, today, onOpen, hasChevron = true }) => {
+export const ExpenseApprovalCard = memo(({ approval, today, onOpen, isSelecting }) => {
   const { id, employee, createdAt, expense: claim } = approval;
   const sentLabel = useSentLabel(createdAt, today);
   const isPending = claim.status === 'submitted';
   return (
     <PressableArea onPress={() => onOpen(id)}>
       <ListItem
-        hasChevron={hasChevron}
-        leading={<PersonAvatar person={employee} />}
+        hasChevron={!isSelecting}
+        leading={!isSelecting && <PersonAvatar person={employee} />}
         title={employee.fullName}
         subtitle={
           <AppText variant="secondary" color="textSecondary" numberOfLines={2}>

@@ -8,7 +8,7 @@ import { AppText, ListItem, PersonAvatar, PressableArea, RowDivider } from '../u
 import { LeaveApprovalFacts } from './LeaveApprovalFacts';
 import { useSentLabel } from './useSentLabel';
 
-export const LeaveApprovalCard = memo(({ approval, today, onOpen, hasChevron = true }) => {
+export const LeaveApprovalCard = memo(({ approval, today, onOpen, isSelecting }) => {
   const { id, employee, createdAt, leave } = approval;
   const { status, days } = leave.request;
   const sentLabel = useSentLabel(createdAt, today);
@@ -16,7 +16,7 @@ export const LeaveApprovalCard = memo(({ approval, today, onOpen, hasChevron = t
   return (
     <PressableArea onPress={() => onOpen(id)}>
       <ListItem
-        leading={<PersonAvatar person={employee} />}
+        leading={!isSelecting && <PersonAvatar person={employee} />}
         title={employee.fullName}
         subtitle={formatPeriodWithWeekdays(leave.request, today)}
         trailing={
@@ -31,7 +31,7 @@ export const LeaveApprovalCard = memo(({ approval, today, onOpen, hasChevron = t
             )}
           </>
         }
-        hasChevron={hasChevron}
+        hasChevron={!isSelecting}
       />
       {isPending && (
         <>

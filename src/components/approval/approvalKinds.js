@@ -8,7 +8,7 @@ import { LeaveApprovalDetail } from './LeaveApprovalDetail';
 
 /**
  * - `module` is the company module that must be on; `topic` the queries that a decision changes.
- * - `Card` receives `{ approval, today, onOpen, hasChevron }`, and `Detail` `{ approval, today }`.
+ * - `Card` receives `{ approval, today, onOpen, isSelecting }`, and `Detail` `{ approval, today }`.
  */
 export const APPROVAL_KINDS = {
   leave: {

@@ -79,7 +79,7 @@ export const ClaimFooter = ({ claim: { id, status } }) => {
           onDone={() => navigation.popTo('Expenses')}
         />
         <AppButton
-          label={t('editClaim')}
+          label={t('editAction')}
           onPress={() => navigation.navigate('ClaimForm', { claimId: id })}
         />
       </ButtonRow>

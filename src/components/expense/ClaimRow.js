@@ -17,12 +17,12 @@ import {
   getCategoryIcon,
 } from './claimText';
 
-const ClaimItem = ({ claim, status, onPress, children }) => (
+const ClaimItem = ({ claim, status, subtitle = formatClaimSubtitle(claim), onPress, children }) => (
   <>
     <ListItem
       leading={<IconTile tone="neutral" icon={getCategoryIcon(claim)} />}
       title={formatClaimTitle(claim)}
-      subtitle={formatClaimSubtitle(claim)}
+      subtitle={subtitle}
       trailing={
         <>
           <AppText variant="bodyStrong" isTabular>
@@ -89,7 +89,7 @@ export const QueuedClaimRow = memo(({ item }) => {
   const editItem = () => navigation.navigate('ClaimForm', { outboxId: item.id });
 
   return (
-    <ClaimItem claim={item.payload} status={<OutboxStatusLabel item={item} />} onPress={editItem}>
+    <ClaimItem claim={item.payload} subtitle={<OutboxStatusLabel item={item} />} onPress={editItem}>
       {item.error ? (
         <RefusalNotice message={translateError(item.error)} onEdit={editItem} />
       ) : (

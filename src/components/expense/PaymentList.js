@@ -11,18 +11,21 @@ import { QueryContent } from '../common';
 import {
   AppIcon,
   AppText,
-  Card,
   CheckboxRow,
   GroupedList,
   InlineMessage,
   ListEmptyState,
   ListItem,
+  ListSection,
   ListSkeleton,
   SummaryPanel,
   TextLink,
+  ValueRow,
   displayToast,
 } from '../ui';
 import { PaymentFooter } from './PaymentFooter';
+
+const MAX_TOTALS_IN_ROW = 2;
 
 // The total is part of the key, so a row that gains a claim has to be ticked again.
 const getPaymentKey = ({ employee, currency, totalMinor }) =>
@@ -58,15 +61,18 @@ const PaymentRow = ({ payment, isOwn, selection }) => {
 
 const PaymentTotals = ({ payments }) => {
   const { t } = useTranslation('expenses');
+  const totals = sumByCurrency(payments).map(([currency, totalMinor]) => ({
+    label: t('pay.total', { currency }),
+    value: formatAmount(totalMinor, currency),
+  }));
   return (
-    <Card isPadded={false}>
-      <SummaryPanel
-        items={sumByCurrency(payments).map(([currency, totalMinor]) => ({
-          label: t('pay.total', { currency }),
-          value: formatAmount(totalMinor, currency),
-        }))}
-      />
-    </Card>
+    <ListSection>
+      {totals.length > MAX_TOTALS_IN_ROW ? (
+        totals.map(total => <ValueRow key={total.label} {...total} />)
+      ) : (
+        <SummaryPanel items={totals} />
+      )}
+    </ListSection>
   );
 };
 
