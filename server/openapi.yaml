@@ -293,6 +293,84 @@ components:
           description: The first 200 by name, those with a negative balance first. A carry-over adds `unusedDays` and `limitDays`.
           items:
             $ref: "#/components/schemas/AllowanceChange"
+    AnnouncementInput:
+      type: object
+      additionalProperties: false
+      required:
+        - title
+        - body
+        - isPinned
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        isPinned:
+          type: boolean
+    Announcement:
+      type: object
+      required:
+        - id
+        - title
+        - body
+        - isPinned
+        - isUnread
+        - isEdited
+        - author
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        isPinned:
+          type: boolean
+        isUnread:
+          type: boolean
+          description: False once it is 30 days old.
+        isEdited:
+          type: boolean
+        author:
+          $ref: "#/components/schemas/EmployeeRef"
+        createdAt:
+          type: string
+          format: date-time
+    AnnouncementList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Announcement"
+        nextCursor:
+          type: string
+    HomeAnnouncementsSummary:
+      type: object
+      description: The newest unread announcement. Absent if the caller has none.
+      required:
+        - unreadCount
+        - id
+        - title
+        - excerpt
+      properties:
+        unreadCount:
+          type: integer
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        excerpt:
+          type: string
     ApprovalKind:
       type: string
       enum:
@@ -1658,6 +1736,12 @@ components:
           type: integer
         expenses:
           type: integer
+        surveys:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+        announcements:
+          type: integer
+          x-go-type-skip-optional-pointer: true
         onboarding:
           type: integer
         documents:
@@ -1680,6 +1764,10 @@ components:
           $ref: "#/components/schemas/HomeSetupSummary"
         team:
           $ref: "#/components/schemas/HomeTeamSummary"
+        surveys:
+          $ref: "#/components/schemas/HomeSurveysSummary"
+        announcements:
+          $ref: "#/components/schemas/HomeAnnouncementsSummary"
         whistle:
           $ref: "#/components/schemas/HomeWhistleSummary"
         cases:
@@ -2799,6 +2887,253 @@ components:
       properties:
         invitedCount:
           type: integer
+    SurveyStatus:
+      type: string
+      enum:
+        - draft
+        - scheduled
+        - open
+        - closed
+    SurveyQuestionKind:
+      type: string
+      enum:
+        - scale
+        - single
+        - multiple
+        - text
+    SurveyQuestion:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - kind
+        - text
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 40
+          description: Unique within the survey.
+        kind:
+          $ref: "#/components/schemas/SurveyQuestionKind"
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+        options:
+          type: array
+          description: At least two for `single` and `multiple`; ignored for the other kinds.
+          maxItems: 20
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          x-go-type-skip-optional-pointer: true
+        isOptional:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    SurveyInput:
+      type: object
+      additionalProperties: false
+      required:
+        - title
+        - anonymous
+        - opensOn
+        - closesOn
+        - questions
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        anonymous:
+          type: boolean
+        opensOn:
+          type: string
+          format: date
+          description: The first day in the company's time zone.
+        closesOn:
+          type: string
+          format: date
+          description: The last day in the company's time zone.
+        questions:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/SurveyQuestion"
+        isDraft:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    Survey:
+      type: object
+      required:
+        - id
+        - title
+        - anonymous
+        - status
+        - opensAt
+        - closesAt
+        - opensOn
+        - closesOn
+        - questionCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        anonymous:
+          type: boolean
+        status:
+          $ref: "#/components/schemas/SurveyStatus"
+        opensAt:
+          type: string
+          format: date-time
+        closesAt:
+          type: string
+          format: date-time
+        opensOn:
+          type: string
+          format: date
+        closesOn:
+          type: string
+          format: date
+        questionCount:
+          type: integer
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/SurveyQuestion"
+          x-go-type-skip-optional-pointer: true
+        isCompleted:
+          type: boolean
+          description: Whether the caller has taken part.
+          x-go-type-skip-optional-pointer: true
+        responseCount:
+          type: integer
+          description: Only in operations for HR admins.
+    SurveyList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Survey"
+        nextCursor:
+          type: string
+    SurveyAnswer:
+      type: object
+      additionalProperties: false
+      required:
+        - questionId
+      properties:
+        questionId:
+          type: string
+          maxLength: 40
+        values:
+          type: array
+          description: Option indexes from 0, or one rating from 1 to 5.
+          maxItems: 20
+          items:
+            type: integer
+            minimum: 0
+            maximum: 19
+          x-go-type-skip-optional-pointer: true
+        text:
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+    SurveySubmission:
+      type: object
+      additionalProperties: false
+      required:
+        - answers
+      properties:
+        answers:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/SurveyAnswer"
+    SurveyResults:
+      type: object
+      required:
+        - survey
+        - audienceCount
+        - totals
+      properties:
+        survey:
+          $ref: "#/components/schemas/Survey"
+        audienceCount:
+          type: integer
+          description: Active employees now, or when the survey closed.
+        hiddenReason:
+          $ref: "#/components/schemas/SurveyHiddenReason"
+        totals:
+          type: array
+          description: One for each question, in order; empty if `hiddenReason` is set.
+          items:
+            $ref: "#/components/schemas/SurveyQuestionTotals"
+    SurveyHiddenReason:
+      type: string
+      enum:
+        - not_closed
+        - too_few_responses
+    SurveyQuestionTotals:
+      type: object
+      required:
+        - answerCount
+        - counts
+        - texts
+      properties:
+        answerCount:
+          type: integer
+        counts:
+          type: array
+          description: By option index, or by rating from 1 to 5.
+          items:
+            type: integer
+        average:
+          type: number
+          format: double
+        texts:
+          type: array
+          description: The first three free-text answers.
+          items:
+            $ref: "#/components/schemas/SurveyText"
+    SurveyText:
+      type: object
+      required:
+        - text
+      properties:
+        text:
+          type: string
+        fullName:
+          type: string
+          description: Only in a named survey.
+    SurveyTextList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SurveyText"
+        nextCursor:
+          type: string
+    HomeSurveysSummary:
+      type: object
+      required:
+        - openCount
+      properties:
+        openCount:
+          type: integer
+          description: Open surveys that the caller has not completed.
+        nextClosesOn:
+          type: string
+          format: date
     NewUploadSession:
       type: object
       additionalProperties: false
@@ -3380,6 +3715,119 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/FileLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /announcements:
+    get:
+      operationId: listAnnouncements
+      summary: Lists announcements, pinned ones first and then the newest.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: announcements
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AnnouncementList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createAnnouncement
+      summary: Posts an announcement to the whole company.
+      x-roles:
+        - hr_admin
+      x-module: announcements
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AnnouncementInput"
+      responses:
+        "201":
+          description: The new announcement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Announcement"
+        default:
+          $ref: "#/components/responses/Error"
+  /announcements/{id}:
+    get:
+      operationId: getAnnouncement
+      summary: Returns an announcement, without marking it as read.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: announcements
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The announcement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Announcement"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateAnnouncement
+      summary: Edits, pins or unpins an announcement. It stays read for those who have read it.
+      x-roles:
+        - hr_admin
+      x-module: announcements
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AnnouncementInput"
+      responses:
+        "200":
+          description: The changed announcement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Announcement"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteAnnouncement
+      summary: Deletes an announcement for everyone.
+      x-roles:
+        - hr_admin
+      x-module: announcements
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The announcement is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /announcements/{id}/read:
+    post:
+      operationId: markAnnouncementRead
+      summary: Marks an announcement as read by the caller. Safe to repeat.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: announcements
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The announcement is read.
         default:
           $ref: "#/components/responses/Error"
   /approvals:
@@ -5291,6 +5739,226 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/StaffImportResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys:
+    get:
+      operationId: listSurveys
+      summary: Lists open surveys and those that the caller completed, latest closing time first.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page. A survey that the caller can answer has its questions, for offline use.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SurveyList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSurvey
+      summary: Stores a draft, or publishes a survey.
+      description: Refuses with 422 `closes_before_opening`, `closing_date_passed`, `questions_required` or `validation_failed`.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SurveyInput"
+      responses:
+        "201":
+          description: The new survey.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Survey"
+        default:
+          $ref: "#/components/responses/Error"
+  /managed-surveys:
+    get:
+      operationId: listManagedSurveys
+      summary: Lists the company's open, scheduled, draft and closed surveys, in that order.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page, with response counts and without questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SurveyList"
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys/{id}:
+    get:
+      operationId: getSurvey
+      summary: Returns a survey. Until it opens, it exists for HR admins only.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The survey with its questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Survey"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateSurvey
+      summary: Replaces a draft or scheduled survey.
+      description: Refuses as `createSurvey` does, and with 409 `survey_frozen` once it has opened.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SurveyInput"
+      responses:
+        "200":
+          description: The changed survey.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Survey"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSurvey
+      summary: Deletes a draft or scheduled survey.
+      description: Refuses with 409 `survey_frozen` once it has opened.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The survey is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys/{id}/close:
+    post:
+      operationId: closeSurvey
+      summary: Closes an open survey for good.
+      description: Refuses any other survey with 409 `survey_not_open`.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The survey is closed.
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys/{id}/responses:
+    post:
+      operationId: submitSurveyResponse
+      summary: Stores the caller's one response.
+      description: Takes no `clientId`, which would link an anonymous response to a device. A replay gets 409 `already_submitted`. Also refuses with 409 `survey_not_open`, and with 422 `answer_required` or `invalid_answer`.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: surveys
+      x-no-access-log: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SurveySubmission"
+      responses:
+        "204":
+          description: The response is stored.
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys/{id}/results:
+    get:
+      operationId: getSurveyResults
+      summary: Returns participation and, unless they are hidden, the totals of each question.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The results.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SurveyResults"
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys/{id}/texts:
+    get:
+      operationId: listSurveyTexts
+      summary: Lists the answers to one free-text question, sorted by text.
+      description: Refuses with 409 `results_hidden`.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: questionId
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 40
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of answers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SurveyTextList"
+        default:
+          $ref: "#/components/responses/Error"
+  /surveys/{id}/export:
+    post:
+      operationId: exportSurveyResults
+      summary: Exports the totals of an anonymous survey, or the responses to a named one, as CSV.
+      description: Refuses with 409 `results_hidden`.
+      x-roles:
+        - hr_admin
+      x-module: surveys
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The link to the file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FileLink"
         default:
           $ref: "#/components/responses/Error"
   /upload-sessions:

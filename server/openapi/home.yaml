@@ -64,6 +64,8 @@ components:
         approvals: { type: integer }
         cases: { type: integer }
         expenses: { type: integer }
+        surveys: { type: integer, x-go-type-skip-optional-pointer: true }
+        announcements: { type: integer, x-go-type-skip-optional-pointer: true }
         onboarding: { type: integer }
         documents: { type: integer }
     HomeSummary:
@@ -77,6 +79,8 @@ components:
         approvals: { $ref: '#/components/schemas/HomeApprovalsSummary' }
         setup: { $ref: '#/components/schemas/HomeSetupSummary' }
         team: { $ref: '#/components/schemas/HomeTeamSummary' }
+        surveys: { $ref: '#/components/schemas/HomeSurveysSummary' }
+        announcements: { $ref: '#/components/schemas/HomeAnnouncementsSummary' }
         whistle: { $ref: '#/components/schemas/HomeWhistleSummary' }
         cases: { $ref: '#/components/schemas/HomeCasesSummary' }
     HomeLeaveSummary:

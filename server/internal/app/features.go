@@ -2,6 +2,7 @@ package app
 
 import (
 	"staffnook/server/internal/allowance"
+	"staffnook/server/internal/announcement"
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/applink"
 	"staffnook/server/internal/approval"
@@ -19,30 +20,33 @@ import (
 	"staffnook/server/internal/profile"
 	"staffnook/server/internal/setup"
 	"staffnook/server/internal/staffimport"
+	"staffnook/server/internal/survey"
 	"staffnook/server/internal/uploadpage"
 	"staffnook/server/internal/whistle"
 )
 
 // The aliases give each embedded Handler a distinct field name.
 type (
-	onboardingHandler = onboarding.Handler
-	documentHandler   = document.Handler
-	authHandler       = auth.Handler
-	profileHandler    = profile.Handler
-	employeeHandler   = employee.Handler
-	companyHandler    = company.Handler
-	setupHandler      = setup.Handler
-	healthHandler     = health.Handler
-	homeHandler       = home.Handler
-	leaveHandler      = leave.Handler
-	allowanceHandler  = allowance.Handler
-	holidayHandler    = holiday.Handler
-	approvalHandler   = approval.Handler
-	expenseHandler    = expense.Handler
-	filesHandler      = files.Handler
-	whistleHandler    = whistle.Handler
-	uploadHandler     = uploadpage.Handler
-	importHandler     = staffimport.Handler
+	onboardingHandler   = onboarding.Handler
+	documentHandler     = document.Handler
+	authHandler         = auth.Handler
+	profileHandler      = profile.Handler
+	employeeHandler     = employee.Handler
+	companyHandler      = company.Handler
+	setupHandler        = setup.Handler
+	healthHandler       = health.Handler
+	homeHandler         = home.Handler
+	leaveHandler        = leave.Handler
+	allowanceHandler    = allowance.Handler
+	holidayHandler      = holiday.Handler
+	approvalHandler     = approval.Handler
+	expenseHandler      = expense.Handler
+	filesHandler        = files.Handler
+	surveyHandler       = survey.Handler
+	announcementHandler = announcement.Handler
+	whistleHandler      = whistle.Handler
+	uploadHandler       = uploadpage.Handler
+	importHandler       = staffimport.Handler
 )
 
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
@@ -60,6 +64,8 @@ type handlers struct {
 	*approvalHandler
 	*expenseHandler
 	*filesHandler
+	*surveyHandler
+	*announcementHandler
 	*whistleHandler
 	*onboardingHandler
 	*documentHandler
@@ -79,24 +85,26 @@ func registerFeatures(router *router, deps *dependencies) {
 	employeeHooks.BeforeAdminRemoval = append(employeeHooks.BeforeAdminRemoval, whistle.RefuseLastRecipient)
 	employeeHooks.AfterInvite = append(employeeHooks.AfterInvite, checklists.AssignAtInvite)
 	router.registerOperations(handlers{
-		authHandler:       auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
-		profileHandler:    profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
-		employeeHandler:   employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employeeHooks),
-		setupHandler:      newSetupHandler(deps),
-		companyHandler:    company.NewHandler(deps.pool, deps.files, deps.publisher),
-		healthHandler:     health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),
-		homeHandler:       home.NewHandler(deps.pool),
-		leaveHandler:      leave.NewHandler(deps.pool, deps.publisher, deps.now),
-		holidayHandler:    holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
-		allowanceHandler:  allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
-		approvalHandler:   approval.NewHandler(deps.pool, deps.publisher, deps.now),
-		expenseHandler:    expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
-		onboardingHandler: checklists,
-		documentHandler:   document.NewHandler(deps.pool, deps.pdfViewer, deps.publisher, deps.now),
-		filesHandler:      files.NewHandler(deps.files),
-		whistleHandler:    whistle.NewHandler(deps.pool, deps.settings.CaseKeyring, deps.passwords, deps.limiter, deps.publisher, deps.mailer, deps.runner, deps.now),
-		uploadHandler:     deps.uploadPage,
-		importHandler:     staffimport.NewHandler(deps.pool, deps.files, deps.publisher, deps.uploadPage),
+		authHandler:         auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
+		profileHandler:      profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
+		employeeHandler:     employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employeeHooks),
+		setupHandler:        newSetupHandler(deps),
+		companyHandler:      company.NewHandler(deps.pool, deps.files, deps.publisher),
+		healthHandler:       health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),
+		homeHandler:         home.NewHandler(deps.pool),
+		leaveHandler:        leave.NewHandler(deps.pool, deps.publisher, deps.now),
+		holidayHandler:      holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
+		allowanceHandler:    allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
+		approvalHandler:     approval.NewHandler(deps.pool, deps.publisher, deps.now),
+		expenseHandler:      expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
+		onboardingHandler:   checklists,
+		documentHandler:     document.NewHandler(deps.pool, deps.pdfViewer, deps.publisher, deps.now),
+		filesHandler:        files.NewHandler(deps.files),
+		surveyHandler:       survey.NewHandler(deps.pool, deps.files, deps.publisher, deps.runner, deps.now),
+		announcementHandler: announcement.NewHandler(deps.pool, deps.publisher, deps.now),
+		whistleHandler:      whistle.NewHandler(deps.pool, deps.settings.CaseKeyring, deps.passwords, deps.limiter, deps.publisher, deps.mailer, deps.runner, deps.now),
+		uploadHandler:       deps.uploadPage,
+		importHandler:       staffimport.NewHandler(deps.pool, deps.files, deps.publisher, deps.uploadPage),
 	})
 }
 

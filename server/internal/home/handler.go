@@ -82,6 +82,12 @@ func countBadges(summary api.HomeSummary) api.HomeBadges {
 	if summary.Cases != nil {
 		badges.Cases = summary.Cases.NewCount
 	}
+	if summary.Surveys != nil {
+		badges.Surveys = summary.Surveys.OpenCount
+	}
+	if summary.Announcements != nil {
+		badges.Announcements = summary.Announcements.UnreadCount
+	}
 	return badges
 }
 

@@ -1,0 +1,117 @@
+-- name: ListSurveys :many
+SELECT s.id, s.title, s.anonymous, s.status, s.opens_at, s.closes_at, s.question_count,
+       (CASE WHEN c.survey_id IS NULL THEN s.questions ELSE '[]' END)::jsonb AS questions,
+       (c.survey_id IS NOT NULL)::boolean AS is_completed
+FROM surveys s
+LEFT JOIN survey_completions c ON c.survey_id = s.id AND c.employee_id = @employee_id
+WHERE s.company_id = @company_id AND (s.status = 'open' OR c.survey_id IS NOT NULL)
+  AND (s.closes_at, s.id) < (@cursor_closes_at::timestamptz, @cursor_id::uuid)
+ORDER BY s.closes_at DESC, s.id DESC
+LIMIT @row_limit;
+
+-- name: ListManagedSurveys :many
+SELECT id, title, anonymous, status, opens_at, closes_at, question_count, response_count
+FROM surveys
+WHERE company_id = @company_id
+  AND (status, closes_at, id) < (@cursor_status::survey_status, @cursor_closes_at::timestamptz, @cursor_id::uuid)
+ORDER BY status DESC, closes_at DESC, id DESC
+LIMIT @row_limit;
+
+-- name: GetSurvey :one
+SELECT sqlc.embed(s),
+       EXISTS (SELECT FROM survey_completions c WHERE c.survey_id = s.id AND c.employee_id = @employee_id) AS is_completed
+FROM surveys s
+WHERE s.company_id = @company_id AND s.id = @id;
+
+-- name: GetSurveyWithAudience :one
+SELECT sqlc.embed(s), coalesce(s.audience_count, count_survey_audience(s.company_id))::integer AS audience_count
+FROM surveys s
+WHERE s.company_id = @company_id AND s.id = @id;
+
+-- name: LockSurvey :one
+SELECT * FROM surveys WHERE company_id = @company_id AND id = @id FOR NO KEY UPDATE;
+
+-- name: CreateSurvey :one
+INSERT INTO surveys (company_id, title, anonymous, status, opens_at, closes_at, questions)
+VALUES (@company_id, @title, @anonymous, @status, @opens_at, @closes_at, @questions)
+RETURNING *;
+
+-- name: UpdateSurvey :one
+UPDATE surveys
+SET title = @title, anonymous = @anonymous, status = @status, opens_at = @opens_at, closes_at = @closes_at,
+    questions = @questions
+WHERE company_id = @company_id AND id = @id
+RETURNING *;
+
+-- name: DeleteSurvey :exec
+DELETE FROM surveys WHERE company_id = @company_id AND id = @id;
+
+-- name: CloseSurvey :exec
+UPDATE surveys
+SET status = 'closed', closes_at = least(closes_at, @now::timestamptz), audience_count = count_survey_audience(company_id)
+WHERE company_id = @company_id AND id = @id;
+
+-- name: OpenDueSurveys :many
+UPDATE surveys SET status = 'open' WHERE status = 'scheduled' AND opens_at <= @now RETURNING *;
+
+-- name: CloseDueSurveys :many
+UPDATE surveys SET status = 'closed', audience_count = count_survey_audience(company_id)
+WHERE status = 'open' AND closes_at <= @now
+RETURNING *;
+
+-- name: CreateSurveyCompletion :execrows
+WITH completion AS (
+    INSERT INTO survey_completions (company_id, survey_id, employee_id)
+    VALUES (@company_id, @survey_id, @employee_id)
+    ON CONFLICT DO NOTHING
+    RETURNING survey_id
+)
+UPDATE surveys SET response_count = response_count + 1 WHERE id IN (SELECT survey_id FROM completion);
+
+-- name: CreateNamedSurveyResponse :exec
+INSERT INTO survey_responses (company_id, survey_id, employee_id, answers, submitted_at)
+VALUES (@company_id, @survey_id, @employee_id::uuid, @answers, @submitted_at::timestamptz);
+
+-- name: CreateAnonymousSurveyResponse :exec
+-- A plain INSERT would match its completion by row order and by xmin. So 200 random responses are
+-- written again with the new one, in one statement and in the order of new random ids.
+WITH removed AS (
+    DELETE FROM survey_responses r
+    WHERE r.survey_id = @survey_id::uuid AND r.id = ANY (ARRAY(
+        SELECT sample.id FROM survey_responses sample
+        WHERE sample.survey_id = @survey_id::uuid ORDER BY random() LIMIT 200))
+    RETURNING r.answers
+)
+INSERT INTO survey_responses (id, company_id, survey_id, answers)
+SELECT gen_random_uuid(), @company_id::uuid, @survey_id::uuid, batch.answers
+FROM (SELECT answers FROM removed UNION ALL SELECT @answers::jsonb) batch
+ORDER BY 1;
+
+-- name: CountSurveyAnswers :many
+-- One row for each distinct selection of a question. All free text counts as the empty selection.
+SELECT (answer.key)::text AS question_id,
+       (CASE WHEN jsonb_typeof(answer.value) = 'array' THEN answer.value ELSE '[]' END)::jsonb AS selection,
+       count(*)::integer AS answer_count
+FROM survey_responses r, jsonb_each(r.answers) answer
+WHERE r.company_id = @company_id AND r.survey_id = @survey_id
+GROUP BY 1, 2;
+
+-- name: ListSurveyTexts :many
+-- Sorted by text and without ids, so that one person's answers to two questions cannot be paired.
+SELECT question.id::text AS question_id, page.text::text AS text, e.full_name
+FROM unnest(@question_ids::text[]) AS question (id)
+CROSS JOIN LATERAL (
+    SELECT r.answers ->> question.id AS text, r.employee_id
+    FROM survey_responses r
+    WHERE r.company_id = @company_id AND r.survey_id = @survey_id AND jsonb_typeof(r.answers -> question.id) = 'string'
+    ORDER BY 1, 2 LIMIT @row_limit OFFSET @row_offset
+) page
+LEFT JOIN employees e ON e.id = page.employee_id
+ORDER BY page.text, page.employee_id;
+
+-- name: ListNamedSurveyResponses :many
+SELECT e.full_name, e.email, r.submitted_at, r.answers
+FROM survey_responses r
+JOIN employees e ON e.id = r.employee_id
+WHERE r.company_id = @company_id AND r.survey_id = @survey_id
+ORDER BY e.full_name, e.id;
