@@ -12,7 +12,7 @@ import { AppIcon, AppText, Card, CountBadge, IconTile, SectionHeader } from '../
 
 const TILE_OVERLAP = 24;
 
-const PreviewTile = ({ icon, label, badgeCount }) => (
+const PreviewTile = ({ icon, label }) => (
   <Card isPadded={false} style={styles.grow} contentStyle={styles.tile}>
     <IconTile icon={icon} size={28} />
     <AppText
@@ -23,7 +23,6 @@ const PreviewTile = ({ icon, label, badgeCount }) => (
     >
       {label}
     </AppText>
-    <CountBadge count={badgeCount} />
   </Card>
 );
 
@@ -56,11 +55,10 @@ export const BrandPreview = ({ name, logoUri, primaryColor, accentColor }) => {
           </View>
           <View style={[styles.row, styles.tiles]}>
             <PreviewTile icon="umbrella-beach-outline" label={t('moduleSwitches.leave.name')} />
-            <PreviewTile
-              icon="receipt-text-outline"
-              label={t('moduleSwitches.expenses.name')}
-              badgeCount={1}
-            />
+            <PreviewTile icon="receipt-text-outline" label={t('moduleSwitches.expenses.name')} />
+            <View style={styles.badge}>
+              <CountBadge count={1} />
+            </View>
           </View>
         </View>
       </ThemeProvider>
@@ -74,5 +72,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tiles: { marginTop: -TILE_OVERLAP, paddingHorizontal: 10, paddingBottom: 10 },
   tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 9 },
+  badge: { position: 'absolute', top: -spacing.sm, right: spacing.xs },
   grow: { flex: 1 },
 });

@@ -42,6 +42,12 @@ it('denies access to a manager', async () => {
   expect(screen.getByText('Access denied')).toBeOnTheScreen();
 });
 
+it('explains a link to the tab of a switched-off module', async () => {
+  await renderTab('allowances', {}, buildAdminHome({ modules: [] }));
+
+  expect(screen.getByText('Not available for your company')).toBeOnTheScreen();
+});
+
 it('asks before a changed tab is left for another', async () => {
   await renderTab('branding');
   await typeText('Display name', 'Sunhaven');

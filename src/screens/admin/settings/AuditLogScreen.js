@@ -16,6 +16,9 @@ const ICONS_BY_NOUN = {
   allowance: 'umbrella-beach-outline',
   leave: 'umbrella-beach-outline',
   calendar: 'calendar-outline',
+  public_holiday: 'calendar-outline',
+  expenses: 'receipt-text-outline',
+  case: 'shield-lock-outline',
 };
 
 const groupByDay = entries => {
