@@ -16,7 +16,7 @@ const AddRecipientSheet = ({ caseId, candidates, onClose }) => {
       visible
       title={t('recipient.action')}
       message={t('recipient.message')}
-      confirmLabel={t('recipient.add')}
+      confirmLabel={t('recipient.confirm')}
       isConfirmDisabled={!employeeId}
       loading={addition.isPending}
       error={addition.error && translateError(addition.error)}

@@ -10,7 +10,7 @@ import { AppText, IconTile, ListItem, TagLabel } from '../ui';
 export const CaseRow = ({ item: { progress, excerpt, hasUnansweredReply }, today, onPress }) => {
   const { t } = useTranslation('whistle');
   const deadline = findCaseDeadline(progress, today);
-  const formatDeadline = (kind, date) => `${t(`deadline.${kind}`)} ${formatDate(date)}`;
+  const formatDeadline = (kind, date) => t(`cases.due.${kind}`, { date: formatDate(date) });
 
   return (
     <ListItem
