@@ -67,7 +67,7 @@ func (k *Keyring) CurrentKeyID() byte {
 
 // Encrypt binds the result to rowID, so that it cannot be copied into a row that someone else may read.
 func (k *Keyring) Encrypt(rowID uuid.UUID, plaintext []byte) []byte {
-	return k.ciphersByID[k.currentKeyID].Seal([]byte{k.currentKeyID}, nil, plaintext, rowID[:])
+	return k.ciphersByID[k.currentKeyID].Seal([]byte{k.currentKeyID}, nil, plaintext, rowID[:]) //nolint:gosec // NewGCMWithRandomNonce generates the nonce.
 }
 
 // Decrypt reverses Encrypt.

@@ -50,7 +50,9 @@ func TestDecrypt_RefusesValueOfAnotherRow(t *testing.T) {
 func TestEncrypt_HidesEqualPlaintexts(t *testing.T) {
 	keyring := parseValidKeyring(t, firstKey)
 
-	assert.NotEqual(t, keyring.Encrypt(rowID, []byte("text")), keyring.Encrypt(rowID, []byte("text")))
+	first, second := keyring.Encrypt(rowID, []byte("text")), keyring.Encrypt(rowID, []byte("text"))
+
+	assert.NotEqual(t, first, second)
 }
 
 func TestParseKeyring_RefusesInvalidEntryWithoutQuotingIt(t *testing.T) {

@@ -47,6 +47,15 @@ func TestServe_CountsRequestsByPatternAndStatus(t *testing.T) {
 	assert.Contains(t, scrapeMetrics(), `staffnook_request_duration_seconds_count{route="GET /leave-requests/{id}",status="401"} 1`)
 }
 
+func TestServe_DoesNotCountReporterRequests(t *testing.T) {
+	t.Parallel()
+	server, scrapeMetrics := startServer(t)
+
+	server.Post(nil, "/whistle/lookup", map[string]string{"caseCode": "ZZZZZZZZ", "pin": "0"}).RequireStatus(http.StatusNotFound)
+
+	assert.NotContains(t, scrapeMetrics(), "/whistle/")
+}
+
 func TestServe_ReportsAgeOfOldestUnsentMail(t *testing.T) {
 	t.Parallel()
 	server, scrapeMetrics := startServer(t)

@@ -9,6 +9,9 @@ import { AppIcon, AppText, Card, RowDivider, SegmentedBar, StatusLabel, TagLabel
 
 const STATUS_TONES = { received: 'warning', investigating: 'info', closed: 'neutral' };
 
+const formatUnbrokenDate = (date, formatName) =>
+  formatDate(date, formatName).replace(/ /g, '\u00A0');
+
 const DeadlineRow = ({ kind, date, daysLeft, tone }) => {
   const { t } = useTranslation('whistle');
   const daysKey = daysLeft < 0 ? 'daysOverdue' : 'daysLeft';
@@ -17,7 +20,7 @@ const DeadlineRow = ({ kind, date, daysLeft, tone }) => {
       <AppIcon name="calendar-clock-outline" size={20} color="textSecondary" />
       <AppText variant="secondary" color="textSecondary" style={styles.fill}>
         {`${t(`deadline.${kind}`)} `}
-        <AppText variant="label">{formatDate(date, 'weekdayShortDayMonthShort')}</AppText>
+        <AppText variant="label">{formatUnbrokenDate(date, 'weekdayShortDayMonthShort')}</AppText>
       </AppText>
       <TagLabel tone={tone} label={t(`deadline.${daysKey}`, { count: Math.abs(daysLeft) })} />
     </View>
@@ -57,7 +60,7 @@ export const CaseProgressCard = ({ progress, today, children }) => {
               style={styles.fill}
             >
               {step === 'received'
-                ? t('receivedOn', { date: formatDate(createdAt) })
+                ? t('receivedOn', { date: formatUnbrokenDate(createdAt) })
                 : t(`statuses.${step}`)}
             </AppText>
           ))}

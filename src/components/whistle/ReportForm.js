@@ -1,4 +1,5 @@
 // The form of a new report. It has no draft: its values exist only while it is open.
+import { usePreventRemove } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,14 @@ import { useForm } from '../../hooks/useForm';
 import { useReporterRequests, useReportPhotos } from '../../hooks/useReporter';
 import { CATEGORY_ICONS, isEmployeeMentioned, reportSchema } from '../../rules/whistle';
 import { DiscardChangesGuard, FormPickerField } from '../common';
-import { ConfirmSheet, FormSwitchRow, FormTextInput, ListSection, PageLayout } from '../ui';
+import {
+  ConfirmSheet,
+  displayToast,
+  FormSwitchRow,
+  FormTextInput,
+  ListSection,
+  PageLayout,
+} from '../ui';
 import { CONFIDENTIAL_INPUT_PROPS } from './inputProps';
 import { OnlineSubmitButton } from './OnlineSubmitButton';
 import { ReaderSelection } from './ReaderSelection';
@@ -44,6 +52,9 @@ export const ReportForm = ({ employee, summary, onSent }) => {
       onSent({ ...receipt, isAnonymous });
     },
   });
+
+  // Leaving now would file the report and lose its PIN.
+  usePreventRemove(form.isSubmitting, () => displayToast(t('report.sending'), { tone: 'info' }));
 
   const sendDespiteWarning = () => {
     confirmedDescriptionRef.current = form.values.description.trim();
@@ -100,7 +111,9 @@ export const ReportForm = ({ employee, summary, onSent }) => {
           onConfirm={sendDespiteWarning}
           onDismiss={() => setIsWarningOpen(false)}
         />
-        <DiscardChangesGuard isDirty={form.dirty || photoState.photos.length > 0} />
+        <DiscardChangesGuard
+          isDirty={(form.dirty || photoState.photos.length > 0) && !form.isSubmitting}
+        />
       </PageLayout>
     </FormikProvider>
   );

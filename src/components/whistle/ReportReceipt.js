@@ -8,11 +8,9 @@ import { formatDate } from '../../i18n';
 import { spacing } from '../../theme';
 import {
   AppButton,
-  AppText,
   Card,
   CheckboxRow,
   displayToast,
-  IconTile,
   InlineMessage,
   ListItem,
   ListSection,
@@ -21,6 +19,7 @@ import {
   useAnnouncement,
 } from '../ui';
 import { CredentialRow } from './CredentialRow';
+import { ShieldHeading } from './ShieldHeading';
 
 export const ReportReceipt = ({ caseCode, pin, acknowledgeDueDate, isAnonymous }) => {
   const { t } = useTranslation('whistle');
@@ -44,15 +43,11 @@ export const ReportReceipt = ({ caseCode, pin, acknowledgeDueDate, isAnonymous }
 
   return (
     <PageLayout title={t('common:modules.whistle')} leading="none" footer={footer}>
-      <View style={styles.heading}>
-        <IconTile isRound icon="shield-check-outline" tone="solid" size={64} />
-        <AppText role="heading" variant="display" align="center" style={styles.title}>
-          {t('receipt.title')}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {t(isAnonymous ? 'receipt.anonymous' : 'receipt.named')}
-        </AppText>
-      </View>
+      <ShieldHeading
+        icon="shield-check-outline"
+        title={t('receipt.title')}
+        message={t(isAnonymous ? 'receipt.anonymous' : 'receipt.named')}
+      />
       <Card isPadded={false}>
         <CredentialRow label={t('caseCode')} value={caseCode} />
         <RowDivider />
@@ -78,8 +73,6 @@ export const ReportReceipt = ({ caseCode, pin, acknowledgeDueDate, isAnonymous }
 };
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm },
-  title: { marginTop: spacing.sm },
   warning: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   confirmation: {
     marginHorizontal: -spacing.lg,

@@ -4,6 +4,7 @@ import {
   buildHome,
   enterText,
   failWithTimeout,
+  flushUpdates,
   pressButton,
   renderApp,
   respondWith,
@@ -68,6 +69,21 @@ it('keeps a reply that could not be sent, and records no error', async () => {
 
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Tuesdays.');
   expect(platform.controls.state.recordedErrors).toEqual([]);
+});
+
+it('records nothing of a request that fails after the screen has closed', async () => {
+  let resolveRequest;
+  const { platform } = await openCase({
+    lookup: () => new Promise(resolve => (resolveRequest = resolve)),
+  });
+  const { state } = platform.controls;
+  await pressButton('Back');
+  expect(state.isCrashReporterPaused).toBe(true);
+
+  resolveRequest(respondWith(500, { code: 'internal' }));
+  await flushUpdates();
+
+  expect(state).toMatchObject({ recordedErrors: [], isCrashReporterPaused: false });
 });
 
 it('offers no reply on a closed case', async () => {

@@ -1,18 +1,10 @@
 // The start of the Whistle-blower module: what it promises, New report and Follow up.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  AppButton,
-  AppText,
-  IconTile,
-  ListItem,
-  ListSection,
-  PageLayout,
-} from '../../../components/ui';
+import { AppButton, IconTile, ListItem, ListSection, PageLayout } from '../../../components/ui';
 import { ConfidentialScreen } from '../../../components/whistle/ConfidentialScreen';
+import { ShieldHeading } from '../../../components/whistle/ShieldHeading';
 import { useIsOnline } from '../../../context/deviceState';
-import { spacing } from '../../../theme';
 
 const PROMISE_ICONS = {
   anonymous: 'incognito',
@@ -37,15 +29,11 @@ export const WhistleScreen = ({ navigation }) => {
           />
         }
       >
-        <View style={styles.heading}>
-          <IconTile isRound icon="shield-lock-outline" tone="solid" size={64} />
-          <AppText role="heading" variant="display" align="center" style={styles.title}>
-            {t('start.title')}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {t('start.message')}
-          </AppText>
-        </View>
+        <ShieldHeading
+          icon="shield-lock-outline"
+          title={t('start.title')}
+          message={t('start.message')}
+        />
         <ListSection>
           <ListItem
             leading={<IconTile icon="message-text-outline" />}
@@ -68,8 +56,3 @@ export const WhistleScreen = ({ navigation }) => {
     </ConfidentialScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  title: { marginTop: spacing.sm },
-});
