@@ -13,7 +13,6 @@ import (
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apitest"
 	"staffnook/server/internal/files"
-	"staffnook/server/internal/pdf"
 	"staffnook/server/internal/pdfviewer"
 	"staffnook/server/internal/storage"
 )
@@ -23,8 +22,7 @@ func createLink(t *testing.T, pageTexts ...string) (*apitest.Team, api.PdfLink) 
 	team := apitest.NewServer(t).CreateTeam(apitest.Company{})
 	reader := &access.Principal{EmployeeID: team.Employee.ID, CompanyID: team.Employee.CompanyID, Locale: api.LocaleEn}
 	store := files.NewStore(team.Pool, storage.NewBucket(team.Settings.S3), team.Clock.Now)
-	fileID, err := store.Save(t.Context(), reader, "test", files.NewContent(pdf.ContentType, apitest.BuildPDF(t, pageTexts...)))
-	require.NoError(t, err)
+	fileID := team.StorePDF(team.Employee, pageTexts...)
 	link, err := pdfviewer.NewViewer(nil, store, team.Settings, slog.Default(), team.Clock.Now).CreateLink(t.Context(), reader, fileID, "test.pdf")
 	require.NoError(t, err)
 	return team, link
