@@ -1,7 +1,7 @@
 CREATE TABLE payslips (
     id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     -- Orders the payslips of one pay date. A batch is inserted from Z to A, so HR's list reads A to Z.
-    sequence         bigint GENERATED ALWAYS AS IDENTITY,
+    sequence         bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
     company_id       uuid NOT NULL,
     employee_id      uuid NOT NULL,
     pay_date         date NOT NULL,

@@ -57,13 +57,26 @@ paths:
       responses:
         '200':
           description: A page of payslips.
-          content: { application/json: { schema: { $ref: '#/components/schemas/PublishedPayslipList' } } }
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/PublishedPayslipList' } } }
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Payslip:
       type: object
-      required: [id, employeeId, payDate, periodStart, periodEnd, grossMinor, deductionsMinor, netMinor, currency, yearToDate]
+      required:
+        [
+          id,
+          employeeId,
+          payDate,
+          periodStart,
+          periodEnd,
+          grossMinor,
+          deductionsMinor,
+          netMinor,
+          currency,
+          yearToDate,
+        ]
       properties:
         id: { type: string, format: uuid }
         employeeId: { type: string, format: uuid }

@@ -9,7 +9,8 @@ paths:
       responses:
         '200':
           description: The review.
-          content: { application/json: { schema: { $ref: '#/components/schemas/PayslipBatchReview' } } }
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/PayslipBatchReview' } } }
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: savePayslipBatch
@@ -39,7 +40,8 @@ paths:
       x-timeout-seconds: 60
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipTableSettings' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipTableSettings' } } }
       responses:
         '204': { description: Read. }
         default: { $ref: '#/components/responses/Error' }
@@ -51,7 +53,8 @@ paths:
       x-module: payslips
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipEmployeeChoice' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipEmployeeChoice' } } }
       responses:
         '204': { description: Recorded. }
         default: { $ref: '#/components/responses/Error' }
@@ -64,11 +67,13 @@ paths:
       x-timeout-seconds: 60
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipBatchRevision' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipBatchRevision' } } }
       responses:
         '200':
           description: The result.
-          content: { application/json: { schema: { $ref: '#/components/schemas/PayslipPublication' } } }
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/PayslipPublication' } } }
         default: { $ref: '#/components/responses/Error' }
   /payslip-batch/rows:
     post:
@@ -113,7 +118,8 @@ paths:
       parameters: [$ref: '#/components/parameters/ID']
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipEmployeeChoice' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipEmployeeChoice' } } }
       responses:
         '204': { description: Set. }
         default: { $ref: '#/components/responses/Error' }
@@ -126,7 +132,8 @@ paths:
       parameters: [$ref: '#/components/parameters/ID']
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipDuplicateChoice' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipDuplicateChoice' } } }
       responses:
         '204': { description: Set. }
         default: { $ref: '#/components/responses/Error' }
@@ -149,7 +156,8 @@ paths:
       parameters: [$ref: '#/components/parameters/ID']
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipEmployeeChoice' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipEmployeeChoice' } } }
       responses:
         '204': { description: Set. }
         default: { $ref: '#/components/responses/Error' }
@@ -174,7 +182,8 @@ paths:
       parameters: [$ref: '#/components/parameters/ID']
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/PayslipBatchRevision' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/PayslipBatchRevision' } } }
       responses:
         '204': { description: Confirmed. }
         default: { $ref: '#/components/responses/Error' }
@@ -225,7 +234,21 @@ components:
         publishedCount: { type: integer }
     PayslipField:
       type: string
-      enum: [employeeNumber, email, fullName, firstName, lastName, gross, deductions, net, payDate, periodStart, periodEnd, currency]
+      enum:
+        [
+          employeeNumber,
+          email,
+          fullName,
+          firstName,
+          lastName,
+          gross,
+          deductions,
+          net,
+          payDate,
+          periodStart,
+          periodEnd,
+          currency,
+        ]
     PayslipColumn:
       type: object
       additionalProperties: false
@@ -239,7 +262,8 @@ components:
       additionalProperties: false
       required: [mapping]
       properties:
-        mapping: { type: array, maxItems: 12, items: { $ref: '#/components/schemas/PayslipColumn' } }
+        mapping:
+          { type: array, maxItems: 12, items: { $ref: '#/components/schemas/PayslipColumn' } }
         dateOrder: { $ref: '#/components/schemas/PayslipDateOrder' }
     PayslipDateReading:
       type: object
@@ -260,7 +284,11 @@ components:
         name: { type: string }
         columnNames: { type: array, items: { type: string } }
         mapping: { type: array, items: { $ref: '#/components/schemas/PayslipColumn' } }
-        isImported: { type: boolean, description: False until HR has named the required columns and the date order. }
+        isImported:
+          {
+            type: boolean,
+            description: False until HR has named the required columns and the date order.,
+          }
         dateOrder: { $ref: '#/components/schemas/PayslipDateOrder' }
         dateQuestion: { $ref: '#/components/schemas/PayslipDateQuestion' }
     PayslipBatch:
@@ -272,17 +300,46 @@ components:
         currency: { type: string }
         table: { $ref: '#/components/schemas/PayslipTable' }
         fileCount: { type: integer }
-        waitingCount: { type: integer, description: Files not yet processed. The review is empty until this is 0. }
+        waitingCount:
+          {
+            type: integer,
+            description: Files not yet processed. The review is empty until this is 0.,
+          }
         readyCount: { type: integer }
         problemCount: { type: integer }
     PayslipProblem:
       type: string
-      enum: [refused_file, several_employees, wrong_employee, unmatched_file, ambiguous_file, unmatched_row, ambiguous_row, duplicate_row, duplicate_file, invalid_row, sum_mismatch, missing_file, missing_figures, no_text, other_employee, name_not_found, net_not_found, already_published, missing_person]
+      enum:
+        [
+          refused_file,
+          several_employees,
+          wrong_employee,
+          unmatched_file,
+          ambiguous_file,
+          unmatched_row,
+          ambiguous_row,
+          duplicate_row,
+          duplicate_file,
+          invalid_row,
+          sum_mismatch,
+          missing_file,
+          missing_figures,
+          no_text,
+          other_employee,
+          name_not_found,
+          net_not_found,
+          already_published,
+          missing_person,
+        ]
     PayslipCellError:
       type: object
       required: [code, columnName, value]
       properties:
-        code: { type: string, enum: [blank, not_amount, ambiguous_amount, not_date, not_currency, period_reversed] }
+        code:
+          {
+            type: string,
+            enum: [blank, not_amount, ambiguous_amount, not_date, not_currency, period_reversed],
+          }
         columnName: { type: string }
         value: { type: string }
     PayslipBatchRow:
@@ -311,7 +368,12 @@ components:
       description: Ready to publish if it has no problem.
       required: [id, suggestions]
       properties:
-        id: { type: string, format: uuid, description: 'Of its file, or else its row, or else its employee.' }
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: 'Of its file, or else its row, or else its employee.',
+          }
         problem: { $ref: '#/components/schemas/PayslipProblem' }
         employee: { $ref: '#/components/schemas/EmployeeRef' }
         row: { $ref: '#/components/schemas/PayslipBatchRow' }
@@ -332,5 +394,10 @@ components:
       required: [items]
       properties:
         batch: { $ref: '#/components/schemas/PayslipBatch' }
-        items: { type: array, description: Problems first., items: { $ref: '#/components/schemas/PayslipBatchItem' } }
+        items:
+          {
+            type: array,
+            description: Problems first.,
+            items: { $ref: '#/components/schemas/PayslipBatchItem' },
+          }
         nextCursor: { type: string }
