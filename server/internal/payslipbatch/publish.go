@@ -101,7 +101,7 @@ func publishItems(ctx context.Context, queries *db.Queries, admin *access.Princi
 	return audit.Record(ctx, queries, admin, audit.Entry{
 		Action:   "payslip.published",
 		RecordID: &batch.ID,
-		Details:  map[string]string{"count": strconv.Itoa(len(payslips)), "payDate": dates.Format(batch.PayDate)},
+		Details:  map[string]string{"payslipCount": strconv.Itoa(len(payslips)), "payDate": dates.Format(batch.PayDate)},
 	})
 }
 
