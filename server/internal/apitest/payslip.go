@@ -29,11 +29,11 @@ func (s *Server) CreatePayslip(owner *Employee, payslip Payslip) uuid.UUID {
 		        $4, $4::bigint - $5::bigint, $5, $6, $7)
 		RETURNING id`,
 		owner.CompanyID, owner.ID, cmp.Or(payslip.PayDate, "2027-01-29"), cmp.Or(payslip.GrossMinor, 300000),
-		cmp.Or(payslip.NetMinor, 240000), cmp.Or(payslip.Currency, "GBP"), s.StorePDF(owner, owner.FullName))
+		cmp.Or(payslip.NetMinor, 240000), cmp.Or(payslip.Currency, "GBP"), s.StoreAttachedPDF(owner, owner.FullName))
 }
 
-// StorePDF stores an attached PDF with one page for each text, and returns its file id.
-func (s *Server) StorePDF(creator *Employee, pageTexts ...string) uuid.UUID {
+// StoreAttachedPDF stores an attached PDF with one page for each text, and returns its file id.
+func (s *Server) StoreAttachedPDF(creator *Employee, pageTexts ...string) uuid.UUID {
 	s.t.Helper()
 	store := files.NewStore(s.Pool, storage.NewBucket(s.Settings.S3), s.Clock.Now)
 	principal := &access.Principal{EmployeeID: creator.ID, CompanyID: creator.CompanyID}

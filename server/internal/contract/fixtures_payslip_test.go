@@ -17,7 +17,7 @@ func init() {
 	fixturesByPath["/payslip-batch/files/{id}"] = func(s *scenario) string {
 		return "/payslip-batch/files/" + apitest.QueryValue[string](s.server,
 			`INSERT INTO payslip_batch_files (batch_id, name, file_id, has_text, named_ids, hinted_ids, amounts)
-			VALUES ($1, 'scan.pdf', $2, false, '{}', '{}', '{}') RETURNING id::text`, createPayslipBatch(s), s.server.StorePDF(s.caller, ""))
+			VALUES ($1, 'scan.pdf', $2, false, '{}', '{}', '{}') RETURNING id::text`, createPayslipBatch(s), s.server.StoreAttachedPDF(s.caller, ""))
 	}
 }
 

@@ -22,7 +22,7 @@ func createLink(t *testing.T, pageTexts ...string) (*apitest.Team, api.PdfLink) 
 	team := apitest.NewServer(t).CreateTeam(apitest.Company{})
 	reader := &access.Principal{EmployeeID: team.Employee.ID, CompanyID: team.Employee.CompanyID, Locale: api.LocaleEn}
 	store := files.NewStore(team.Pool, storage.NewBucket(team.Settings.S3), team.Clock.Now)
-	fileID := team.StorePDF(team.Employee, pageTexts...)
+	fileID := team.StoreAttachedPDF(team.Employee, pageTexts...)
 	link, err := pdfviewer.NewViewer(nil, store, team.Settings, slog.Default(), team.Clock.Now).CreateLink(t.Context(), reader, fileID, "test.pdf")
 	require.NoError(t, err)
 	return team, link
