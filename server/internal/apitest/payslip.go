@@ -4,12 +4,6 @@ import (
 	"cmp"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
-
-	"staffnook/server/internal/access"
-	"staffnook/server/internal/files"
-	"staffnook/server/internal/pdf"
-	"staffnook/server/internal/storage"
 )
 
 // Payslip is a published payslip for the month of its pay date. A zero field takes the default in its comment.
@@ -32,13 +26,10 @@ func (s *Server) CreatePayslip(owner *Employee, payslip Payslip) uuid.UUID {
 		cmp.Or(payslip.NetMinor, 240000), cmp.Or(payslip.Currency, "GBP"), s.StoreAttachedPDF(owner, owner.FullName))
 }
 
-// StoreAttachedPDF stores an attached PDF with one page for each text, and returns its file id.
-func (s *Server) StoreAttachedPDF(creator *Employee, pageTexts ...string) uuid.UUID {
+// StoreAttachedPDF is StorePDF for a file that a record already holds. It returns the file's id.
+func (s *Server) StoreAttachedPDF(creator *Employee, text string) uuid.UUID {
 	s.t.Helper()
-	store := files.NewStore(s.Pool, storage.NewBucket(s.Settings.S3), s.Clock.Now)
-	principal := &access.Principal{EmployeeID: creator.ID, CompanyID: creator.CompanyID}
-	fileID, err := store.Save(s.t.Context(), principal, "test", files.NewContent(pdf.ContentType, BuildPDF(s.t, pageTexts...)))
-	require.NoError(s.t, err)
+	fileID := s.StorePDF(creator, "test", text).ID
 	s.Exec(`UPDATE files SET status = 'attached' WHERE id = $1`, fileID)
 	return fileID
 }

@@ -1,0 +1,111 @@
+// Published payslips. Their "PDF" is a line of text, and there is never an open batch.
+import { randomUUID } from 'node:crypto';
+import { Router } from 'express';
+import { addDays, getMonth, getMonthStart } from '../../../src/rules/dates';
+import { getMonthPayDates } from '../../../src/rules/payslipForms';
+import { ApiError } from '../ApiError';
+import { findEmployee, toEmployeeRef } from '../employees';
+
+const LINK_LIFETIME_MS = 5 * 60 * 1000;
+
+const getPreviousMonth = month => getMonth(addDays(getMonthStart(month), -1));
+
+const sumField = (payslips, name) => payslips.reduce((sum, payslip) => sum + payslip[name], 0);
+
+/** Returns the payslips, newest first. */
+export const seedPayslips = (state, entries = []) =>
+  entries
+    .flatMap(entry => {
+      let month = getMonth(state.today);
+      return entry.grossMinor.toReversed().map((grossMinor, index) => {
+        const deductionsMinor = entry.deductionsMinor.at(-1 - index);
+        month = getPreviousMonth(month);
+        return {
+          id: randomUUID(),
+          employeeId: state.employees.find(({ key }) => key === entry.employee).id,
+          ...getMonthPayDates(month),
+          grossMinor,
+          deductionsMinor,
+          netMinor: grossMinor - deductionsMinor,
+          currency: state.company.currencyDefault,
+        };
+      });
+    })
+    .sort((first, second) => second.payDate.localeCompare(first.payDate));
+
+const listHistory = (state, employeeId) =>
+  state.payslips
+    .filter(payslip => payslip.employeeId === employeeId)
+    .map((payslip, index, payslips) => {
+      const year = payslip.payDate.slice(0, 4);
+      const sameYear = payslips.slice(index).filter(({ payDate }) => payDate.startsWith(year));
+      const yearToDate = {
+        payslipCount: sameYear.length,
+        grossMinor: sumField(sameYear, 'grossMinor'),
+        deductionsMinor: sumField(sameYear, 'deductionsMinor'),
+        netMinor: sumField(sameYear, 'netMinor'),
+      };
+      return { ...payslip, previous: payslips[index + 1], yearToDate };
+    });
+
+export const summarizePayslips = (state, employee) => listHistory(state, employee.id)[0];
+
+const authorizeReader = (reader, ownerId) => {
+  if (reader.id !== ownerId && reader.role !== 'hr_admin') {
+    throw new ApiError(403, 'access_denied');
+  }
+};
+
+const requireAdmin = ({ employee }, response, next) =>
+  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
+
+const findReadablePayslip = (state, { employee, params }) => {
+  const payslip = state.payslips.find(({ id }) => id === params.id);
+  if (!payslip) {
+    throw new ApiError(404, 'not_found');
+  }
+  authorizeReader(employee, payslip.employeeId);
+  return listHistory(state, payslip.employeeId).find(({ id }) => id === params.id);
+};
+
+const getOwner = (state, { employeeId }) => toEmployeeRef(findEmployee(state, employeeId));
+
+export const createPayslipViewerRouter = state =>
+  Router().get('/pdf/payslip-:token', ({ params }, response) => {
+    const link = state.payslipLinks.get(params.token);
+    if (!link || link.expiresAt <= new Date()) {
+      response.status(410).type('text').send('This link has expired.');
+      return;
+    }
+    response.type('text').send(link.text);
+  });
+
+export const createPayslipRouter = state =>
+  Router()
+    .get('/payslips', ({ employee, query: { employeeId = employee.id } }, response) => {
+      authorizeReader(employee, employeeId);
+      response.json({ items: listHistory(state, employeeId) });
+    })
+    .get('/payslips/:id', (request, response) => {
+      const payslip = findReadablePayslip(state, request);
+      response.json({ payslip, employee: getOwner(state, payslip) });
+    })
+    .get('/payslips/:id/pdf-link', (request, response) => {
+      const payslip = findReadablePayslip(state, request);
+      const token = randomUUID();
+      const expiresAt = new Date(Date.now() + LINK_LIFETIME_MS);
+      const text = `Payslip of ${getOwner(state, payslip).fullName}\nPaid on ${payslip.payDate}`;
+      state.payslipLinks.set(token, { text, expiresAt });
+      const url = `${request.protocol}://${request.host}/pdf/payslip-${token}`;
+      response.json({ url, viewerUrl: url, expiresAt });
+    })
+    .post('/payslips/:id/withdraw', requireAdmin, (request, response) => {
+      const { id } = findReadablePayslip(state, request);
+      state.payslips = state.payslips.filter(payslip => payslip.id !== id);
+      response.status(204).end();
+    })
+    .get('/published-payslips', requireAdmin, (request, response) => {
+      const items = state.payslips.map(item => ({ ...item, employee: getOwner(state, item) }));
+      response.json({ items });
+    })
+    .get('/payslip-batch', requireAdmin, (request, response) => response.json({ items: [] }));
