@@ -256,7 +256,6 @@ components:
       properties:
         field: { $ref: '#/components/schemas/PayslipField' }
         columnIndex: { type: integer, minimum: 0, maximum: 249 }
-    PayslipDateOrder: { type: string, enum: [day_first, month_first, year_first] }
     PayslipTableSettings:
       type: object
       additionalProperties: false
@@ -264,19 +263,7 @@ components:
       properties:
         mapping:
           { type: array, maxItems: 12, items: { $ref: '#/components/schemas/PayslipColumn' } }
-        dateOrder: { $ref: '#/components/schemas/PayslipDateOrder' }
-    PayslipDateReading:
-      type: object
-      required: [order, date]
-      properties:
-        order: { $ref: '#/components/schemas/PayslipDateOrder' }
-        date: { type: string, format: date }
-    PayslipDateQuestion:
-      type: object
-      required: [example, readings]
-      properties:
-        example: { type: string }
-        readings: { type: array, items: { $ref: '#/components/schemas/PayslipDateReading' } }
+        dateOrder: { $ref: '#/components/schemas/DateOrder' }
     PayslipTable:
       type: object
       required: [name, columnNames, mapping, isImported]
@@ -289,8 +276,8 @@ components:
             type: boolean,
             description: False until HR has named the required columns and the date order.,
           }
-        dateOrder: { $ref: '#/components/schemas/PayslipDateOrder' }
-        dateQuestion: { $ref: '#/components/schemas/PayslipDateQuestion' }
+        dateOrder: { $ref: '#/components/schemas/DateOrder' }
+        dateQuestion: { $ref: '#/components/schemas/DateQuestion' }
     PayslipBatch:
       type: object
       required: [revision, dates, currency, fileCount, waitingCount, readyCount, problemCount]

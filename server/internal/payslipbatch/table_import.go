@@ -8,7 +8,6 @@ import (
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apperror"
-	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/table"
 )
@@ -113,14 +112,10 @@ func describeTable(reader *tableReader) api.PayslipTable {
 	case question == nil:
 		reader.dateOrder = detectedOrder
 	case reader.dateOrder != "":
-		description.DateOrder = new(api.PayslipDateOrder(reader.dateOrder))
+		description.DateOrder = new(api.DateOrder(reader.dateOrder))
 	}
 	if question != nil {
-		description.DateQuestion = &api.PayslipDateQuestion{Example: question.Example}
-		for _, reading := range question.Readings {
-			description.DateQuestion.Readings = append(description.DateQuestion.Readings,
-				api.PayslipDateReading{Order: api.PayslipDateOrder(reading.Order), Date: dates.ToAPI(reading.Date)})
-		}
+		description.DateQuestion = question.ToAPI()
 	}
 	description.IsImported = reader.hasRequiredColumns() && reader.dateOrder != ""
 	return description

@@ -59,7 +59,7 @@ func TestImportTable_AsksForAmbiguousDateOrder(t *testing.T) {
 	description := p.getReview().Batch.Table
 	require.False(t, description.IsImported)
 
-	p.change(http.MethodPut, "/table", api.PayslipTableSettings{Mapping: description.Mapping, DateOrder: new(api.PayslipDateOrderDayFirst)})
+	p.change(http.MethodPut, "/table", api.PayslipTableSettings{Mapping: description.Mapping, DateOrder: new(api.DateOrderDayFirst)})
 
 	assert.Equal(t, apitest.ParseDate("2027-03-01"), p.getFirstRow().Dates.PayDate)
 }

@@ -13,7 +13,6 @@ import (
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apperror"
-	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/table"
@@ -195,7 +194,7 @@ func (h *Handler) describeDraft(ctx context.Context, d *draft) (api.StaffImportD
 		description.SheetName = &d.content.SheetName
 	}
 	if d.dateQuestion != nil {
-		description.DateQuestion = toAPIDateQuestion(d.dateQuestion)
+		description.DateQuestion = d.dateQuestion.ToAPI()
 		if d.dateOrder != "" {
 			description.Options.DateOrder = new(api.DateOrder(d.dateOrder))
 		}
@@ -211,12 +210,4 @@ func (h *Handler) describeDraft(ctx context.Context, d *draft) (api.StaffImportD
 	description.Preview = grouped.toAPIPreview()
 	description.Preview.Recount, err = h.previewRecount(ctx, grouped)
 	return description, err
-}
-
-func toAPIDateQuestion(question *table.DateQuestion) *api.DateQuestion {
-	converted := &api.DateQuestion{Example: question.Example}
-	for _, reading := range question.Readings {
-		converted.Readings = append(converted.Readings, api.DateReading{Order: api.DateOrder(reading.Order), Date: dates.ToAPI(reading.Date)})
-	}
-	return converted
 }

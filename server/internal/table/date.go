@@ -8,6 +8,7 @@ import (
 	"strings"
 	"time"
 
+	"staffnook/server/internal/api"
 	"staffnook/server/internal/dates"
 )
 
@@ -46,6 +47,15 @@ type DateQuestion struct {
 	// Example is a value of the file that Readings disagree on.
 	Example  string
 	Readings []DateReading
+}
+
+// ToAPI converts the question for a response.
+func (q *DateQuestion) ToAPI() *api.DateQuestion {
+	converted := &api.DateQuestion{Example: q.Example}
+	for _, reading := range q.Readings {
+		converted.Readings = append(converted.Readings, api.DateReading{Order: api.DateOrder(reading.Order), Date: dates.ToAPI(reading.Date)})
+	}
+	return converted
 }
 
 // DateReading is Example read in one order.

@@ -37,7 +37,9 @@ export const ItemPage = ({ item, batch }) => {
   };
   const assignOwner = employeeId =>
     applyChange(api =>
-      file ? assignPayslipFile(api, file.id, employeeId) : assignPayslipRow(api, row.id, employeeId),
+      file
+        ? assignPayslipFile(api, file.id, employeeId)
+        : assignPayslipRow(api, row.id, employeeId),
     );
   const handlers = {
     onOpenPdf: () =>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminFormPage } from '../../../components/admin/AdminFormPage';
 import { FormPickerField } from '../../../components/common';
-import { FormRadioRows, ListSection } from '../../../components/ui';
+import { DateOrderQuestion } from '../../../components/imports/DateOrderQuestion';
+import { ListSection } from '../../../components/ui';
 import { useForm } from '../../../hooks/useForm';
 import { useBatchChange } from '../../../hooks/usePayslips';
-import { formatDate } from '../../../i18n';
 import { createColumnsSchema } from '../../../rules/payslipForms';
 import { remapPayslipTable } from '../../../services/payslip.service';
 
@@ -20,7 +20,10 @@ const buildInitialValues = ({ mapping, dateOrder = '' }) => ({
   ...Object.fromEntries(
     Object.values(FIELDS_BY_GROUP)
       .flat()
-      .map(field => [field, String(mapping.find(column => column.field === field)?.columnIndex ?? '')]),
+      .map(field => [
+        field,
+        String(mapping.find(column => column.field === field)?.columnIndex ?? ''),
+      ]),
   ),
   dateOrder,
 });
@@ -51,13 +54,11 @@ export const PayslipColumnsScreen = ({ navigation, route }) => {
       footerHint={table.isImported && t('columns.hint')}
     >
       {dateQuestion && (
-        <FormRadioRows
-          name="dateOrder"
-          label={t('columns.dateQuestion', { example: dateQuestion.example })}
-          options={dateQuestion.readings.map(({ order, date }) => ({
-            value: order,
-            label: formatDate(date, 'dayMonthYear'),
-          }))}
+        <DateOrderQuestion
+          question={dateQuestion}
+          value={form.values.dateOrder}
+          error={form.submitCount > 0 ? form.errors.dateOrder : undefined}
+          onChange={order => form.setFieldValue('dateOrder', order)}
         />
       )}
       {Object.entries(FIELDS_BY_GROUP).map(([group, fields]) => (

@@ -25,7 +25,12 @@ const ITEM = {
 
 const renderTab = ({ items = [], batch, routes } = {}) => {
   const readyCount = items.filter(item => !item.problem).length;
-  const counts = { fileCount: 1, waitingCount: 0, readyCount, problemCount: items.length - readyCount };
+  const counts = {
+    fileCount: 1,
+    waitingCount: 0,
+    readyCount,
+    problemCount: items.length - readyCount,
+  };
   return renderRoute('Admin', {
     params: { tab: 'payslips' },
     home: buildHome({ modules: ['payslips'], employee: { role: 'hr_admin' } }),
