@@ -1758,6 +1758,8 @@ components:
           $ref: "#/components/schemas/HomeOnboardingSummary"
         documents:
           $ref: "#/components/schemas/HomeDocumentsSummary"
+        payslips:
+          $ref: "#/components/schemas/HomePayslipsSummary"
         approvals:
           $ref: "#/components/schemas/HomeApprovalsSummary"
         setup:

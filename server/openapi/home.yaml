@@ -76,6 +76,7 @@ components:
         expenses: { $ref: '#/components/schemas/HomeExpensesSummary' }
         onboarding: { $ref: '#/components/schemas/HomeOnboardingSummary' }
         documents: { $ref: '#/components/schemas/HomeDocumentsSummary' }
+        payslips: { $ref: '#/components/schemas/HomePayslipsSummary' }
         approvals: { $ref: '#/components/schemas/HomeApprovalsSummary' }
         setup: { $ref: '#/components/schemas/HomeSetupSummary' }
         team: { $ref: '#/components/schemas/HomeTeamSummary' }

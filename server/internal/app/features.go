@@ -17,6 +17,8 @@ import (
 	"staffnook/server/internal/home"
 	"staffnook/server/internal/leave"
 	"staffnook/server/internal/onboarding"
+	"staffnook/server/internal/payslip"
+	"staffnook/server/internal/payslipbatch"
 	"staffnook/server/internal/profile"
 	"staffnook/server/internal/setup"
 	"staffnook/server/internal/staffimport"
@@ -39,6 +41,8 @@ type (
 	leaveHandler        = leave.Handler
 	allowanceHandler    = allowance.Handler
 	holidayHandler      = holiday.Handler
+	payslipHandler      = payslip.Handler
+	payslipBatchHandler = payslipbatch.Handler
 	approvalHandler     = approval.Handler
 	expenseHandler      = expense.Handler
 	filesHandler        = files.Handler
@@ -61,6 +65,8 @@ type handlers struct {
 	*leaveHandler
 	*allowanceHandler
 	*holidayHandler
+	*payslipHandler
+	*payslipBatchHandler
 	*approvalHandler
 	*expenseHandler
 	*filesHandler
@@ -95,6 +101,8 @@ func registerFeatures(router *router, deps *dependencies) {
 		leaveHandler:        leave.NewHandler(deps.pool, deps.publisher, deps.now),
 		holidayHandler:      holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
 		allowanceHandler:    allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
+		payslipHandler:      payslip.NewHandler(deps.pool, deps.pdfViewer, deps.publisher),
+		payslipBatchHandler: newPayslipBatchHandler(deps),
 		approvalHandler:     approval.NewHandler(deps.pool, deps.publisher, deps.now),
 		expenseHandler:      expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
 		onboardingHandler:   checklists,
@@ -113,4 +121,11 @@ func newSetupHandler(deps *dependencies) *setup.Handler {
 		Pool: deps.pool, SignIns: deps.signIns, Passwords: deps.passwords, Limiter: deps.limiter,
 		Mailer: deps.mailer, Runner: deps.runner, Now: deps.now,
 	}, deps.settings.CompanySetupOpen)
+}
+
+func newPayslipBatchHandler(deps *dependencies) *payslipbatch.Handler {
+	return payslipbatch.NewHandler(payslipbatch.Dependencies{
+		Pool: deps.pool, Files: deps.files, Engine: deps.pdfEngine, Viewer: deps.pdfViewer, UploadPage: deps.uploadPage,
+		Mailer: deps.mailer, Runner: deps.runner, Publisher: deps.publisher, Now: deps.now,
+	})
 }

@@ -18,6 +18,7 @@ SELECT e.full_name, e.email, e.job_title,
            'expenses', CASE WHEN 'expenses' = ANY (c.enabled_modules) THEN home_expenses_json(e.id, c.currency_default) END,
            'onboarding', CASE WHEN 'onboarding' = ANY (c.enabled_modules) THEN home_onboarding_json(e.id) END,
            'documents', CASE WHEN 'documents' = ANY (c.enabled_modules) THEN home_documents_json(c.id, e.id) END,
+           'payslips', CASE WHEN 'payslips' = ANY (c.enabled_modules) THEN home_payslips_json(e.id) END,
            'leave', CASE WHEN 'leave' = ANY (c.enabled_modules) THEN home_leave_json(e, @year_start::date, @today::date) END
        )::json AS summary
 FROM employees e
