@@ -25,8 +25,10 @@ defineScreenshots('allowances', async ({ openAs, capture, t }) => {
   await openLink(page, '/open/carry-over');
   await page.getByText(t('allowances:carryOver.hint')).waitFor();
   await capture(page, 'allowances-carry-over');
+});
 
-  await captureLoadStates(page, {
+defineScreenshots('allowances states', async ({ openAs, capture, t }) => {
+  await captureLoadStates(await openAs('chloe.whitmore'), {
     capture,
     name: 'allowances',
     link: TAB_LINK,

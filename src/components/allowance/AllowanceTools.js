@@ -2,15 +2,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme';
 import { AppIcon, AppText, Card, PressableArea } from '../ui';
 import { ExportSheet } from './ExportSheet';
 
+const MIN_TOOL_WIDTH = 70;
+
 export const AllowanceTools = ({ yearStart }) => {
   const { t } = useTranslation('allowances', { keyPrefix: 'tools' });
   const { navigate } = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const [isExporting, setIsExporting] = useState(false);
 
   const tools = [
@@ -31,7 +34,7 @@ export const AllowanceTools = ({ yearStart }) => {
           key={key}
           aria-label={t(key)}
           onPress={onPress}
-          style={styles.tool}
+          style={[styles.tool, { flexBasis: MIN_TOOL_WIDTH * fontScale }]}
           contentStyle={styles.content}
         >
           <AppIcon name={icon} color="primaryText" />
@@ -52,6 +55,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
   },
 });

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard, SubmitButton } from '../common';
 import { PageFooter } from '../ui';
 
-export const SaveFooter = ({ label, hint, isGuarded = true }) => {
+export const SaveFooter = ({ label, isGuarded = true }) => {
   const { t } = useTranslation();
   const { dirty, isSubmitting } = useFormikContext();
 
   return (
-    <PageFooter hint={hint}>
+    <PageFooter>
       <SubmitButton label={label ?? t('actions.save')} />
       <DiscardChangesGuard isDirty={isGuarded && dirty && !isSubmitting} />
     </PageFooter>

@@ -46,7 +46,7 @@ export const AllowancesTab = () => {
             value={yearStart}
             onChange={setYearStart}
           />
-          {!search && <AllowanceTools yearStart={yearStart} />}
+          {!search && !query.isLoadingError && <AllowanceTools yearStart={yearStart} />}
         </>
       }
       sections={[{ key: 'all', data: query.error?.isRefusal ? [] : query.items }]}

@@ -53,7 +53,7 @@ export const BulkAllowancesScreen = ({ navigation, route }) => {
             />
           )}
         </PageScrollView>
-        <SaveFooter label={t('preview')} hint={t('previewHint')} />
+        <SaveFooter label={t('preview')} />
         {preview && (
           <DaysChangeSheet
             preview={preview}
