@@ -44,13 +44,13 @@ export const CasePeople = ({ caseId, reporterName, recipients }) => {
       <ListSection dividerInset="icon">
         <ListItem
           icon={reporterName ? 'account-outline' : 'incognito'}
-          title={reporterName ?? t('case.anonymous')}
-          subtitle={t('case.reporter')}
+          title={t('case.reporter')}
+          subtitle={reporterName ?? t('case.anonymous')}
         />
         <ListItem
           icon="eye-outline"
-          title={recipients.map(({ fullName }) => fullName).join(', ')}
-          subtitle={t('case.recipients')}
+          title={t('case.recipients')}
+          subtitle={recipients.map(({ fullName }) => fullName).join(', ')}
           trailing={
             candidates.length > 0 && (
               <TextLink
