@@ -5,8 +5,10 @@ import { createAllowanceRouter } from './routes/allowances';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
 import { createCompanyRouter } from './routes/company';
+import { createDocumentRouter } from './routes/documents';
 import { createHomeRouter } from './routes/home';
 import { createLeaveRouter } from './routes/leave';
+import { createOnboardingRouter } from './routes/onboarding';
 import { createProfileRouter } from './routes/profile';
 import { createTeamCalendarRouter } from './routes/teamCalendar';
 import { createCaseRouter, createReporterRouter } from './routes/whistle';
@@ -17,10 +19,12 @@ const PUBLIC_ROUTERS = [createAuthRouter, createReporterRouter];
 const SIGNED_IN_ROUTERS = [
   createAllowanceRouter,
   createApprovalRouter,
+  createDocumentRouter,
   createCompanyRouter,
   createCaseRouter,
   createHomeRouter,
   createLeaveRouter,
+  createOnboardingRouter,
   createProfileRouter,
   createTeamCalendarRouter,
 ];

@@ -22,3 +22,6 @@ export const requireManager = (request, response, next) =>
 
 export const requireAdmin = ({ employee }, response, next) =>
   next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
+
+export const requireHrAdmin = (request, response, next) =>
+  next(request.employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));

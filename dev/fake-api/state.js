@@ -5,6 +5,8 @@ import { resolveDate } from '../demo/dates';
 import { listEnglandHolidays } from '../demo/englandHolidays';
 import { seedCases } from './cases';
 import { seedLeaveRequests } from './leaveRequests';
+import { seedDocuments } from './routes/documents';
+import { seedOnboarding } from './routes/onboarding';
 
 const seedEmployees = (entries, today) => {
   const employees = entries.map(entry => ({
@@ -39,5 +41,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
   };
   state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);
   state.cases = seedCases(state, seed.cases);
+  state.onboarding = seedOnboarding(state, seed.onboardingTemplates);
+  state.documents = seedDocuments(state, seed.documents);
   return state;
 };

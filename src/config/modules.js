@@ -25,11 +25,27 @@ export const MODULES = [
     badge: 'expenses',
   },
   {
+    key: 'onboarding',
+    icon: 'clipboard-check-outline',
+    route: 'Onboarding',
+    roles: ALL_ROLES,
+    requires: ['onboarding'],
+    badge: 'onboarding',
+  },
+  {
     key: 'whistle',
     icon: 'shield-lock-outline',
     route: 'Whistle',
     roles: ALL_ROLES,
     requires: ['whistle'],
+  },
+  {
+    key: 'documents',
+    icon: 'folder-outline',
+    route: 'Documents',
+    roles: ALL_ROLES,
+    requires: ['documents'],
+    badge: 'documents',
   },
   {
     key: 'approvals',

@@ -32,6 +32,7 @@ export const SessionProvider = ({ children }) => {
         employeeId: session.employeeId,
         isSignedIn: session.employeeId !== null,
         hasExpired: session.hasExpired,
+        isFirstSignIn: session.isFirstSignIn,
         api: session.api,
         outbox: session.outbox,
         drafts: session.drafts,
@@ -54,7 +55,7 @@ export const SessionProvider = ({ children }) => {
   );
 };
 
-/** Returns `{ employeeId, isSignedIn, hasExpired, startSession(tokens), signOut() }`. */
+/** Returns `{ employeeId, isSignedIn, hasExpired, isFirstSignIn, startSession(tokens), signOut() }`. */
 export const useSession = () => useContext(SessionContext);
 
 /** Returns the signed-in employee's API client, or null while signed out. */

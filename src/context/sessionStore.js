@@ -57,7 +57,7 @@ export const createSessionStore = platform => {
     publishSignedOut({ hasExpired: true });
   };
 
-  const openSession = async ({ employeeId }) => {
+  const openSession = async ({ employeeId }, { isFirstSignIn = false } = {}) => {
     const api = createApiClient({
       transport,
       tokenStore,
@@ -80,7 +80,15 @@ export const createSessionStore = platform => {
       offlineData.load().catch(reportError),
     ]);
     stopSync = startSessionSync({ api, queryClient, outbox, getIsQuiet });
-    publishSession({ employeeId, api, queryClient, outbox, drafts, hasExpired: false });
+    publishSession({
+      employeeId,
+      api,
+      queryClient,
+      outbox,
+      drafts,
+      isFirstSignIn,
+      hasExpired: false,
+    });
   };
 
   const closeSession = async () => {
@@ -109,10 +117,10 @@ export const createSessionStore = platform => {
       return tokens ? openSession(tokens) : publishSignedOut();
     },
 
-    startSession: async tokens => {
+    startSession: async (tokens, options) => {
       await closeSession();
       await tokenStore.saveTokens(tokens).catch(reportError);
-      await openSession(tokens);
+      await openSession(tokens, options);
     },
 
     signOut: async () => {

@@ -21,7 +21,7 @@ import { usePreviewedChange } from './useLeaveChange';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
 export const PEOPLE_TOPIC = 'people';
-const MUTATION_META = { invalidates: [PEOPLE_TOPIC, LEAVE_TOPIC, 'approvals'] };
+const MUTATION_META = { invalidates: [PEOPLE_TOPIC, LEAVE_TOPIC, 'approvals', 'onboarding'] };
 
 // The detail has the leave balance. The server announces the leave topic with each change to a person.
 const getDetailKey = id => [LEAVE_TOPIC, 'employeeDetail', id];

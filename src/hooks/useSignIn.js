@@ -17,9 +17,11 @@ const usePublicMutation = (operation, options) => {
   return useMutation({ ...options, mutationFn: values => operation(api, values) });
 };
 
-const useSessionMutation = operation => {
+const useSessionMutation = (operation, sessionOptions) => {
   const { startSession } = useSession();
-  return usePublicMutation(operation, { onSuccess: tokens => startSession(tokens) });
+  return usePublicMutation(operation, {
+    onSuccess: tokens => startSession(tokens, sessionOptions),
+  });
 };
 
 export const useSignIn = () => useSessionMutation(signIn);
@@ -27,7 +29,9 @@ export const useSignIn = () => useSessionMutation(signIn);
 export const useVerifyMagicLink = () => useSessionMutation(verifyMagicLink);
 
 export const useSetPassword = purpose =>
-  useSessionMutation(purpose === 'setup' ? confirmCompanySetup : setPassword);
+  useSessionMutation(purpose === 'setup' ? confirmCompanySetup : setPassword, {
+    isFirstSignIn: purpose === 'invite',
+  });
 
 export const useRequestMagicLink = () => usePublicMutation(requestMagicLink);
 

@@ -38,13 +38,17 @@ export const inviteSchema = scheduleSchema
       .string()
       .transform(text => text.trim() || undefined)
       .pipe(allowanceDaysSchema.optional()),
+    onboardingTemplateId: z.string().optional(),
   })
-  .transform(({ workingDays, holidayCalendarId, entitledDays, ...details }) => ({
-    employee: toEmployeeInput(details),
-    workingDays,
-    holidayCalendarId,
-    entitledDays,
-  }));
+  .transform(
+    ({ workingDays, holidayCalendarId, entitledDays, onboardingTemplateId, ...details }) => ({
+      employee: toEmployeeInput(details),
+      workingDays,
+      holidayCalendarId,
+      entitledDays,
+      onboardingTemplateId: onboardingTemplateId || undefined,
+    }),
+  );
 
 export const departureSchema = z
   .object({ endDate: z.string(), successor: employeeRefSchema })

@@ -5,6 +5,8 @@ import { summarizeCases } from '../cases';
 import { findEmployee, isApprover, toEmployeeRef } from '../employees';
 import { getBalance, listAwayPeriods, listOwnRequests, listTeamLeave } from '../leaveRequests';
 import { listPendingRequests } from './approvals';
+import { summarizeDocuments } from './documents';
+import { summarizeOnboarding } from './onboarding';
 
 const MAX_REQUESTER_COUNT = 3;
 const EMPLOYEE_FIELDS = ['id', 'fullName', 'email', 'role', 'locale', 'jobTitle'];
@@ -62,6 +64,8 @@ export const createHomeRouter = state =>
     const weekStart = getWeekStart(state.today);
     const summary = {
       leave: summarizeLeave(state, employee),
+      onboarding: summarizeOnboarding(state, employee),
+      documents: summarizeDocuments(state, employee),
       ...summarizeCases(state, employee),
       ...(employee.role !== 'employee' && {
         approvals: summarizeApprovals(state, employee),
@@ -81,8 +85,8 @@ export const createHomeRouter = state =>
         cases: summary.cases.newCount,
         approvals: summary.approvals?.leaveCount ?? 0,
         expenses: 0,
-        onboarding: 0,
-        documents: 0,
+        onboarding: summary.onboarding.taskCount - summary.onboarding.doneCount,
+        documents: summary.documents.pendingCount,
       },
       summary,
       away: listAwayPeriods(state, employee, weekStart, addDays(weekStart, 6)),

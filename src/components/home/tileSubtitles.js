@@ -13,6 +13,13 @@ const TILE_SUBTITLES = {
           amount: formatAmount(expenses.approvedMinor, company.currencyDefault),
         })
       : formatCount(t, 'expenses.submitted', expenses?.submittedCount)),
+  onboarding: ({ onboarding }, t) =>
+    onboarding?.taskCount > 0 &&
+    t(
+      `tiles.onboarding.${onboarding.doneCount < onboarding.taskCount ? 'progress' : 'done'}`,
+      onboarding,
+    ),
+  documents: ({ documents }, t) => formatCount(t, 'documents.pending', documents?.pendingCount),
   approvals: ({ approvals }, t) =>
     [
       formatCount(t, 'approvals.leave', approvals?.leaveCount),

@@ -1,12 +1,20 @@
-// A row that runs `mutation` after a question. `textKey` names its texts under `actions` in people.json.
+// A row that runs `mutation` after a question. `textKey` names its texts under `actions` in `namespace`.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { translateError } from '../../i18n';
 import { ConfirmSheet, ListItem, displayToast } from '../ui';
 
-export const ConfirmedActionRow = ({ textKey, name, icon, mutation, isDestructive, onDone }) => {
-  const { t } = useTranslation('people', { keyPrefix: `actions.${textKey}` });
+export const ConfirmedActionRow = ({
+  namespace = 'people',
+  textKey,
+  name,
+  icon,
+  mutation,
+  isDestructive,
+  onDone,
+}) => {
+  const { t } = useTranslation(namespace, { keyPrefix: `actions.${textKey}` });
   const [isOpen, setIsOpen] = useState(false);
 
   const openSheet = () => {

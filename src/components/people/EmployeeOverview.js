@@ -37,6 +37,13 @@ export const EmployeeOverview = ({ detail }) => {
         {renderRow('reports', reportCount)}
         {renderRow('startDate', formatDate(employee.startDate, 'dayMonthYear'))}
         {renderRow('employeeNumber', employee.employeeNumber)}
+        {modules.includes('onboarding') && (
+          <ValueRow
+            label={t('onboarding:title')}
+            value={t('onboarding:joiners.open')}
+            onPress={() => navigation.navigate('OnboardingJoiner', { id })}
+          />
+        )}
       </ListSection>
       <ListSection title={t('sections.schedule')} trailing={changeScheduleLink}>
         {renderRow('workingDays', formatWorkingDays(workingDays))}

@@ -13,7 +13,7 @@ import { useRefreshControl } from './useRefreshControl';
 const getItemId = item => item.id;
 
 /**
- * `sections` is `[{ key, title?, trailing?, footnote?, data }]`; empty sections are left out.
+ * `sections` is `[{ key, title?, trailing?, footnote?, dividerInset?, data }]`; empty sections are left out.
  * `renderItem` receives `{ item, index, section }`. `paging` is the result of `useInfiniteQuery`.
  * With `hasSeparateCards` each item is a card of its own.
  */
@@ -47,7 +47,7 @@ export const GroupedList = ({
       <GroupedListCell
         isFirst={cell.index === 0}
         isLast={cell.index === cell.section.data.length - 1}
-        dividerInset={dividerInset}
+        dividerInset={cell.section.dividerInset ?? dividerInset}
       >
         {renderItem(cell)}
       </GroupedListCell>

@@ -28,6 +28,7 @@ export {
 } from './formInputs';
 export { getInitials } from './getInitials';
 export { GroupedList } from './GroupedList';
+export { HeadingCard } from './HeadingCard';
 export { IconTile } from './IconTile';
 export { InlineMessage } from './InlineMessage';
 export { InlineSwitch } from './InlineSwitch';
@@ -44,6 +45,7 @@ export { PageScrollView } from './PageScrollView';
 export { PasswordInput } from './PasswordInput';
 export { PersonAvatar } from './PersonAvatar';
 export { PressableArea } from './PressableArea';
+export { ProgressCard } from './ProgressCard';
 export { ProgressTrack } from './ProgressTrack';
 export { RadioRows } from './RadioRows';
 export { ReasonSheet } from './ReasonSheet';

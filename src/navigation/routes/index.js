@@ -6,10 +6,12 @@ import { adminRoutes } from './adminRoutes';
 import { allowanceRoutes } from './allowanceRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
+import { documentRoutes } from './documentRoutes';
 import { expensesRoutes } from './expensesRoutes';
 import { homeRoutes } from './homeRoutes';
 import { importRoutes } from './importRoutes';
 import { leaveRoutes } from './leaveRoutes';
+import { onboardingRoutes } from './onboardingRoutes';
 import { profileRoutes } from './profileRoutes';
 import { followUpRoute, whistleRoutes } from './whistleRoutes';
 
@@ -23,6 +25,8 @@ export const signedInRoutes = [
   ...leaveRoutes,
   ...expensesRoutes,
   ...whistleRoutes,
+  ...onboardingRoutes,
+  ...documentRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
   ...importRoutes,

@@ -4,14 +4,18 @@
 import { AllowancesTab } from './allowances/AllowancesTab';
 import { BrandingTab } from './branding/BrandingTab';
 import { CasesTab } from './cases/CasesTab';
+import { DocumentsTab } from './documents/DocumentsTab';
 import { ModulesTab } from './modules/ModulesTab';
+import { OnboardingTab } from './onboarding/OnboardingTab';
 import { PeopleTab } from './people/PeopleTab';
 import { SettingsTab } from './settings/SettingsTab';
 
 export const ADMIN_TABS = [
   { key: 'people', getComponent: () => PeopleTab },
   { key: 'allowances', getComponent: () => AllowancesTab, module: 'leave' },
+  { key: 'onboarding', getComponent: () => OnboardingTab, module: 'onboarding' },
   { key: 'cases', getComponent: () => CasesTab, module: 'whistle', badge: 'cases' },
+  { key: 'documents', getComponent: () => DocumentsTab, module: 'documents' },
   { key: 'modules', getComponent: () => ModulesTab },
   { key: 'branding', getComponent: () => BrandingTab },
   { key: 'settings', getComponent: () => SettingsTab },

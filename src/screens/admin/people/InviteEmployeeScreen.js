@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AdminFormLoader, AdminFormPage } from '../../../components/admin/AdminFormPage';
+import { InviteTemplateSection } from '../../../components/onboarding/InviteTemplateSection';
 import { EMPLOYEE_FIELDS_BY_CODE, EmployeeFields } from '../../../components/people/EmployeeFields';
 import { ScheduleFields } from '../../../components/people/ScheduleFields';
 import { FormRowInput, ListSection, displayToast } from '../../../components/ui';
@@ -52,6 +53,7 @@ const InviteForm = ({ calendars }) => {
       workingDays: [1, 2, 3, 4, 5],
       holidayCalendarId: calendars[0].id,
       entitledDays: '',
+      onboardingTemplateId: '',
     },
     schema: inviteSchema,
     fieldsByCode: EMPLOYEE_FIELDS_BY_CODE,
@@ -67,6 +69,7 @@ const InviteForm = ({ calendars }) => {
       <EmployeeFields />
       <ScheduleFields title={t('sections.schedule')} calendars={calendars} />
       {modules.includes('leave') && <AllowanceSection values={form.values} />}
+      {modules.includes('onboarding') && <InviteTemplateSection />}
     </AdminFormPage>
   );
 };

@@ -16,12 +16,14 @@ import { PageLayout } from '../../../components/ui';
 import { FollowUpLink } from '../../../components/whistle/FollowUpLink';
 import { useLogoUri } from '../../../hooks/useCompany';
 import { useHomeScreenQuery } from '../../../hooks/useHome';
+import { useOnboardingRedirect } from '../../../hooks/useOnboardingRedirect';
 
 export const HomeScreen = () => {
   const { t } = useTranslation('home');
   const query = useHomeScreenQuery();
   const home = query.data;
   const logoUri = useLogoUri(home?.company.logoUrl);
+  useOnboardingRedirect(home);
 
   if (!home) {
     // Profile cannot be reached from here, so a failed load offers Sign out itself.

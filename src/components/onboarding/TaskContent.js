@@ -1,0 +1,37 @@
+// What a task asks for: its title, due date, PDF and text, and why HR sent it back.
+import { useTranslation } from 'react-i18next';
+
+import { PdfRow } from '../document/PdfRow';
+import { AppText, Card, HeadingCard, InlineMessage } from '../ui';
+import { TaskStatus } from './TaskStatus';
+import { TASK_ICONS } from './taskText';
+
+export const TaskContent = ({ detail: { task, today, description, documentName } }) => {
+  const { t } = useTranslation('onboarding');
+  return (
+    <>
+      <HeadingCard
+        icon={TASK_ICONS[task.type]}
+        caption={t(`types.${task.type}`)}
+        title={task.title}
+        status={<TaskStatus task={task} today={today} />}
+      >
+        {documentName && (
+          <PdfRow
+            fileName={documentName}
+            title={task.title}
+            linkPath={`/onboarding-tasks/${task.id}/pdf-link`}
+          />
+        )}
+      </HeadingCard>
+      {task.sendBackReason && (
+        <InlineMessage tone="warning" title={`${t('sentBack')}.`} message={task.sendBackReason} />
+      )}
+      {description !== '' && (
+        <Card>
+          <AppText selectable>{description}</AppText>
+        </Card>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,68 @@
+// The photos of an upload task, bound to `photos`, with Camera and Library to add another.
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlatform } from '../../context/PlatformContext';
+import { MAX_PHOTO_COUNT } from '../../rules/onboardingForms';
+import { PhotoSources, PhotoThumbnail } from '../photo';
+import { AppIconButton, FieldMessage, ListItem, ListSection, useFormField } from '../ui';
+
+/** `storedPhotos` has the current links of the photos that are already on the server. */
+export const TaskPhotosField = ({ storedPhotos }) => {
+  const { t } = useTranslation('onboarding');
+  const { files, crashReporter } = usePlatform();
+  const { value: photos, error, setValue } = useFormField('photos');
+  const pickedUris = useRef([]).current;
+
+  // These are often identity documents, so no copy stays on the phone.
+  useEffect(
+    () => () => pickedUris.forEach(uri => files.deleteFile(uri).catch(crashReporter.recordError)),
+    [pickedUris, files, crashReporter],
+  );
+
+  const addPhoto = ({ uri }) => {
+    pickedUris.push(uri);
+    setValue([...photos, { uri }]);
+  };
+
+  const renderPhoto = (photo, index) => {
+    const name = t('task.photoName', { number: index + 1 });
+    const uri = photo.uri ?? storedPhotos.find(({ id }) => id === photo.id)?.url;
+    const removeButton = (
+      <AppIconButton
+        icon="trash-can-outline"
+        size={22}
+        color="textSecondary"
+        label={t('ui:reorder.remove', { name })}
+        onPress={() => setValue(photos.filter(other => other !== photo))}
+      />
+    );
+    return (
+      <ListItem
+        key={photo.id ?? photo.uri}
+        title={name}
+        leading={<PhotoThumbnail uri={uri} name={name} width={64} />}
+        trailing={removeButton}
+      />
+    );
+  };
+
+  return (
+    <View style={styles.field}>
+      <ListSection
+        title={t('task.photos')}
+        trailing={t('task.photoLimit', { maxCount: MAX_PHOTO_COUNT })}
+        dividerInset="none"
+      >
+        {photos.map(renderPhoto)}
+        {photos.length < MAX_PHOTO_COUNT && <PhotoSources onPick={addPhoto} />}
+      </ListSection>
+      <FieldMessage error={error} hint={t('task.photoHint')} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});
