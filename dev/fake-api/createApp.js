@@ -6,6 +6,7 @@ import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
 import { createCompanyRouter } from './routes/company';
 import { createDocumentRouter } from './routes/documents';
+import { createExpenseRouter } from './routes/expenses';
 import { createHomeRouter } from './routes/home';
 import { createLeaveRouter } from './routes/leave';
 import { createOnboardingRouter } from './routes/onboarding';
@@ -22,6 +23,7 @@ const SIGNED_IN_ROUTERS = [
   createDocumentRouter,
   createCompanyRouter,
   createCaseRouter,
+  createExpenseRouter,
   createHomeRouter,
   createLeaveRouter,
   createOnboardingRouter,

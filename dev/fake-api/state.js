@@ -4,6 +4,7 @@ import { getDateInTimeZone } from '../../src/rules/dates';
 import { resolveDate } from '../demo/dates';
 import { listEnglandHolidays } from '../demo/englandHolidays';
 import { seedCases } from './cases';
+import { seedExpenseClaims } from './expenseClaims';
 import { seedLeaveRequests } from './leaveRequests';
 import { seedDocuments } from './routes/documents';
 import { seedOnboarding } from './routes/onboarding';
@@ -38,10 +39,12 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
     employeesByAccessToken: new Map(),
     employeesByRefreshToken: new Map(),
     linkCodes: new Map(),
+    imageUrls: new Map(),
   };
   state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);
   state.cases = seedCases(state, seed.cases);
   state.onboarding = seedOnboarding(state, seed.onboardingTemplates);
   state.documents = seedDocuments(state, seed.documents);
+  state.expenseClaims = seedExpenseClaims(state, seed.expenseClaims);
   return state;
 };

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { addDays, getWeekStart } from '../../../src/rules/dates';
 import { summarizeCases } from '../cases';
 import { findEmployee, isApprover, toEmployeeRef } from '../employees';
+import { listClaims, sumAmounts } from '../expenseClaims';
 import { getBalance, listAwayPeriods, listOwnRequests, listTeamLeave } from '../leaveRequests';
 import { listPendingRequests } from './approvals';
 import { summarizeDocuments } from './documents';
@@ -37,12 +38,22 @@ const summarizeLeave = (state, employee) => {
   };
 };
 
+const summarizeExpenses = (state, employee) => {
+  const claims = listClaims(state, owner => owner === employee);
+  return {
+    rejectedCount: claims.filter(({ status }) => status === 'rejected').length,
+    submittedCount: claims.filter(({ status }) => status === 'submitted').length,
+    approvedMinor: sumAmounts(claims, 'approved', state.company.currencyDefault),
+  };
+};
+
 const summarizeApprovals = (state, approver) => {
-  const requests = listPendingRequests(state, approver);
+  const { leave, expense } = listPendingRequests(state, approver);
+  const requests = [...leave, ...expense];
   const requesterIds = [...new Set(requests.map(({ employeeId }) => employeeId))];
   return {
-    leaveCount: requests.length,
-    expenseCount: 0,
+    leaveCount: leave.length,
+    expenseCount: expense.length,
     requesters: requesterIds
       .slice(0, MAX_REQUESTER_COUNT)
       .map(id => toEmployeeRef(findEmployee(state, id))),
@@ -64,6 +75,7 @@ export const createHomeRouter = state =>
     const weekStart = getWeekStart(state.today);
     const summary = {
       leave: summarizeLeave(state, employee),
+      expenses: summarizeExpenses(state, employee),
       onboarding: summarizeOnboarding(state, employee),
       documents: summarizeDocuments(state, employee),
       ...summarizeCases(state, employee),
@@ -83,8 +95,10 @@ export const createHomeRouter = state =>
       modules: state.company.enabledModules,
       badges: {
         cases: summary.cases.newCount,
-        approvals: summary.approvals?.leaveCount ?? 0,
-        expenses: 0,
+        approvals: summary.approvals
+          ? summary.approvals.leaveCount + summary.approvals.expenseCount
+          : 0,
+        expenses: summary.expenses.rejectedCount,
         onboarding: summary.onboarding.taskCount - summary.onboarding.doneCount,
         documents: summary.documents.pendingCount,
       },
