@@ -1727,6 +1727,8 @@ components:
         - approvals
         - cases
         - expenses
+        - surveys
+        - announcements
         - onboarding
         - documents
       properties:
@@ -1738,10 +1740,8 @@ components:
           type: integer
         surveys:
           type: integer
-          x-go-type-skip-optional-pointer: true
         announcements:
           type: integer
-          x-go-type-skip-optional-pointer: true
         onboarding:
           type: integer
         documents:

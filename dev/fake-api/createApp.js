@@ -2,6 +2,7 @@
 import express from 'express';
 import { ApiError } from './ApiError';
 import { createAllowanceRouter } from './routes/allowances';
+import { createAnnouncementRouter } from './routes/announcements';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
 import { createCompanyRouter } from './routes/company';
@@ -11,6 +12,7 @@ import { createHomeRouter } from './routes/home';
 import { createLeaveRouter } from './routes/leave';
 import { createOnboardingRouter } from './routes/onboarding';
 import { createProfileRouter } from './routes/profile';
+import { createSurveyRouter } from './routes/surveys';
 import { createTeamCalendarRouter } from './routes/teamCalendar';
 import { createCaseRouter, createReporterRouter } from './routes/whistle';
 import { createSwitchRouter } from './switches';
@@ -19,6 +21,7 @@ const PUBLIC_ROUTERS = [createAuthRouter, createReporterRouter];
 
 const SIGNED_IN_ROUTERS = [
   createAllowanceRouter,
+  createAnnouncementRouter,
   createApprovalRouter,
   createDocumentRouter,
   createCompanyRouter,
@@ -28,6 +31,7 @@ const SIGNED_IN_ROUTERS = [
   createLeaveRouter,
   createOnboardingRouter,
   createProfileRouter,
+  createSurveyRouter,
   createTeamCalendarRouter,
 ];
 

@@ -6,6 +6,8 @@ import { listEnglandHolidays } from '../demo/englandHolidays';
 import { seedCases } from './cases';
 import { seedExpenseClaims } from './expenseClaims';
 import { seedLeaveRequests } from './leaveRequests';
+import { seedAnnouncements } from './routes/announcements';
+import { seedSurveys } from './routes/surveys';
 import { seedDocuments } from './routes/documents';
 import { seedOnboarding } from './routes/onboarding';
 
@@ -46,5 +48,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
   state.onboarding = seedOnboarding(state, seed.onboardingTemplates);
   state.documents = seedDocuments(state, seed.documents);
   state.expenseClaims = seedExpenseClaims(state, seed.expenseClaims);
+  state.surveys = seedSurveys(state, seed.surveys);
+  state.announcements = seedAnnouncements(state, seed.announcements);
   return state;
 };

@@ -58,14 +58,16 @@ components:
         - approvals
         - cases
         - expenses
+        - surveys
+        - announcements
         - onboarding
         - documents
       properties:
         approvals: { type: integer }
         cases: { type: integer }
         expenses: { type: integer }
-        surveys: { type: integer, x-go-type-skip-optional-pointer: true }
-        announcements: { type: integer, x-go-type-skip-optional-pointer: true }
+        surveys: { type: integer }
+        announcements: { type: integer }
         onboarding: { type: integer }
         documents: { type: integer }
     HomeSummary:

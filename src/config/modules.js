@@ -33,6 +33,14 @@ export const MODULES = [
     badge: 'onboarding',
   },
   {
+    key: 'surveys',
+    icon: 'comment-question-outline',
+    route: 'Surveys',
+    roles: ALL_ROLES,
+    requires: ['surveys'],
+    badge: 'surveys',
+  },
+  {
     key: 'whistle',
     icon: 'shield-lock-outline',
     route: 'Whistle',
@@ -46,6 +54,14 @@ export const MODULES = [
     roles: ALL_ROLES,
     requires: ['documents'],
     badge: 'documents',
+  },
+  {
+    key: 'announcements',
+    icon: 'bullhorn-outline',
+    route: 'Announcements',
+    roles: ALL_ROLES,
+    requires: ['announcements'],
+    badge: 'announcements',
   },
   {
     key: 'approvals',

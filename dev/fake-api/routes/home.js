@@ -5,7 +5,9 @@ import { summarizeCases } from '../cases';
 import { findEmployee, isApprover, toEmployeeRef } from '../employees';
 import { listClaims, sumAmounts } from '../expenseClaims';
 import { getBalance, listAwayPeriods, listOwnRequests, listTeamLeave } from '../leaveRequests';
+import { summarizeAnnouncements } from './announcements';
 import { listPendingRequests } from './approvals';
+import { summarizeSurveys } from './surveys';
 import { summarizeDocuments } from './documents';
 import { summarizeOnboarding } from './onboarding';
 
@@ -75,6 +77,8 @@ export const createHomeRouter = state =>
     const weekStart = getWeekStart(state.today);
     const summary = {
       leave: summarizeLeave(state, employee),
+      surveys: summarizeSurveys(state, employee),
+      announcements: summarizeAnnouncements(state, employee),
       expenses: summarizeExpenses(state, employee),
       onboarding: summarizeOnboarding(state, employee),
       documents: summarizeDocuments(state, employee),
@@ -94,6 +98,8 @@ export const createHomeRouter = state =>
       company: pickFields(state.company, COMPANY_FIELDS),
       modules: state.company.enabledModules,
       badges: {
+        surveys: summary.surveys.openCount,
+        announcements: summary.announcements?.unreadCount ?? 0,
         cases: summary.cases.newCount,
         approvals: summary.approvals
           ? summary.approvals.leaveCount + summary.approvals.expenseCount

@@ -26,6 +26,8 @@ var sections = []section{
 	newSection("hasSetupChecklist", (*seeder).setSetupChecklist),
 	newSection("auditEntries", (*seeder).insertAuditEntries),
 	newSection("leaveRequests", (*seeder).insertLeaveRequests),
+	newSection("surveys", (*seeder).insertSurveys),
+	newSection("announcements", (*seeder).insertAnnouncements),
 	newSection("onboardingTemplates", (*seeder).insertOnboardingTemplates),
 	newSection("documents", (*seeder).insertDocuments),
 	newSection("expenseClaims", (*seeder).insertExpenseClaims),

@@ -4,6 +4,7 @@ export { ChooseFiles } from './ChooseFiles';
 export { ConnectionBanner } from './ConnectionBanner';
 export { CrashBoundary } from './CrashBoundary';
 export { DateField, FormDateField } from './DateField';
+export { DeleteButton } from './DeleteButton';
 export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard';
 export { InAppBrowser, WebPageSkeleton } from './InAppBrowser';
 export { NotFoundState } from './NotFoundState';

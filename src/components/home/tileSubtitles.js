@@ -1,6 +1,6 @@
 // The line under each tile's title, by module key, from the Home summary.
 // A module that has no entry, or whose entry returns nothing, shows `tiles.<key>.idle`.
-import { formatAmount } from '../../i18n';
+import { formatAmount, formatDate } from '../../i18n';
 
 const TILE_SUBTITLES = {
   leave: ({ leave }, t) =>
@@ -28,6 +28,13 @@ const TILE_SUBTITLES = {
       .filter(Boolean)
       .join(', '),
   admin: ({ cases }, t) => formatCount(t, 'admin.cases', cases?.newCount),
+  surveys: ({ surveys }, t) =>
+    surveys?.nextClosesOn &&
+    t('tiles.surveys.closes', {
+      date: formatDate(surveys.nextClosesOn, 'weekdayShortDayMonthShort'),
+    }),
+  announcements: ({ announcements }, t) =>
+    formatCount(t, 'announcements.unread', announcements?.unreadCount),
   teamCalendar: ({ team }, t) => formatCount(t, 'teamCalendar.away', team?.awayTodayCount),
 };
 

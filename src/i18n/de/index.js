@@ -1,5 +1,6 @@
 export { default as admin } from './admin.json';
 export { default as allowances } from './allowances.json';
+export { default as announcements } from './announcements.json';
 export { default as approvals } from './approvals.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
@@ -15,6 +16,7 @@ export { default as people } from './people.json';
 export { default as photo } from './photo.json';
 export { default as profile } from './profile.json';
 export { default as setup } from './setup.json';
+export { default as surveys } from './surveys.json';
 export { default as ui } from './ui.json';
 export { default as uploads } from './uploads.json';
 export { default as whistle } from './whistle.json';

@@ -4,6 +4,7 @@ import { PdfViewerScreen } from '../../screens/shared/PdfViewerScreen';
 import { UploadPageScreen } from '../../screens/shared/UploadPageScreen';
 import { adminRoutes } from './adminRoutes';
 import { allowanceRoutes } from './allowanceRoutes';
+import { announcementRoutes } from './announcementRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
 import { documentRoutes } from './documentRoutes';
@@ -13,6 +14,7 @@ import { importRoutes } from './importRoutes';
 import { leaveRoutes } from './leaveRoutes';
 import { onboardingRoutes } from './onboardingRoutes';
 import { profileRoutes } from './profileRoutes';
+import { surveyRoutes } from './surveyRoutes';
 import { followUpRoute, whistleRoutes } from './whistleRoutes';
 
 // The first route of each list is its initial screen. `*` matches only what no other path does.
@@ -27,6 +29,8 @@ export const signedInRoutes = [
   ...whistleRoutes,
   ...onboardingRoutes,
   ...documentRoutes,
+  ...surveyRoutes,
+  ...announcementRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
   ...importRoutes,

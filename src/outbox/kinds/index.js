@@ -5,8 +5,10 @@
 // then applies the edit or throws `already_sent`.
 import { expenseKind } from './expense';
 import { leaveKind } from './leave';
+import { surveyKind } from './survey';
 
 export const outboxKinds = {
   leave: leaveKind,
+  survey: surveyKind,
   expense: expenseKind,
 };

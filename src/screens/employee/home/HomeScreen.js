@@ -1,6 +1,7 @@
 // The hub: the company's header, the employee's figures, a tile per module and who is away.
 import { useTranslation } from 'react-i18next';
 
+import { UnreadAnnouncementCard } from '../../../components/announcement/UnreadAnnouncementCard';
 import { QueryContent } from '../../../components/common';
 import { SetupChecklist } from '../../../components/company/SetupChecklist';
 import { AwayThisWeek } from '../../../components/home/AwayThisWeek';
@@ -55,6 +56,9 @@ export const HomeScreen = () => {
     <HomeLayout header={header} onRefresh={query.refetch}>
       <RefusedItemNotices modules={home.modules} />
       {home.summary.setup && <SetupChecklist progress={home.summary.setup} employee={employee} />}
+      {home.summary.announcements && (
+        <UnreadAnnouncementCard summary={home.summary.announcements} />
+      )}
       <ModuleGrid home={home} />
       {home.modules.includes('leave') && <AwayThisWeek periods={home.away} today={today} />}
       {!home.modules.includes('whistle') && <FollowUpLink />}
