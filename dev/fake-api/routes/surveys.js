@@ -4,6 +4,7 @@ import { Router } from 'express';
 import { listValues, MIN_ANONYMOUS_RESPONSES } from '../../../src/rules/surveys';
 import { resolveDate } from '../../demo/dates';
 import { ApiError } from '../ApiError';
+import { requireHrAdmin } from '../employees';
 
 const PREVIEW_TEXT_COUNT = 3;
 
@@ -80,9 +81,6 @@ const addAnswer = (question, { values = [], text }) => {
     question.texts.push(text);
   }
 };
-
-const requireHrAdmin = ({ employee }, response, next) =>
-  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
 
 export const createSurveyRouter = state => {
   const findSurvey = id => {

@@ -80,7 +80,7 @@ func TestSubmitSurveyResponse_Returns404ForDraft(t *testing.T) {
 
 func TestSubmitSurveyResponse_RefusesAnswersThatDoNotFit(t *testing.T) {
 	team := newTeam(t)
-	questions := append(apitest.Survey{}.Body().Questions, singleQuestion, multipleQuestion, textQuestion)
+	questions := []api.SurveyQuestion{apitest.Survey{}.Body().Questions[0], singleQuestion, multipleQuestion, textQuestion}
 	for index := range questions {
 		questions[index].IsOptional = true
 	}

@@ -21,7 +21,7 @@ const ANNOUNCEMENT = {
   author: { id: 'e1', fullName: 'Chloe Whitmore' },
   createdAt: '2027-01-10T12:00:00Z',
 };
-const ROUTES = {
+const DEFAULT_STUBS = {
   'GET /announcements': { items: [ANNOUNCEMENT] },
   'GET /announcements/a1': ANNOUNCEMENT,
   [READ_ROUTE]: respondWith(204),
@@ -31,13 +31,16 @@ const buildHomeOf = (role, summary = {}) =>
   buildHome({ employee: { role }, modules: ['announcements'], summary });
 
 const openList = routes =>
-  renderRoute('Announcements', { home: buildHomeOf('employee'), routes: { ...ROUTES, ...routes } });
+  renderRoute('Announcements', {
+    home: buildHomeOf('employee'),
+    routes: { ...DEFAULT_STUBS, ...routes },
+  });
 
 const openTab = routes =>
   renderRoute('Admin', {
     params: { tab: 'announcements' },
     home: buildHomeOf('hr_admin'),
-    routes: { ...ROUTES, ...routes },
+    routes: { ...DEFAULT_STUBS, ...routes },
   });
 
 describe('reading', () => {
@@ -45,7 +48,7 @@ describe('reading', () => {
     const announcements = { id: 'a1', title: 'Car park closed', excerpt: 'Use', unreadCount: 1 };
     const { server } = await renderApp({
       home: buildHomeOf('employee', { announcements }),
-      routes: ROUTES,
+      routes: DEFAULT_STUBS,
     });
 
     await pressButton(/Car park closed/);

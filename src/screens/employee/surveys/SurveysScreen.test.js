@@ -178,6 +178,14 @@ describe('answers on the phone', () => {
     expect(server.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
   });
 
+  it('offers no question again once queued answers are delivered', async () => {
+    const { platform } = await queueAnswers();
+
+    await setOnline(platform, true);
+
+    expect(screen.getByText('Thank you')).toBeOnTheScreen();
+  });
+
   it('treats "already submitted" as a delivery', async () => {
     const routes = { [SUBMIT_ROUTE]: respondWith(409, { code: 'already_submitted' }) };
     const { platform } = await queueAnswers({ routes });
