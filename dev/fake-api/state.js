@@ -10,6 +10,7 @@ import { seedAnnouncements } from './routes/announcements';
 import { seedSurveys } from './routes/surveys';
 import { seedDocuments } from './routes/documents';
 import { seedOnboarding } from './routes/onboarding';
+import { seedPayslips } from './routes/payslips';
 
 const seedEmployees = (entries, today) => {
   const employees = entries.map(entry => ({
@@ -41,6 +42,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
     employeesByAccessToken: new Map(),
     employeesByRefreshToken: new Map(),
     linkCodes: new Map(),
+    payslipLinks: new Map(),
     imageUrls: new Map(),
   };
   state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);
@@ -50,5 +52,6 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
   state.expenseClaims = seedExpenseClaims(state, seed.expenseClaims);
   state.surveys = seedSurveys(state, seed.surveys);
   state.announcements = seedAnnouncements(state, seed.announcements);
+  state.payslips = seedPayslips(state, seed.payslips);
   return state;
 };

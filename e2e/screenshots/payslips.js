@@ -1,4 +1,4 @@
-import { defineScreenshots, openLink } from '../support';
+import { defineScreenshots, expect, openLink } from '../support';
 import { captureLoadStates } from '../support/loadStates';
 import { buildCsv, uploadFiles } from '../support/payslips';
 
@@ -21,8 +21,9 @@ defineScreenshots('payslips', async ({ openAs, capture, t }) => {
   await capture(page, 'payslips-hidden');
 
   await pressFirst(page, t('pdf:open'));
-  await page.frameLocator('iframe').locator('img').first().waitFor();
-  await page.waitForLoadState('networkidle');
+  await expect(page.frameLocator('iframe').locator('img')).toHaveJSProperty('naturalHeight', 2000, {
+    timeout: 30_000,
+  });
   await capture(page, 'payslips-pdf');
 
   // This phone has no stored list.

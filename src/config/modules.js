@@ -25,6 +25,13 @@ export const MODULES = [
     badge: 'expenses',
   },
   {
+    key: 'payslips',
+    icon: 'wallet-outline',
+    route: 'Payslips',
+    roles: ALL_ROLES,
+    requires: ['payslips'],
+  },
+  {
     key: 'onboarding',
     icon: 'clipboard-check-outline',
     route: 'Onboarding',

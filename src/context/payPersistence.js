@@ -15,7 +15,7 @@ const readPay = queryClient => {
   const list = queryClient.getQueryState(OWN_PAYSLIPS_KEY);
   const pages = list?.error?.isRefusal ? undefined : list?.data?.pages;
   return {
-    lastPay: queryClient.getQueryData(HOME_KEY)?.summary.payslips,
+    lastPay: queryClient.getQueryData(HOME_KEY)?.summary?.payslips,
     payslips: pages?.[0].items.slice(0, MAX_PAYSLIP_COUNT),
     updatedAt: list?.dataUpdatedAt,
   };

@@ -7,6 +7,7 @@ import { createTransport } from '../services/transport';
 import { getIsOnline } from './deviceState';
 import { createOfflineData } from './offlineData';
 import { createPrivacyGuard } from './privacyGuard';
+import { createPayPersistence } from './payPersistence';
 import { createQueryClient } from './queryClient';
 import { createQueryPersistence } from './queryPersistence';
 import { startSessionSync } from './sessionSync';
@@ -15,7 +16,7 @@ import { startSessionSync } from './sessionSync';
 const isFault = error => error.kind !== 'offline' && !(error.status < 500);
 
 export const createSessionStore = platform => {
-  const { config, crashReporter, storage, uploads } = platform;
+  const { config, crashReporter, keychain, storage, uploads } = platform;
   const transport = createTransport({ apiUrl: config.apiUrl, uploads, isOnline: getIsOnline });
   const publicApi = createPublicApiClient(transport);
   const tokenStore = createTokenStore(platform);
@@ -24,6 +25,7 @@ export const createSessionStore = platform => {
   const listeners = new Set();
   let session = null;
   let persistence = null;
+  let payPersistence = null;
   let offlineData = null;
   let stopSync = null;
 
@@ -49,7 +51,11 @@ export const createSessionStore = platform => {
 
   const clearSessionData = () => {
     stopSync?.();
-    return Promise.all([tokenStore.clearTokens(), persistence?.clear()]).catch(reportError);
+    return Promise.all([
+      tokenStore.clearTokens(),
+      persistence?.clear(),
+      payPersistence?.clear(),
+    ]).catch(reportError);
   };
 
   const expireSession = async () => {
@@ -66,6 +72,12 @@ export const createSessionStore = platform => {
     });
     const queryClient = createQueryClient(reportError, getIsQuiet);
     persistence = createQueryPersistence({ queryClient, storage, employeeId });
+    payPersistence = createPayPersistence({
+      queryClient,
+      keychain,
+      employeeId,
+      onError: reportError,
+    });
     offlineData = createOfflineData({
       platform,
       employeeId,
@@ -76,7 +88,7 @@ export const createSessionStore = platform => {
     const { outbox, drafts } = offlineData;
     // Restoring before the first render gives that frame the company's brand and cached content.
     await Promise.all([
-      persistence.start().catch(reportError),
+      persistence.start().catch(reportError).then(payPersistence.start),
       offlineData.load().catch(reportError),
     ]);
     stopSync = startSessionSync({ api, queryClient, outbox, getIsQuiet });

@@ -10,6 +10,7 @@ import { listPendingRequests } from './approvals';
 import { summarizeSurveys } from './surveys';
 import { summarizeDocuments } from './documents';
 import { summarizeOnboarding } from './onboarding';
+import { summarizePayslips } from './payslips';
 
 const MAX_REQUESTER_COUNT = 3;
 const EMPLOYEE_FIELDS = ['id', 'fullName', 'email', 'role', 'locale', 'jobTitle'];
@@ -77,6 +78,7 @@ export const createHomeRouter = state =>
     const weekStart = getWeekStart(state.today);
     const summary = {
       leave: summarizeLeave(state, employee),
+      payslips: summarizePayslips(state, employee),
       surveys: summarizeSurveys(state, employee),
       announcements: summarizeAnnouncements(state, employee),
       expenses: summarizeExpenses(state, employee),

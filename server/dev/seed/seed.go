@@ -31,6 +31,8 @@ var sections = []section{
 	newSection("onboardingTemplates", (*seeder).insertOnboardingTemplates),
 	newSection("documents", (*seeder).insertDocuments),
 	newSection("expenseClaims", (*seeder).insertExpenseClaims),
+	newSection("payslips", (*seeder).insertPayslips),
+	newSection("payslipBatch", (*seeder).insertPayslipBatch),
 	newSection("cases", (*seeder).insertCases),
 }
 

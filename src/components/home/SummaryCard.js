@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { shadows, spacing, useAppTheme } from '../../theme';
 import { Card } from '../ui';
 import { SUMMARY_OVERLAP } from './BrandHeader';
+import { LastPayCell } from './LastPayCell';
 import { DaysLeftCell, NextHolidayCell } from './leaveSummaryCells';
 
 // A cell receives `home`, and is shown when `home.summary` has its `summaryKey`.
 const SUMMARY_CELLS = [
   { summaryKey: 'leave', Cell: DaysLeftCell },
   { summaryKey: 'leave', Cell: NextHolidayCell },
+  { summaryKey: 'payslips', Cell: LastPayCell },
 ];
 
 export const listSummaryCells = home =>

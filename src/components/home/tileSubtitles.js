@@ -20,6 +20,8 @@ const TILE_SUBTITLES = {
       onboarding,
     ),
   documents: ({ documents }, t) => formatCount(t, 'documents.pending', documents?.pendingCount),
+  payslips: ({ payslips }, t) =>
+    payslips && t('tiles.payslips.ready', { month: formatDate(payslips.periodEnd, 'month') }),
   approvals: ({ approvals }, t) =>
     [
       formatCount(t, 'approvals.leave', approvals?.leaveCount),

@@ -11,6 +11,8 @@ export { default as imports } from './imports.json';
 export { default as leave } from './leave.json';
 export { default as onboarding } from './onboarding.json';
 export { default as outbox } from './outbox.json';
+export { default as payslipBatch } from './payslipBatch.json';
+export { default as payslips } from './payslips.json';
 export { default as pdf } from './pdf.json';
 export { default as people } from './people.json';
 export { default as photo } from './photo.json';

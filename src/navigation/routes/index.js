@@ -13,6 +13,7 @@ import { homeRoutes } from './homeRoutes';
 import { importRoutes } from './importRoutes';
 import { leaveRoutes } from './leaveRoutes';
 import { onboardingRoutes } from './onboardingRoutes';
+import { payslipRoutes } from './payslipRoutes';
 import { profileRoutes } from './profileRoutes';
 import { surveyRoutes } from './surveyRoutes';
 import { followUpRoute, whistleRoutes } from './whistleRoutes';
@@ -31,6 +32,7 @@ export const signedInRoutes = [
   ...documentRoutes,
   ...surveyRoutes,
   ...announcementRoutes,
+  ...payslipRoutes,
   ...approvalsRoutes,
   ...adminRoutes,
   ...importRoutes,

@@ -8,6 +8,7 @@ import { CasesTab } from './cases/CasesTab';
 import { DocumentsTab } from './documents/DocumentsTab';
 import { ModulesTab } from './modules/ModulesTab';
 import { OnboardingTab } from './onboarding/OnboardingTab';
+import { PayslipsTab } from './payslips/PayslipsTab';
 import { PeopleTab } from './people/PeopleTab';
 import { SettingsTab } from './settings/SettingsTab';
 import { SurveysTab } from './surveys/SurveysTab';
@@ -15,6 +16,7 @@ import { SurveysTab } from './surveys/SurveysTab';
 export const ADMIN_TABS = [
   { key: 'people', getComponent: () => PeopleTab },
   { key: 'allowances', getComponent: () => AllowancesTab, module: 'leave' },
+  { key: 'payslips', getComponent: () => PayslipsTab, module: 'payslips' },
   { key: 'onboarding', getComponent: () => OnboardingTab, module: 'onboarding' },
   { key: 'surveys', getComponent: () => SurveysTab, module: 'surveys' },
   { key: 'cases', getComponent: () => CasesTab, module: 'whistle', badge: 'cases' },
