@@ -175,6 +175,7 @@ func (h *Handler) readDraft(ctx context.Context, record db.StaffImport) (*draft,
 	if d.content, err = table.Read(content, fields); err != nil {
 		return nil, fmt.Errorf("read staff file %s: %w", record.FileID, err)
 	}
+	d.content.Rows = slices.DeleteFunc(d.content.Rows, isTotalRow)
 
 	var options api.StaffImportOptions
 	if !slices.Equal(record.Header, d.content.Header.Cells) {

@@ -38,6 +38,8 @@ func TestPreview_NamesRowAndColumnOfEachProblem(t *testing.T) {
 		"repeated number":        {"Employee ID", []string{"A,a@example.com,1", "B,b@example.com,1"}, []string{"C3 duplicate"}},
 		"colleague's number":     {"Employee ID", []string{"A,a@example.com,7"}, []string{"C2 number_taken"}},
 		"number cut by Excel":    {"Employee ID", []string{"A,a@example.com,1.23457E+11"}, []string{"C2 truncated_number"}},
+		"failed formula":         {"Job title", []string{"A,a@example.com,#N/A"}, []string{"C2 formula_error"}},
+		"total row":              {"Allowance", []string{"A,a@example.com,25", "Total,,25"}, nil},
 		"impossible date":        {"Start date", []string{"A,a@example.com,2021-02-30"}, []string{"C2 invalid_date"}},
 		"start after leave":      {"Start date", []string{"A," + booked.Email + ",2027-12-01"}, []string{"C2 leave_before_start"}},
 		"quarter day":            {"Allowance", []string{"A,a@example.com,22.25"}, []string{"C2 invalid_days"}},

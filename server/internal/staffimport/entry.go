@@ -27,7 +27,11 @@ const (
 )
 
 var (
-	rolesByRank = []db.EmployeeRole{db.EmployeeRoleEmployee, db.EmployeeRoleManager, db.EmployeeRoleHrAdmin}
+	rolesByRank    = []db.EmployeeRole{db.EmployeeRoleEmployee, db.EmployeeRoleManager, db.EmployeeRoleHrAdmin}
+	freeTextFields = []api.StaffField{
+		api.StaffFieldFullName, api.StaffFieldFirstName, api.StaffFieldLastName, api.StaffFieldLastAndFirstName,
+		api.StaffFieldJobTitle, api.StaffFieldEmployeeNumber,
+	}
 	// Excel saves a long number as 1.23457E+11, and its last digits are lost.
 	scientificNotationPattern = regexp.MustCompile(`^\d[.,]\d+[eE]\+\d+$`)
 )
@@ -143,6 +147,12 @@ func (r *rowReader) readTexts(e *entry) {
 	e.planned.JobTitle = cmp.Or(e.getCell(api.StaffFieldJobTitle), e.planned.JobTitle)
 	e.planned.EmployeeNumber = cmp.Or(e.getCell(api.StaffFieldEmployeeNumber), e.planned.EmployeeNumber)
 
+	// Any text is valid in these fields, so a failed lookup in the spreadsheet would be stored.
+	for _, field := range freeTextFields {
+		if formulaErrorPattern.MatchString(e.getCell(field)) {
+			e.addProblem(field, "formula_error")
+		}
+	}
 	if e.planned.FullName == "" {
 		e.addProblem(selectNameField(e.mapping), "required")
 	}

@@ -38,6 +38,7 @@ var (
 	}
 
 	rangeSeparatorPattern = regexp.MustCompile(`\.? *[-–] *| (?:to|bis) `)
+	formulaErrorPattern   = regexp.MustCompile(`^#(?:N/A|NV|[A-Z/0]+[!?])$`)
 	listItemPattern       = regexp.MustCompile(`[\pL\d-]+`)
 	dayUnitPattern        = regexp.MustCompile(`(?i) ?(?:days?|tage?)$`)
 )
@@ -99,4 +100,11 @@ func joinNames(firstName, lastName string) string {
 // isPlaceholder reports whether a cell is how an export spells "no value".
 func isPlaceholder(cell string) bool {
 	return slices.Contains([]string{"-", "–", "—", "n/a", "null", "0000-00-00"}, strings.ToLower(cell))
+}
+
+// isTotalRow reports whether row is the sum that a report puts below its people.
+func isTotalRow(row table.Row) bool {
+	label := row.Cells[slices.IndexFunc(row.Cells, func(cell string) bool { return cell != "" })]
+	hasEmail := slices.ContainsFunc(row.Cells, func(cell string) bool { return strings.Contains(cell, "@") })
+	return !hasEmail && slices.Contains([]string{"total", "totals", "grandtotal", "sum", "summe", "gesamt"}, table.NormalizeName(label))
 }
