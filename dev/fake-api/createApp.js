@@ -9,6 +9,7 @@ import { createCompanyRouter } from './routes/company';
 import { createDocumentRouter } from './routes/documents';
 import { createExpenseRouter } from './routes/expenses';
 import { createHomeRouter } from './routes/home';
+import { createImportRouter } from './routes/imports';
 import { createLeaveRouter } from './routes/leave';
 import { createOnboardingRouter } from './routes/onboarding';
 import { createProfileRouter } from './routes/profile';
@@ -28,6 +29,7 @@ const SIGNED_IN_ROUTERS = [
   createCaseRouter,
   createExpenseRouter,
   createHomeRouter,
+  createImportRouter,
   createLeaveRouter,
   createOnboardingRouter,
   createProfileRouter,

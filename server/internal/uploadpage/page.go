@@ -4,7 +4,9 @@ import (
 	_ "embed"
 	"encoding/json"
 	"errors"
+	"maps"
 	"net/http"
+	"slices"
 	"strings"
 
 	"staffnook/server/internal/api"
@@ -80,11 +82,15 @@ func (h *Handler) servePage(w http.ResponseWriter, r *http.Request) {
 func describePurpose(purpose *Purpose, locale api.Locale) pageData {
 	extensions := purpose.listExtensions()
 	rules := map[string]fileRule{}
-	var limits []string
+	typesBySize := map[int64][]string{}
 	for _, extension := range extensions {
 		maxBytes := purpose.MaxBytesByExtension[extension]
 		rules[extension] = fileRule{MaxBytes: maxBytes, Message: fileTooLargeText.fill(formatSize(maxBytes)).Translate(locale)}
-		limits = append(limits, typeLimitText.fill(formatExtension(extension), formatSize(maxBytes)).Translate(locale))
+		typesBySize[maxBytes] = append(typesBySize[maxBytes], formatExtension(extension))
+	}
+	var limits []string
+	for _, maxBytes := range slices.Sorted(maps.Keys(typesBySize)) {
+		limits = append(limits, typeLimitText.fill(strings.Join(typesBySize[maxBytes], ", "), formatSize(maxBytes)).Translate(locale))
 	}
 	rulesJSON, _ := json.Marshal(map[string]any{ // Strings and integers always encode.
 		"byExtension":      rules,

@@ -44,7 +44,13 @@ export const ColumnList = ({ draft }) => {
     return (
       <ListItem
         title={getHeader(column)}
-        subtitle={column.example}
+        subtitle={
+          column.example && (
+            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+              {column.example}
+            </AppText>
+          )
+        }
         leading={
           <IconTile tone={field ? 'brand' : 'neutral'}>
             <AppText

@@ -8,18 +8,28 @@ import { formatChange, formatProblem, listAddedValues, summarizeAdded } from './
 
 export const getRowKey = row => `${row.rowNumber} ${row.email}`;
 
-const listLines = ({ email, changes, problems }, outcome, isExpanded) => {
+const listLines = ({ email, changes, problems }, outcome) => {
   switch (outcome) {
     case 'invalid':
       return problems.map(formatProblem);
     case 'changed':
       return changes.map(formatChange);
     case 'added':
-      return [email, ...(isExpanded ? listAddedValues(changes) : [summarizeAdded(changes)])];
+      return [email, summarizeAdded(changes)];
     default:
       return [email];
   }
 };
+
+const TextLines = ({ lines, color }) => (
+  <View style={styles.lines}>
+    {lines.map(line => (
+      <AppText key={line} variant="secondary" color={color}>
+        {line}
+      </AppText>
+    ))}
+  </View>
+);
 
 export const ImportRow = ({ row, outcome }) => {
   const { t } = useTranslation('imports');
@@ -46,17 +56,16 @@ export const ImportRow = ({ row, outcome }) => {
         )
       }
       subtitle={
-        <View style={styles.lines}>
-          {listLines(row, outcome, isExpanded).map(line => (
-            <AppText key={line} variant="secondary" color={isInvalid ? 'warning' : 'textSecondary'}>
-              {line}
-            </AppText>
-          ))}
-        </View>
+        <TextLines
+          lines={listLines(row, outcome)}
+          color={isInvalid ? 'warning' : 'textSecondary'}
+        />
       }
       hasChevron={false}
       {...expansionProps}
-    />
+    >
+      {isExpanded && <TextLines lines={listAddedValues(row.changes)} color="text" />}
+    </ListItem>
   );
 };
 

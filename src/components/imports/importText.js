@@ -42,6 +42,6 @@ export const listAddedValues = changes => changes.filter(isNoteworthy).map(forma
 
 export const summarizeAdded = changes =>
   changes
-    .filter(({ field }) => ['jobTitle', 'entitledDays', 'workingDays'].includes(field))
+    .filter(({ field }) => ['entitledDays', 'workingDays'].includes(field))
     .map(({ field, value }) => formatValue(field, value))
     .join(' · ');
