@@ -55,7 +55,7 @@ const inviteJoiner = async (page, email) => {
   await page.getByRole('tab', { name: 'People' }).click();
   await pressButton(page, 'Invite someone');
   await fillField(page, 'Full name', 'Ben Adeyemi');
-  await fillField(page, 'Work email', email);
+  await fillField(page, 'Email', email);
   await chooseOption(page, 'Template', 'Office');
   await pressButton(page, 'Send invite');
 };

@@ -16,7 +16,10 @@ export const TaskFormPage = ({ detail }) => {
   const { type } = detail.task;
   const form = useTaskForm(detail, () => {
     displayToast(t('task.completed'));
-    navigation.goBack();
+    // The employee can have left the screen while photos were uploading.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
   // The invalid input can be above the fold of a long form or below that of a long policy.
   const errorHint = form.submitCount > 0 && !form.isValid && t(`task.errorHints.${type}`);
@@ -38,7 +41,6 @@ export const TaskFormPage = ({ detail }) => {
         )}
         {type !== 'read' && (
           <Footnote
-            isCentered
             icon={type === 'acknowledge' ? 'clock-outline' : 'lock-outline'}
             text={t(`task.notes.${type}`)}
           />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
 import { MAX_PHOTO_COUNT } from '../../rules/onboardingForms';
+import { spacing } from '../../theme';
 import { PhotoSources, PhotoThumbnail } from '../photo';
 import { AppIconButton, FieldMessage, ListItem, ListSection, useFormField } from '../ui';
 
@@ -58,11 +59,12 @@ export const TaskPhotosField = ({ storedPhotos }) => {
         {photos.map(renderPhoto)}
         {photos.length < MAX_PHOTO_COUNT && <PhotoSources onPick={addPhoto} />}
       </ListSection>
-      <FieldMessage error={error} hint={t('task.photoHint')} />
+      <FieldMessage error={error} hint={t('task.photoHint')} style={styles.message} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  message: { paddingHorizontal: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildHome,
@@ -224,6 +224,19 @@ describe('a joiner’s task', () => {
     await openAsAdmin();
 
     expect(await screen.findByText('Ada')).toBeOnTheScreen();
+  });
+
+  it('keeps its answers out of the offline copy', async () => {
+    const { platform } = await openAsAdmin();
+    const readStorage = async () => {
+      const keys = await platform.storage.getAllKeys();
+      return (await Promise.all(keys.map(key => platform.storage.getItem(key)))).join();
+    };
+    await screen.findByText('Ada');
+
+    await waitFor(async () => expect(await readStorage()).toContain('"t1"'), { timeout: 5000 });
+
+    expect(await readStorage()).not.toContain('"Ada"');
   });
 
   it('is sent back with a reason', async () => {
