@@ -12,13 +12,14 @@ import { createHomeRouter } from './routes/home';
 import { createImportRouter } from './routes/imports';
 import { createLeaveRouter } from './routes/leave';
 import { createOnboardingRouter } from './routes/onboarding';
+import { createPayslipRouter, createPayslipViewerRouter } from './routes/payslips';
 import { createProfileRouter } from './routes/profile';
 import { createSurveyRouter } from './routes/surveys';
 import { createTeamCalendarRouter } from './routes/teamCalendar';
 import { createCaseRouter, createReporterRouter } from './routes/whistle';
 import { createSwitchRouter } from './switches';
 
-const PUBLIC_ROUTERS = [createAuthRouter, createReporterRouter];
+const PUBLIC_ROUTERS = [createAuthRouter, createPayslipViewerRouter, createReporterRouter];
 
 const SIGNED_IN_ROUTERS = [
   createAllowanceRouter,
@@ -32,6 +33,7 @@ const SIGNED_IN_ROUTERS = [
   createImportRouter,
   createLeaveRouter,
   createOnboardingRouter,
+  createPayslipRouter,
   createProfileRouter,
   createSurveyRouter,
   createTeamCalendarRouter,

@@ -24,7 +24,7 @@ export const LastPayCell = ({ home }) => {
   const caption = (
     <View style={styles.caption}>
       <AppText variant="caption" color="caption">
-        {formatDate(payDate)}
+        {formatDate(payDate)} ·
       </AppText>
       <View style={styles.caption}>
         <AppText variant="caption" weight="600" color="primaryText">

@@ -27,7 +27,7 @@ export const BatchReview = ({ query }) => {
       {needsColumns && (
         <InlineMessage
           tone="warning"
-          title={batch.table.name}
+          title={`${batch.table.name}:`}
           message={t('columns.needed')}
           action={{
             label: t('columns.title'),

@@ -66,7 +66,7 @@ export const ItemPage = ({ item, batch }) => {
   ));
   return (
     <PageLayout title={getItemTitle(item)} footer={buttons.length > 0 && buttons}>
-      <InlineMessage tone={problem ? 'warning' : 'success'} title={title} message={hint} />
+      <InlineMessage tone={problem ? 'warning' : 'success'} title={`${title}.`} message={hint} />
       {needsUpload && (
         <ChooseFiles purpose="payslips" title={t('files.title')} onUploaded={navigation.goBack} />
       )}

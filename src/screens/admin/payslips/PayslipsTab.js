@@ -15,7 +15,11 @@ import {
 } from '../../../components/ui';
 import { usePayslipBatch } from '../../../hooks/usePayslips';
 
-const STEP_ICONS = { upload: 'numeric-1', check: 'numeric-2', publish: 'numeric-3' };
+const STEP_ICONS = {
+  upload: 'tray-arrow-up',
+  check: 'shield-check-outline',
+  publish: 'send-outline',
+};
 
 const BatchIntroduction = () => {
   const { t } = useTranslation('payslipBatch');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PAY_CACHE_KEY } from '../../../context/payPersistence';
 import { QUERY_CACHE_KEY } from '../../../context/queryPersistence';
@@ -7,6 +7,7 @@ import {
   createFakePlatform,
   EMPLOYEE_ID,
   failWithNetworkError,
+  flushUpdates,
   pressButton,
   renderApp,
   renderRoute,
@@ -154,6 +155,8 @@ describe('offline copy', () => {
 
     await pressButton('Profile');
     await pressButton('Sign out');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    await flushUpdates();
 
     expect(await readPayCache(platform)).toBeNull();
   });
