@@ -5961,6 +5961,31 @@ paths:
           description: The template is deleted.
         default:
           $ref: "#/components/responses/Error"
+  /onboarding-templates/{id}/pdf-link:
+    get:
+      operationId: getOnboardingTemplatePdfLink
+      summary: Returns links to the PDF of one of a template's tasks.
+      x-roles:
+        - hr_admin
+      x-module: onboarding
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: taskIndex
+          in: query
+          required: true
+          schema:
+            type: integer
+            minimum: 0
+            maximum: 49
+      responses:
+        "200":
+          description: The links.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PdfLink"
+        default:
+          $ref: "#/components/responses/Error"
   /onboarding-templates/{id}/assign:
     post:
       operationId: assignOnboardingTemplate

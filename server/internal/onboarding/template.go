@@ -40,12 +40,31 @@ func (h *Handler) ListOnboardingTemplates(ctx context.Context, _ api.ListOnboard
 
 // GetOnboardingTemplate returns a template with its tasks.
 func (h *Handler) GetOnboardingTemplate(ctx context.Context, request api.GetOnboardingTemplateRequestObject) (api.GetOnboardingTemplateResponseObject, error) {
-	row, err := h.queries.GetOnboardingTemplate(ctx, db.GetOnboardingTemplateParams{ID: request.ID, CompanyID: access.GetPrincipal(ctx).CompanyID})
-	if err != nil {
-		return nil, fmt.Errorf("get onboarding template: %w", err)
-	}
-	template, err := toAPITemplate(row)
+	template, err := h.loadTemplate(ctx, request.ID)
 	return api.GetOnboardingTemplate200JSONResponse(template), err
+}
+
+// GetOnboardingTemplatePdfLink returns links to the PDF of a template's task.
+func (h *Handler) GetOnboardingTemplatePdfLink(ctx context.Context, request api.GetOnboardingTemplatePdfLinkRequestObject) (api.GetOnboardingTemplatePdfLinkResponseObject, error) {
+	template, err := h.loadTemplate(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	taskIndex := request.Params.TaskIndex
+	if taskIndex >= len(template.Tasks) || template.Tasks[taskIndex].Document == nil {
+		return nil, apperror.ErrNotFound
+	}
+	file := template.Tasks[taskIndex].Document
+	link, err := h.viewer.CreateLink(ctx, access.GetPrincipal(ctx), file.ID, file.Name)
+	return api.GetOnboardingTemplatePdfLink200JSONResponse(link), err
+}
+
+func (h *Handler) loadTemplate(ctx context.Context, templateID uuid.UUID) (api.OnboardingTemplate, error) {
+	row, err := h.queries.GetOnboardingTemplate(ctx, db.GetOnboardingTemplateParams{ID: templateID, CompanyID: access.GetPrincipal(ctx).CompanyID})
+	if err != nil {
+		return api.OnboardingTemplate{}, fmt.Errorf("get onboarding template: %w", err)
+	}
+	return toAPITemplate(row)
 }
 
 // CreateOnboardingTemplate stores a new template. The app duplicates one by sending its tasks.

@@ -71,6 +71,15 @@ func TestCreateOnboardingTemplate_RefusesPDFOfAnotherCompany(t *testing.T) {
 		RequireError(http.StatusUnprocessableEntity, "file_unavailable")
 }
 
+func TestGetOnboardingTemplatePdfLink_FindsOnlyTaskWithPDF(t *testing.T) {
+	s := newScenario(t)
+	path := getTemplatePath(s.CreateOnboardingTemplate(s.Admin, readTask, s.buildPDFTask())) + "/pdf-link?taskIndex="
+
+	actual := []int{s.Get(s.Admin, path+"0").Status, s.Get(s.Admin, path+"1").Status, s.Get(s.Admin, path+"2").Status}
+
+	assert.Equal(t, []int{http.StatusNotFound, http.StatusOK, http.StatusNotFound}, actual)
+}
+
 func TestUpdateOnboardingTemplate_StoresTheNewOrder(t *testing.T) {
 	s := newScenario(t)
 	template := s.CreateOnboardingTemplate(s.Admin, readTask, formTask)

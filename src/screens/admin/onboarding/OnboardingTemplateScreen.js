@@ -23,6 +23,11 @@ export const OnboardingTemplateScreen = ({ navigation, route }) => {
   const deleteTemplate = useDeleteTemplate(id);
   const template = query.error?.isRefusal ? undefined : query.data;
 
+  const openPdf = ({ title }, index) =>
+    navigation.navigate('PdfViewer', {
+      title,
+      linkPath: `/onboarding-templates/${id}/pdf-link?taskIndex=${index}`,
+    });
   const editTemplate = () => navigation.navigate('EditOnboardingTemplate', { template });
   const duplicateTemplate = () =>
     navigation.navigate('EditOnboardingTemplate', {
@@ -59,7 +64,11 @@ export const OnboardingTemplateScreen = ({ navigation, route }) => {
             />
             <ListSection title={t('template.tasks')} dividerInset="tile">
               {tasks.map((task, index) => (
-                <TemplateTaskRow key={index} task={task} />
+                <TemplateTaskRow
+                  key={index}
+                  task={task}
+                  onPress={task.document && (() => openPdf(task, index))}
+                />
               ))}
             </ListSection>
             <ListSection dividerInset="icon">

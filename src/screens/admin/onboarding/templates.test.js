@@ -83,6 +83,14 @@ it('duplicates a template with its tasks and PDFs', async () => {
   });
 });
 
+it('opens the PDF of a task', async () => {
+  const { server } = await openRoute('OnboardingTemplate', { id: 'p1' });
+
+  await pressButton(/^Welcome guide/);
+
+  expect(server.getRequests('GET /onboarding-templates/p1/pdf-link?taskIndex=0')).toHaveLength(1);
+});
+
 it('refuses a template without tasks', async () => {
   await openRoute('EditOnboardingTemplate');
 
