@@ -77,6 +77,9 @@ func writeImport(ctx context.Context, queries *db.Queries, grouped results) erro
 			allowances.CarriedHalfDays = append(allowances.CarriedHalfDays, write.plannedAllowance.carriedHalfDays)
 		}
 	}
+	if err := prepareLargeImport(ctx, queries, grouped[api.StaffImportOutcomeAdded]); err != nil {
+		return err
+	}
 	if err := upsertPeople(ctx, queries, people); err != nil {
 		return err
 	}
@@ -91,6 +94,28 @@ func writeImport(ctx context.Context, queries *db.Queries, grouped results) erro
 		return err
 	}
 	return audit.RecordAll(ctx, queries, admin, listAuditEntries(grouped))
+}
+
+// prepareLargeImport stores the new employees without managers and refreshes the table's statistics.
+// With those of a small company, each foreign key check on (company_id, id) reads all of its employees,
+// and the import takes quadratic time.
+func prepareLargeImport(ctx context.Context, queries *db.Queries, added []result) error {
+	const minAddedCount = 500
+	if len(added) < minAddedCount {
+		return nil
+	}
+	people := make([]person, len(added))
+	for index, addition := range added {
+		people[index] = addition.planned
+		people[index].ManagerID = nil
+	}
+	if err := upsertPeople(ctx, queries, people); err != nil {
+		return err
+	}
+	if err := queries.AnalyzeEmployees(ctx); err != nil {
+		return fmt.Errorf("analyze employees: %w", err)
+	}
+	return nil
 }
 
 func upsertPeople(ctx context.Context, queries *db.Queries, people []person) error {

@@ -37,6 +37,18 @@ func TestConfirm_LinksAndPromotesManagerOnLaterRow(t *testing.T) {
 	assert.Equal(t, "daniel@example.com|manager", i.readEmployee("aisha@example.com", "m.email, m.role"))
 }
 
+func TestConfirm_LinksManagersOfLargeImport(t *testing.T) {
+	i := newImporter(t)
+	lines := []string{"Name,Email,Manager"}
+	for index := range 500 {
+		lines = append(lines, fmt.Sprintf("Person %[1]d,person%[1]d@example.com,daniel@example.com", index))
+	}
+
+	i.importFile(append(lines, "Daniel Reid,daniel@example.com,")...)
+
+	assert.Equal(t, 500, i.countRows("employees WHERE manager_id IS NOT NULL"))
+}
+
 func TestConfirm_PromotesStoredManagerWithoutRow(t *testing.T) {
 	i := newImporter(t)
 	i.CreateEmployee(i.company, apitest.Employee{FullName: "Daniel Reid", Email: "daniel@example.com"})

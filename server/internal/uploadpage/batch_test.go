@@ -18,6 +18,10 @@ import (
 func openBatchPage(t *testing.T) (*apitest.Team, *apitest.UploadPage, []byte) {
 	t.Helper()
 	team := apitest.NewTeam(t, apitest.Company{})
+	batchDates := api.PayDates{
+		PayDate: apitest.ParseDate("2027-02-26"), PeriodStart: apitest.ParseDate("2027-02-01"), PeriodEnd: apitest.ParseDate("2027-02-28"),
+	}
+	team.Send(team.Admin, http.MethodPut, "/payslip-batch", batchDates).RequireStatus(http.StatusNoContent)
 	page, content := team.OpenUploadPage(team.Admin, api.NewUploadSession{Purpose: "payslips"}), apitest.BuildPDF(t, "Payslip")
 	page.SendFile("first.pdf", content).RequireStatus(http.StatusOK)
 	return team, page, content

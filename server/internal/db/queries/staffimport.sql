@@ -77,3 +77,6 @@ SELECT count(*) FROM uninvited_employees WHERE company_id = @company_id;
 DELETE FROM imported_employees
 WHERE employee_id = ANY (ARRAY(SELECT u.employee_id FROM uninvited_employees u WHERE u.company_id = @company_id))
 RETURNING employee_id;
+
+-- name: AnalyzeEmployees :exec
+ANALYZE (SKIP_LOCKED) employees (company_id, id);
