@@ -74,6 +74,7 @@ components:
       type: object
       description: A property is absent when its module is off or the caller's role does not have it.
       properties:
+        hasUnreadNotifications: { type: boolean, description: Absent instead of false. }
         leave: { $ref: '#/components/schemas/HomeLeaveSummary' }
         expenses: { $ref: '#/components/schemas/HomeExpensesSummary' }
         onboarding: { $ref: '#/components/schemas/HomeOnboardingSummary' }

@@ -13,6 +13,7 @@ import (
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
 	"staffnook/server/internal/leave"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 )
 
@@ -50,6 +51,10 @@ func (h *Handler) RecordLeave(ctx context.Context, request api.RecordLeaveReques
 		if err != nil {
 			return fmt.Errorf("approve recorded leave: %w", err)
 		}
+		notice := leave.BuildNotice(notification.LeaveRecorded, recorded, principal.EmployeeID)
+		if err := notification.Send(ctx, queries, principal.CompanyID, h.now(), notice); err != nil {
+			return err
+		}
 		return audit.Record(ctx, queries, principal, buildLeaveEntry("leave.recorded", recorded))
 	})
 	if err != nil {
@@ -82,6 +87,10 @@ func (h *Handler) CancelLeaveOnBehalf(ctx context.Context, request api.CancelLea
 		}
 		if err != nil {
 			return fmt.Errorf("cancel leave on behalf: %w", err)
+		}
+		notice := leave.BuildNotice(notification.LeaveRevoked, stored, principal.EmployeeID)
+		if err := notification.Send(ctx, queries, principal.CompanyID, h.now(), notice); err != nil {
+			return err
 		}
 		return audit.Record(ctx, queries, principal, buildLeaveEntry("leave.cancelled", stored))
 	})

@@ -13,6 +13,7 @@ import (
 	"staffnook/server/internal/audit"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 )
 
@@ -24,9 +25,16 @@ func (h *Handler) CreateAnnouncement(ctx context.Context, request api.CreateAnno
 		return nil, err
 	}
 	id, err := h.applyChange(ctx, "announcement.posted", func(queries *db.Queries) (uuid.UUID, error) {
-		return queries.CreateAnnouncement(ctx, db.CreateAnnouncementParams{
+		id, err := queries.CreateAnnouncement(ctx, db.CreateAnnouncementParams{
 			CompanyID: principal.CompanyID, AuthorID: principal.EmployeeID,
 			Title: input.Title, Body: input.Body, IsPinned: input.IsPinned, CreatedAt: h.now(),
+		})
+		if err != nil {
+			return id, err
+		}
+		return id, notification.Queue(ctx, queries, principal.CompanyID, notification.Notice{
+			Kind: notification.AnnouncementPosted, ItemID: id, ActorID: principal.EmployeeID, IsForEveryone: true,
+			Params: map[string]string{"title": input.Title},
 		})
 	})
 	if err != nil {
@@ -55,10 +63,14 @@ func (h *Handler) UpdateAnnouncement(ctx context.Context, request api.UpdateAnno
 	return api.UpdateAnnouncement200JSONResponse(announcement), err
 }
 
-// DeleteAnnouncement deletes an announcement and its read marks.
+// DeleteAnnouncement deletes an announcement, its read marks and its notifications.
 func (h *Handler) DeleteAnnouncement(ctx context.Context, request api.DeleteAnnouncementRequestObject) (api.DeleteAnnouncementResponseObject, error) {
+	companyID := access.GetPrincipal(ctx).CompanyID
 	_, err := h.applyChange(ctx, "announcement.deleted", func(queries *db.Queries) (uuid.UUID, error) {
-		return queries.DeleteAnnouncement(ctx, db.DeleteAnnouncementParams{CompanyID: access.GetPrincipal(ctx).CompanyID, ID: request.ID})
+		if err := notification.Retract(ctx, queries, companyID, request.ID); err != nil {
+			return uuid.Nil, err
+		}
+		return queries.DeleteAnnouncement(ctx, db.DeleteAnnouncementParams{CompanyID: companyID, ID: request.ID})
 	})
 	return api.DeleteAnnouncement204Response{}, err
 }

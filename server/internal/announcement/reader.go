@@ -62,6 +62,12 @@ func (h *Handler) MarkAnnouncementRead(ctx context.Context, request api.MarkAnno
 	if err != nil {
 		return nil, fmt.Errorf("mark announcement as read: %w", err)
 	}
+	err = h.queries.MarkItemNotificationsRead(ctx, db.MarkItemNotificationsReadParams{
+		CompanyID: principal.CompanyID, EmployeeID: principal.EmployeeID, ItemID: request.ID,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("mark notification of announcement as read: %w", err)
+	}
 	h.publisher.Publish(ctx, principal.CompanyID, events.Audience{EmployeeIDs: []uuid.UUID{principal.EmployeeID}}, Topic)
 	return api.MarkAnnouncementRead204Response{}, nil
 }

@@ -16,6 +16,7 @@ import (
 	"staffnook/server/internal/holiday"
 	"staffnook/server/internal/home"
 	"staffnook/server/internal/leave"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/onboarding"
 	"staffnook/server/internal/payslip"
 	"staffnook/server/internal/payslipbatch"
@@ -31,6 +32,7 @@ import (
 type (
 	onboardingHandler   = onboarding.Handler
 	documentHandler     = document.Handler
+	notificationHandler = notification.Handler
 	authHandler         = auth.Handler
 	profileHandler      = profile.Handler
 	employeeHandler     = employee.Handler
@@ -56,6 +58,7 @@ type (
 // handlers satisfies api.StrictServerInterface through the methods of its fields alone.
 type handlers struct {
 	*authHandler
+	*notificationHandler
 	*profileHandler
 	*employeeHandler
 	*companyHandler
@@ -107,6 +110,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		expenseHandler:      expense.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
 		onboardingHandler:   checklists,
 		documentHandler:     document.NewHandler(deps.pool, deps.pdfViewer, deps.publisher, deps.now),
+		notificationHandler: notification.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.runner, deps.now),
 		filesHandler:        files.NewHandler(deps.files),
 		surveyHandler:       survey.NewHandler(deps.pool, deps.files, deps.publisher, deps.runner, deps.now),
 		announcementHandler: announcement.NewHandler(deps.pool, deps.publisher, deps.now),
@@ -126,6 +130,6 @@ func newSetupHandler(deps *dependencies) *setup.Handler {
 func newPayslipBatchHandler(deps *dependencies) *payslipbatch.Handler {
 	return payslipbatch.NewHandler(payslipbatch.Dependencies{
 		Pool: deps.pool, Files: deps.files, Engine: deps.pdfEngine, Viewer: deps.pdfViewer, UploadPage: deps.uploadPage,
-		Mailer: deps.mailer, Runner: deps.runner, Publisher: deps.publisher, Now: deps.now,
+		Runner: deps.runner, Publisher: deps.publisher, Now: deps.now,
 	})
 }

@@ -12,6 +12,7 @@ import (
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
 	"staffnook/server/internal/expense"
+	"staffnook/server/internal/notification"
 )
 
 var expenseKind = kind{
@@ -80,7 +81,7 @@ func getExpense(ctx context.Context, queries *db.Queries, principal *access.Prin
 }
 
 func decideExpense(ctx context.Context, queries *db.Queries, principal *access.Principal, decision decision) error {
-	_, err := queries.DecideExpenseClaim(ctx, db.DecideExpenseClaimParams{
+	claim, err := queries.DecideExpenseClaim(ctx, db.DecideExpenseClaimParams{
 		CompanyID: principal.CompanyID,
 		ID:        decision.requestID,
 		Version:   decision.version,
@@ -89,7 +90,15 @@ func decideExpense(ctx context.Context, queries *db.Queries, principal *access.P
 		DecidedBy: principal.EmployeeID,
 		DecidedAt: decision.decidedAt,
 	})
-	return err
+	if err != nil {
+		return err
+	}
+	notice := expense.BuildNotice(notification.ClaimRejected, decision.requestID, claim.Description)
+	if decision.status == api.ApprovalResultStatusApproved {
+		notice.Kind = notification.ClaimApproved
+	}
+	notice.ActorID, notice.RecipientID = principal.EmployeeID, claim.EmployeeID
+	return notification.Send(ctx, queries, principal.CompanyID, decision.decidedAt, notice)
 }
 
 func getSubmissionKey(approval api.Approval) sortKey {

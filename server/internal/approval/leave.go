@@ -13,6 +13,7 @@ import (
 	"staffnook/server/internal/cursor"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/leave"
+	"staffnook/server/internal/notification"
 )
 
 var leaveKind = kind{
@@ -90,7 +91,7 @@ func getLeave(ctx context.Context, queries *db.Queries, principal *access.Princi
 
 // decideLeave needs no allowance check: a pending request already counts against the balance.
 func decideLeave(ctx context.Context, queries *db.Queries, principal *access.Principal, decision decision) error {
-	_, err := queries.DecideLeaveRequest(ctx, db.DecideLeaveRequestParams{
+	request, err := queries.DecideLeaveRequest(ctx, db.DecideLeaveRequestParams{
 		CompanyID: principal.CompanyID,
 		ID:        decision.requestID,
 		Status:    db.LeaveStatus(decision.status),
@@ -98,7 +99,14 @@ func decideLeave(ctx context.Context, queries *db.Queries, principal *access.Pri
 		DecidedBy: principal.EmployeeID,
 		DecidedAt: decision.decidedAt,
 	})
-	return err
+	if err != nil {
+		return err
+	}
+	noticeKind := notification.LeaveRejected
+	if request.Status == db.LeaveStatusApproved {
+		noticeKind = notification.LeaveApproved
+	}
+	return notification.Send(ctx, queries, principal.CompanyID, decision.decidedAt, leave.BuildNotice(noticeKind, request, principal.EmployeeID))
 }
 
 func getLeaveStartKey(approval api.Approval) sortKey {

@@ -66,6 +66,9 @@ func (h *Handler) PayExpenseClaims(ctx context.Context, request api.PayExpenseCl
 		if err != nil {
 			return fmt.Errorf("mark claims paid: %w", err)
 		}
+		if err := queuePaymentNotices(ctx, queries, principal.CompanyID, claims); err != nil {
+			return err
+		}
 		return recordClaimAction(ctx, queries, "expenses.paid", len(claims))
 	})
 	if err != nil {

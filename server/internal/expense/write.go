@@ -75,6 +75,9 @@ func (h *Handler) WithdrawClaim(ctx context.Context, request api.WithdrawClaimRe
 		if stored.DecidedBy != nil {
 			return errNotEditable
 		}
+		if err := h.notifyApprovers(ctx, queries, stored, db.ExpenseStatusDraft, stored.Description); err != nil {
+			return err
+		}
 		return queries.WithdrawClaim(ctx, db.WithdrawClaimParams{CompanyID: stored.CompanyID, ID: stored.ID, UpdatedAt: h.now()})
 	})
 	if err != nil {
@@ -167,7 +170,7 @@ func (h *Handler) saveInput(ctx context.Context, queries *db.Queries, stored db.
 	if err := queries.UpdateExpenseClaim(ctx, params); err != nil {
 		return fmt.Errorf("update claim: %w", err)
 	}
-	return nil
+	return h.notifyApprovers(ctx, queries, stored, params.Status, params.Description)
 }
 
 func replaceReceipt(ctx context.Context, queries *db.Queries, stored db.ExpenseClaim, receiptID *uuid.UUID) error {

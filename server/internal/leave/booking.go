@@ -12,6 +12,7 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/text"
 )
@@ -52,7 +53,10 @@ func (h *Handler) CreateLeaveRequest(ctx context.Context, request api.CreateLeav
 			Note:      text.TrimToNil(body.Note),
 			CreatedAt: h.now(),
 		})
-		return err
+		if err != nil {
+			return err
+		}
+		return notification.Send(ctx, queries, principal.CompanyID, h.now(), BuildNotice(notification.LeaveRequested, created, principal.EmployeeID))
 	})
 	if err == nil {
 		PublishChange(ctx, h.publisher, events.NewRequester(principal), false)

@@ -13,6 +13,7 @@ import (
 	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 )
 
@@ -66,12 +67,19 @@ func (h *Handler) CancelLeaveRequest(ctx context.Context, request api.CancelLeav
 		return nil, apperror.ErrAccessDenied
 	}
 
-	// The statement checks the status, since a decision can commit after the read above.
-	cancelled, err := h.queries.CancelLeaveRequest(ctx, db.CancelLeaveRequestParams{
-		CompanyID:    principal.CompanyID,
-		ID:           request.ID,
-		FromStatuses: listCancellableStatuses(row.LeaveRequest.StartDate, principal.Today),
-		CancelledAt:  h.now(),
+	var cancelled db.LeaveRequest
+	err = postgres.RunInTransaction(ctx, h.pool, func(queries *db.Queries) (err error) {
+		// The statement checks the status, since a decision can commit after the read above.
+		cancelled, err = queries.CancelLeaveRequest(ctx, db.CancelLeaveRequestParams{
+			CompanyID:    principal.CompanyID,
+			ID:           request.ID,
+			FromStatuses: listCancellableStatuses(row.LeaveRequest.StartDate, principal.Today),
+			CancelledAt:  h.now(),
+		})
+		if err != nil {
+			return err
+		}
+		return notification.Send(ctx, queries, principal.CompanyID, h.now(), BuildNotice(notification.LeaveCancelled, cancelled, principal.EmployeeID))
 	})
 	if postgres.IsNoRows(err) {
 		return nil, errNotCancellable

@@ -12,6 +12,7 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/files"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 	"staffnook/server/internal/text"
 )
@@ -82,6 +83,13 @@ func (h *Handler) SendBackOnboardingTask(ctx context.Context, request api.SendBa
 			return errNotDone
 		}
 		if err := queries.SendBackOnboardingTask(ctx, db.SendBackOnboardingTaskParams{ID: task.ID, CompanyID: task.CompanyID, Reason: reason}); err != nil {
+			return err
+		}
+		err := notification.Send(ctx, queries, task.CompanyID, h.now(), notification.Notice{
+			Kind: notification.TaskSentBack, ItemID: task.ID, ActorID: access.GetPrincipal(ctx).EmployeeID, RecipientID: task.EmployeeID,
+			Params: map[string]string{"title": task.Title},
+		})
+		if err != nil {
 			return err
 		}
 		return recordAction(ctx, queries, "onboarding_task.sent_back", task.ID, &task.EmployeeID)

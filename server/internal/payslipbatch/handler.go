@@ -16,7 +16,6 @@ import (
 	"staffnook/server/internal/events"
 	"staffnook/server/internal/files"
 	"staffnook/server/internal/jobs"
-	"staffnook/server/internal/mail"
 	"staffnook/server/internal/pdf"
 	"staffnook/server/internal/pdfviewer"
 	"staffnook/server/internal/postgres"
@@ -43,7 +42,6 @@ type Dependencies struct {
 	Engine     *pdf.Engine
 	Viewer     *pdfviewer.Viewer
 	UploadPage *uploadpage.Handler
-	Mailer     *mail.Mailer
 	Runner     *jobs.Runner
 	Publisher  *events.Publisher
 	Now        func() time.Time
@@ -55,12 +53,11 @@ type Handler struct {
 	queries *db.Queries
 }
 
-// NewHandler returns a Handler, and registers its upload purpose, its job and its mail.
+// NewHandler returns a Handler, and registers its upload purpose and its job.
 func NewHandler(deps Dependencies) *Handler {
 	h := &Handler{deps: deps, queries: db.New(deps.Pool)}
 	deps.UploadPage.RegisterPurpose(uploadPurpose)
 	deps.Runner.RunEvery(JobName, jobInterval, h.processUploads)
-	deps.Mailer.Register(publishedMailKind, publishedMailText.Compose)
 	return h
 }
 

@@ -15,21 +15,11 @@ import (
 	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
-	"staffnook/server/internal/mail"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/payslip"
 )
 
-const publishedMailKind = "payslip_published"
-
-var (
-	errNothingReady = apperror.Conflict("conflict", "batch has no item that is ready, or is still being processed")
-
-	// Mail is not private, so it names no amount.
-	publishedMailText = mail.Text{
-		English: mail.Content{Subject: "Your payslip is ready", Heading: "Your payslip from {company} is ready", ActionLabel: "View payslip", ActionPath: "/open/payslips"},
-		German:  mail.Content{Subject: "Deine Abrechnung ist da", Heading: "Deine Abrechnung von {company} ist da", ActionLabel: "Abrechnung ansehen", ActionPath: "/open/payslips"},
-	}
-)
+var errNothingReady = apperror.Conflict("conflict", "batch has no item that is ready, or is still being processed")
 
 // PublishPayslipBatch publishes the ready items in one transaction. The others stay in the batch.
 func (h *Handler) PublishPayslipBatch(ctx context.Context, request api.PublishPayslipBatchRequestObject) (api.PublishPayslipBatchResponseObject, error) {
@@ -55,10 +45,7 @@ func (h *Handler) PublishPayslipBatch(ctx context.Context, request api.PublishPa
 		for _, reviewed := range ready {
 			ownerIDs = append(ownerIDs, reviewed.employeeID)
 		}
-		if err := publishItems(ctx, queries, principal, batch, ready); err != nil {
-			return err
-		}
-		if err := notifyOwners(ctx, queries, content, ownerIDs); err != nil || len(ready) < len(items) {
+		if err := publishItems(ctx, queries, principal, batch, ready); err != nil || len(ready) < len(items) {
 			return err
 		}
 		return queries.DeletePayslipBatch(ctx, batch.ID)
@@ -83,7 +70,7 @@ func publishItems(ctx context.Context, queries *db.Queries, admin *access.Princi
 		}
 		row, rowDates := reviewed.row, getRowDates(batch, reviewed.row)
 		payslips = append(payslips, db.CreatePayslipsParams{
-			CompanyID: batch.CompanyID, EmployeeID: reviewed.employeeID, FileID: *reviewed.file.FileID,
+			ID: uuid.New(), CompanyID: batch.CompanyID, EmployeeID: reviewed.employeeID, FileID: *reviewed.file.FileID,
 			PayDate: rowDates.payDate, PeriodStart: rowDates.periodStart, PeriodEnd: rowDates.periodEnd,
 			GrossMinor: *row.GrossMinor, DeductionsMinor: *row.DeductionsMinor, NetMinor: *row.NetMinor, Currency: row.Currency,
 		})
@@ -91,6 +78,9 @@ func publishItems(ctx context.Context, queries *db.Queries, admin *access.Princi
 	}
 	if _, err := queries.CreatePayslips(ctx, payslips); err != nil {
 		return fmt.Errorf("create %d payslips: %w", len(payslips), err)
+	}
+	if err := notifyOwners(ctx, queries, batch.CompanyID, payslips); err != nil {
+		return err
 	}
 	if _, err := queries.DeletePayslipBatchRows(ctx, db.DeletePayslipBatchRowsParams{BatchID: batch.ID, Ids: rowIDs}); err != nil {
 		return fmt.Errorf("delete published rows: %w", err)
@@ -117,13 +107,13 @@ func withdrawReplaced(ctx context.Context, queries *db.Queries, admin *access.Pr
 	return nil
 }
 
-func notifyOwners(ctx context.Context, queries *db.Queries, content batchContent, ownerIDs []uuid.UUID) error {
-	employeesByID := indexEmployees(content.employees)
-	var messages []mail.Message
-	for _, ownerID := range ownerIDs {
-		if employeesByID[ownerID].Status == db.EmployeeStatusActive {
-			messages = append(messages, mail.Message{Kind: publishedMailKind, EmployeeID: ownerID})
+func notifyOwners(ctx context.Context, queries *db.Queries, companyID uuid.UUID, payslips []db.CreatePayslipsParams) error {
+	notices := make([]notification.Notice, len(payslips))
+	for index, published := range payslips {
+		notices[index] = notification.Notice{
+			Kind: notification.PayslipPublished, ItemID: published.ID, RecipientID: published.EmployeeID,
+			Params: notification.BuildPeriodParams(published.PeriodStart, published.PeriodEnd),
 		}
 	}
-	return mail.Queue(ctx, queries, messages...)
+	return notification.Queue(ctx, queries, companyID, notices...)
 }

@@ -10,6 +10,7 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/audit"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 )
 
@@ -67,5 +68,11 @@ func (h *Handler) applySchedule(ctx context.Context) error {
 
 // recordOpening runs once for each survey, in the transaction that opens it, at once or on its date.
 func recordOpening(ctx context.Context, queries *db.Queries, survey db.Survey) error {
+	notice := notification.Notice{
+		Kind: notification.SurveyOpened, ItemID: survey.ID, IsForEveryone: true, Params: map[string]string{"title": survey.Title},
+	}
+	if err := notification.Queue(ctx, queries, survey.CompanyID, notice); err != nil {
+		return err
+	}
 	return audit.RecordWithoutActor(ctx, queries, survey.CompanyID, audit.Entry{Action: "survey.opened", RecordID: &survey.ID})
 }

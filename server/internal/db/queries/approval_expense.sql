@@ -27,4 +27,4 @@ SET status = @status, decided_by = @decided_by::uuid, decision_reason = @reason,
     decided_at = @decided_at::timestamptz, updated_at = @decided_at
 WHERE company_id = @company_id AND id = @id AND status = 'submitted'
   AND version = coalesce(sqlc.narg(version)::integer, version)
-RETURNING id;
+RETURNING employee_id, description;

@@ -67,7 +67,7 @@ ORDER BY e.full_name, e.id, c.currency;
 
 -- name: LockApprovedExpenseClaims :many
 -- The order keeps two overlapping payments from deadlocking.
-SELECT c.id, c.employee_id, e.manager_id
+SELECT c.id, c.employee_id, c.description, e.manager_id
 FROM expense_claims c
 JOIN employees e ON e.id = c.employee_id
 WHERE c.company_id = @company_id AND c.id = ANY (@ids::uuid[]) AND c.status = 'approved'

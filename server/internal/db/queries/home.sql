@@ -8,6 +8,7 @@ SELECT e.full_name, e.email, e.job_title,
              THEN colleagues_away_json(e, @week_start::date, @week_end::date, 20, true)
              ELSE '[]' END)::json AS away,
        json_build_object(
+           'hasUnreadNotifications', (SELECT true FROM notifications n WHERE n.employee_id = e.id AND NOT n.is_read LIMIT 1),
            'setup', CASE WHEN c.has_setup_checklist AND e.role = 'hr_admin' THEN home_setup_json(c, e.id) END,
            'approvals', CASE WHEN e.role <> 'employee' THEN home_approvals_json(team.ids, c.enabled_modules) END,
            'whistle', CASE WHEN 'whistle' = ANY (c.enabled_modules) THEN home_whistle_json(c.id, c.reporting_key) END,

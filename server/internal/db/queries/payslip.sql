@@ -21,9 +21,9 @@ ORDER BY p.pay_date DESC, p.sequence DESC
 LIMIT @row_limit;
 
 -- name: CreatePayslips :copyfrom
-INSERT INTO payslips (company_id, employee_id, pay_date, period_start, period_end,
+INSERT INTO payslips (id, company_id, employee_id, pay_date, period_start, period_end,
                       gross_minor, deductions_minor, net_minor, currency, file_id)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11);
 
 -- name: DeletePayslip :one
 DELETE FROM payslips WHERE id = @id AND company_id = @company_id RETURNING employee_id, pay_date;
