@@ -74,13 +74,13 @@ func (t Text) Translate(locale api.Locale) string {
 	return t.English
 }
 
-type textRefusal struct{ Text }
+type refusalError struct{ Text }
 
-func (r textRefusal) Error() string { return "upload refused: " + r.English }
+func (r refusalError) Error() string { return "upload refused: " + r.English }
 
 // Refuse returns a Refusal that shows reason.
 func Refuse(reason Text) error {
-	return textRefusal{reason}
+	return refusalError{reason}
 }
 
 func (p *Purpose) isAllowedFor(admin *access.Principal) bool {
