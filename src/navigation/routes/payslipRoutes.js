@@ -5,7 +5,7 @@ import { PayslipColumnsScreen } from '../../screens/admin/payslips/PayslipColumn
 import { PayslipDatesScreen } from '../../screens/admin/payslips/PayslipDatesScreen';
 import { PayslipFiguresScreen } from '../../screens/admin/payslips/PayslipFiguresScreen';
 import { PublishedPayslipsScreen } from '../../screens/admin/payslips/PublishedPayslipsScreen';
-import { PayslipScreen } from '../../screens/employee/payslips/PayslipScreen';
+import { PayslipDetailScreen } from '../../screens/employee/payslips/PayslipDetailScreen';
 import { PayslipsScreen } from '../../screens/employee/payslips/PayslipsScreen';
 
 const HR_PAGE = { module: 'payslips', roles: ['hr_admin'] };
@@ -13,7 +13,12 @@ const HR_FORM = { ...HR_PAGE, options: { presentation: 'fullScreenModal' } };
 
 export const payslipRoutes = [
   { name: 'Payslips', getComponent: () => PayslipsScreen, path: 'payslips', module: 'payslips' },
-  { name: 'Payslip', getComponent: () => PayslipScreen, path: 'payslips/:id', module: 'payslips' },
+  {
+    name: 'Payslip',
+    getComponent: () => PayslipDetailScreen,
+    path: 'payslips/:id',
+    module: 'payslips',
+  },
   { name: 'PublishedPayslips', getComponent: () => PublishedPayslipsScreen, ...HR_PAGE },
   { name: 'PayslipBatch', getComponent: () => PayslipBatchScreen, ...HR_PAGE },
   { name: 'PayslipBatchItem', getComponent: () => PayslipBatchItemScreen, ...HR_PAGE },

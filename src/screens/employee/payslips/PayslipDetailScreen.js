@@ -11,7 +11,7 @@ import { useIsOnline } from '../../../context/deviceState';
 import { useHome } from '../../../hooks/useHome';
 import { usePayslip } from '../../../hooks/usePayslips';
 
-export const PayslipScreen = ({ navigation, route }) => {
+export const PayslipDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('payslips');
   const { id } = route.params;
   const query = usePayslip(id);
