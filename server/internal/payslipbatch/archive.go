@@ -68,7 +68,7 @@ func listEntries(content io.ReaderAt, sizeBytes int64) ([]archiveEntry, error) {
 // checkCapacity uses the declared sizes, which archive/zip enforces while reading.
 func checkCapacity(entries []archiveEntry, freeCount, freeBytes int64) error {
 	for _, entry := range entries {
-		freeBytes -= int64(min(entry.file.UncompressedSize64, maxTotalBytes+1)) //nolint:gosec // Bounded by min.
+		freeBytes -= int64(min(entry.file.UncompressedSize64, maxTotalBytes+1))
 	}
 	if int64(len(entries)) > freeCount || freeBytes < 0 {
 		return errZipTooLarge

@@ -100,7 +100,7 @@ func (r *uploadRun) processArchive(ctx context.Context) error {
 		return r.refuseFile(ctx, r.upload.Name, err)
 	}
 
-	r.upload.EntryCount = int32(len(entries)) //nolint:gosec // At most maxFileCount.
+	r.upload.EntryCount = int32(len(entries))
 	for _, entry := range entries[r.upload.ProcessedCount:] {
 		content, err := entry.readContent()
 		if err != nil {

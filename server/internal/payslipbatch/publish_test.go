@@ -33,7 +33,8 @@ func TestPublish_GivesEmployeeTheirFiguresAndPDF(t *testing.T) {
 
 	payslip := p.listPayslips(p.maya)[0]
 	assert.Equal(t, []int64{345000, 83460, 261540}, []int64{payslip.GrossMinor, payslip.DeductionsMinor, payslip.NetMinor})
-	assert.Equal(t, februaryDates, api.PayDates{PayDate: payslip.PayDate, PeriodStart: payslip.PeriodStart, PeriodEnd: payslip.PeriodEnd})
+	actualDates := api.PayDates{PayDate: payslip.PayDate, PeriodStart: payslip.PeriodStart, PeriodEnd: payslip.PeriodEnd}
+	assert.Equal(t, februaryDates, actualDates)
 	link := apitest.Decode[api.PdfLink](p.Get(p.maya, "/payslips/"+payslip.ID.String()+"/pdf-link"), http.StatusOK)
 	assert.Contains(t, string(p.Download(link.ViewerURL).Body), "Maya Okafor")
 }

@@ -84,7 +84,7 @@ type rowParser struct {
 
 func (p *rowParser) parseRow(defaultDates payDates, defaultCurrency string) parsedRow {
 	values := db.CreatePayslipBatchRowsParams{
-		RowNumber:      int32(p.row.Number), //nolint:gosec // A table's size bounds it.
+		RowNumber:      int32(p.row.Number),
 		EmployeeNumber: p.getCell(api.PayslipFieldEmployeeNumber),
 		Email:          p.getCell(api.PayslipFieldEmail),
 		FullName:       p.readName(),

@@ -95,7 +95,7 @@ func (v *Viewer) servePageImage(w http.ResponseWriter, r *http.Request, content 
 	}
 	w.Header().Set("Content-Type", "image/jpeg")
 	// A write fails only when the client has disconnected.
-	_, _ = w.Write(encoded) //nolint:gosec // The content is a JPEG that this server encoded.
+	_, _ = w.Write(encoded)
 	return nil
 }
 
