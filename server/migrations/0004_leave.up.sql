@@ -102,31 +102,6 @@ RETURNS TABLE (
     ) used
 $$;
 
--- The date of the first half day from leave_end on which the employee is at work again.
-CREATE FUNCTION leave_return_date(employee employees, leave_end timestamp)
-RETURNS date LANGUAGE plpgsql STABLE AS $$
-DECLARE
-    half_day timestamp := leave_end;
-BEGIN
-    WHILE half_day < leave_end + interval '2 years' LOOP
-        IF date_part('dow', half_day)::integer = ANY (employee.working_days) THEN
-            EXIT WHEN NOT EXISTS (
-                SELECT FROM public_holidays h
-                WHERE h.calendar_id = employee.holiday_calendar_id AND h.date = half_day::date
-            ) AND NOT EXISTS (
-                SELECT FROM leave_requests r
-                WHERE r.employee_id = employee.id AND r.status = 'approved'
-                  AND r.end_date >= half_day::date AND r.start_date <= half_day::date
-                  AND lower(leave_period(r.start_date, r.end_date, r.half_start, r.half_end)) <= half_day
-                  AND upper(leave_period(r.start_date, r.end_date, r.half_start, r.half_end)) > half_day
-            );
-        END IF;
-        half_day := half_day + interval '12 hours';
-    END LOOP;
-    RETURN half_day::date;
-END
-$$;
-
 -- Approvals
 
 CREATE INDEX employees_hr_admin_idx ON employees (company_id) WHERE role = 'hr_admin';
@@ -250,30 +225,6 @@ BEGIN
 END
 $$;
 
--- AwayPeriod[]: the only definition of what viewer sees of the leave of colleagues with the same
--- manager, and of their own reports.
-CREATE FUNCTION colleagues_away_json(
-    viewer employees, first_date date, last_date date, max_count integer, has_return_date boolean
-) RETURNS json LANGUAGE plpgsql STABLE AS $$
-BEGIN
-    RETURN array_to_json(ARRAY(
-        SELECT json_build_object(
-            'employee', json_build_object('id', e.id, 'fullName', e.full_name),
-            'startDate', r.start_date,
-            'endDate', r.end_date,
-            'halfStart', r.half_start,
-            'halfEnd', r.half_end,
-            'returnDate', CASE WHEN has_return_date THEN leave_return_date(
-                e, upper(leave_period(r.start_date, r.end_date, r.half_start, r.half_end))) END)
-        FROM employees e
-        JOIN leave_requests r ON r.employee_id = e.id
-        WHERE e.manager_id IN (viewer.manager_id, viewer.id) AND e.id <> viewer.id AND e.status <> 'left'
-          AND r.status = 'approved' AND r.end_date >= first_date AND r.start_date <= last_date
-        ORDER BY r.start_date, e.full_name, r.half_start
-        LIMIT max_count));
-END
-$$;
-
 -- HomeLeaveSummary
 CREATE FUNCTION home_leave_json(employee employees, year_start date, today date)
 RETURNS json LANGUAGE plpgsql STABLE AS $$
@@ -309,17 +260,5 @@ BEGIN
                         FROM employees e WHERE e.id = pending.employee_id)
                 FROM pending GROUP BY employee_id ORDER BY min(created_at), employee_id LIMIT 3))
         ) properties (key, value));
-END
-$$;
-
--- HomeTeamSummary
-CREATE FUNCTION home_team_json(team uuid[], today date) RETURNS json LANGUAGE plpgsql STABLE AS $$
-BEGIN
-    RETURN json_build_object('awayTodayCount', count(DISTINCT r.employee_id))
-    FROM leave_requests r
-    JOIN employees e ON e.id = r.employee_id
-    WHERE r.employee_id = ANY (team) AND r.status = 'approved'
-      AND r.end_date >= today AND r.start_date <= today
-      AND e.status <> 'left' AND date_part('dow', today)::integer = ANY (e.working_days);
 END
 $$;

@@ -70,7 +70,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    ApprovalKind: { type: string, enum: [leave, expense] }
+    ApprovalKind: { type: string, enum: [leave, expense, absence] }
     ApprovalState: { type: string, enum: [pending, decided] }
     ApprovalScope: { type: string, enum: [mine, company] }
     ApprovalVersion:
@@ -93,6 +93,7 @@ components:
         version: { $ref: '#/components/schemas/ApprovalVersion' }
         leave: { $ref: '#/components/schemas/LeaveApproval' }
         expense: { $ref: '#/components/schemas/ExpenseClaim' }
+        absence: { $ref: '#/components/schemas/Absence' }
     LeaveApproval:
       type: object
       required: [request, balance, overlaps]
@@ -110,6 +111,7 @@ components:
       properties:
         leave: { type: integer }
         expense: { type: integer }
+        absence: { type: integer, x-go-type-skip-optional-pointer: true }
     ApprovalList:
       type: object
       required: [items, counts, today]

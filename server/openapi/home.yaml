@@ -65,6 +65,7 @@ components:
       properties:
         approvals: { type: integer }
         cases: { type: integer }
+        sickness: { type: integer, x-go-type-skip-optional-pointer: true }
         expenses: { type: integer }
         surveys: { type: integer }
         announcements: { type: integer }
@@ -76,6 +77,7 @@ components:
       properties:
         hasUnreadNotifications: { type: boolean, description: Absent instead of false. }
         leave: { $ref: '#/components/schemas/HomeLeaveSummary' }
+        absence: { $ref: '#/components/schemas/HomeAbsenceSummary' }
         expenses: { $ref: '#/components/schemas/HomeExpensesSummary' }
         onboarding: { $ref: '#/components/schemas/HomeOnboardingSummary' }
         documents: { $ref: '#/components/schemas/HomeDocumentsSummary' }
@@ -111,6 +113,7 @@ components:
       properties:
         leaveCount: { type: integer }
         expenseCount: { type: integer }
+        absenceCount: { type: integer, x-go-type-skip-optional-pointer: true }
         requesters:
           type: array
           description: The three employees who have waited longest.

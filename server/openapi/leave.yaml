@@ -198,7 +198,7 @@ components:
         name: { type: string }
     AwayPeriod:
       type: object
-      description: What a colleague may see of an absence.
+      description: What a colleague may see of holidays and absences, merged and cut at the first date shown.
       required: [employee, startDate, endDate, halfStart, halfEnd]
       properties:
         employee: { $ref: '#/components/schemas/EmployeeRef' }
@@ -261,6 +261,11 @@ components:
         days: { $ref: '#/components/schemas/LeaveDays' }
         status: { $ref: '#/components/schemas/LeaveStatus' }
         workingDays: { $ref: '#/components/schemas/WorkingDays' }
+        absenceType: { $ref: '#/components/schemas/AbsenceType' }
+        isOpenEnded:
+          type: boolean
+          description: The employee is still sick, and `endDate` is today.
+          x-go-type-skip-optional-pointer: true
     TeamCalendar:
       type: object
       required: [month, today, teamSize, leave, publicHolidays]

@@ -26,6 +26,7 @@ var sections = []section{
 	newSection("hasSetupChecklist", (*seeder).setSetupChecklist),
 	newSection("auditEntries", (*seeder).insertAuditEntries),
 	newSection("leaveRequests", (*seeder).insertLeaveRequests),
+	newSection("absences", (*seeder).insertAbsences),
 	newSection("surveys", (*seeder).insertSurveys),
 	newSection("announcements", (*seeder).insertAnnouncements),
 	newSection("onboardingTemplates", (*seeder).insertOnboardingTemplates),

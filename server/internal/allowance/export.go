@@ -66,18 +66,24 @@ func (h *Handler) listBalanceRows(ctx context.Context, year leave.Year) ([][]str
 }
 
 func (h *Handler) listLeaveRows(ctx context.Context, year leave.Year) ([][]string, error) {
+	principal := access.GetPrincipal(ctx)
 	requests, err := h.queries.ListExportedLeave(ctx, db.ListExportedLeaveParams{
-		CompanyID: access.GetPrincipal(ctx).CompanyID, YearStart: year.Start, YearEnd: year.End,
+		CompanyID: principal.CompanyID, YearStart: year.Start, YearEnd: year.End,
+		Today: principal.Today, HasAbsences: principal.HasModule(api.ModuleSickness),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list exported leave: %w", err)
 	}
 	rows := [][]string{leaveHeader}
 	for _, request := range requests {
+		lastDay := dates.Format(request.EndDate)
+		if request.IsOpenEnded {
+			lastDay = ""
+		}
 		rows = append(rows, []string{
-			formatOptional(request.EmployeeNumber), request.FullName, request.Email, "holiday",
-			dates.Format(request.StartDate), dates.Format(request.EndDate), formatFlag(request.HalfStart), formatFlag(request.HalfEnd),
-			formatDays(leave.ToDays(request.HalfDays)), string(request.Status),
+			formatOptional(request.EmployeeNumber), request.FullName, request.Email, request.Type,
+			dates.Format(request.StartDate), lastDay, formatFlag(request.HalfStart), formatFlag(request.HalfEnd),
+			formatDays(leave.ToDays(request.HalfDays)), request.Status,
 		})
 	}
 	return rows, nil

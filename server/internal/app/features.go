@@ -1,6 +1,7 @@
 package app
 
 import (
+	"staffnook/server/internal/absence"
 	"staffnook/server/internal/allowance"
 	"staffnook/server/internal/announcement"
 	"staffnook/server/internal/api"
@@ -41,6 +42,7 @@ type (
 	healthHandler       = health.Handler
 	homeHandler         = home.Handler
 	leaveHandler        = leave.Handler
+	absenceHandler      = absence.Handler
 	allowanceHandler    = allowance.Handler
 	holidayHandler      = holiday.Handler
 	payslipHandler      = payslip.Handler
@@ -66,6 +68,7 @@ type handlers struct {
 	*healthHandler
 	*homeHandler
 	*leaveHandler
+	*absenceHandler
 	*allowanceHandler
 	*holidayHandler
 	*payslipHandler
@@ -102,6 +105,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		healthHandler:       health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),
 		homeHandler:         home.NewHandler(deps.pool),
 		leaveHandler:        leave.NewHandler(deps.pool, deps.publisher, deps.now),
+		absenceHandler:      absence.NewHandler(deps.pool, deps.publisher, deps.now),
 		holidayHandler:      holiday.NewHandler(deps.pool, deps.publisher, deps.runner, deps.now),
 		allowanceHandler:    allowance.NewHandler(deps.pool, deps.publisher, deps.files, deps.now),
 		payslipHandler:      payslip.NewHandler(deps.pool, deps.pdfViewer, deps.publisher),

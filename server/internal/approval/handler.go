@@ -38,6 +38,7 @@ func NewHandler(pool *pgxpool.Pool, publisher *events.Publisher, now func() time
 var kinds = map[api.ApprovalKind]kind{
 	api.ApprovalKindLeave:   leaveKind,
 	api.ApprovalKindExpense: expenseKind,
+	api.ApprovalKindAbsence: absenceKind,
 }
 
 // A kind is one type of request. Its functions are called only after the access checks.

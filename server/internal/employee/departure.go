@@ -77,6 +77,9 @@ func (h *Handler) removeLeaveAfter(ctx context.Context, queries *db.Queries, lea
 	if err := queries.CancelLeaveAfter(ctx, db.CancelLeaveAfterParams{EmployeeID: leaver.ID, Date: endDate, CancelledAt: h.now()}); err != nil {
 		return fmt.Errorf("cancel leave after endDate: %w", err)
 	}
+	if err := queries.EndAbsencesAt(ctx, db.EndAbsencesAtParams{EmployeeID: leaver.ID, Date: endDate}); err != nil {
+		return fmt.Errorf("end absences at endDate: %w", err)
+	}
 	requests, err := queries.ListLeaveContinuingAfter(ctx, db.ListLeaveContinuingAfterParams{EmployeeID: leaver.ID, Date: endDate})
 	if err != nil {
 		return fmt.Errorf("list leave that runs past endDate: %w", err)
@@ -87,6 +90,11 @@ func (h *Handler) removeLeaveAfter(ctx context.Context, queries *db.Queries, lea
 		if err != nil {
 			return err
 		}
+		refundedDates, err := queries.ListRefundedLeaveDates(ctx, request.ID)
+		if err != nil {
+			return fmt.Errorf("list refunded leave dates: %w", err)
+		}
+		schedule.PublicHolidays = append(schedule.PublicHolidays, refundedDates...)
 		err = queries.ShortenLeaveRequest(ctx, db.ShortenLeaveRequestParams{ID: request.ID, EndDate: endDate, HalfDays: leave.CountHalfDays(period, schedule)})
 		if err != nil {
 			return fmt.Errorf("shorten leave request: %w", err)

@@ -68,7 +68,10 @@ func (h *Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.
 func countBadges(summary api.HomeSummary) api.HomeBadges {
 	var badges api.HomeBadges
 	if summary.Approvals != nil {
-		badges.Approvals = summary.Approvals.LeaveCount + summary.Approvals.ExpenseCount
+		badges.Approvals = summary.Approvals.LeaveCount + summary.Approvals.ExpenseCount + summary.Approvals.AbsenceCount
+	}
+	if summary.Absence != nil {
+		badges.Sickness = summary.Absence.ReviewCount
 	}
 	if summary.Expenses != nil {
 		badges.Expenses = summary.Expenses.RejectedCount

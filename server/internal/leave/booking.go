@@ -17,9 +17,10 @@ import (
 	"staffnook/server/internal/text"
 )
 
+// The exported errors also apply to other absences.
 var (
-	errOutsideEmployment     = apperror.Invalid("outside_employment", "startDate or endDate is outside the employment")
-	errOverlap               = apperror.Invalid("leave_overlap", "dates overlap a pending or approved request")
+	ErrOutsideEmployment     = apperror.Invalid("outside_employment", "startDate or endDate is outside the employment")
+	ErrOverlap               = apperror.Invalid("leave_overlap", "dates overlap a pending or approved request")
 	errInsufficientAllowance = apperror.Invalid("insufficient_allowance", "request exceeds the remaining allowance")
 )
 
@@ -109,8 +110,17 @@ func CreateRequest(ctx context.Context, queries *db.Queries, employee LockedEmpl
 	if err := ValidatePeriod(period, schedule, employee.LeaveYearStartMonth); err != nil {
 		return db.LeaveRequest{}, err
 	}
-	if !isWithinEmployment(period, employee.Employee) {
-		return db.LeaveRequest{}, errOutsideEmployment
+	if !IsWithinEmployment(period, employee.Employee) {
+		return db.LeaveRequest{}, ErrOutsideEmployment
+	}
+	hasAbsence, err := queries.HasPlannedAbsenceDuring(ctx, db.HasPlannedAbsenceDuringParams{
+		EmployeeID: employee.ID, FirstDate: period.StartDate, LastDate: period.EndDate,
+	})
+	if err != nil {
+		return db.LeaveRequest{}, fmt.Errorf("find overlapping absence: %w", err)
+	}
+	if hasAbsence {
+		return db.LeaveRequest{}, ErrOverlap
 	}
 
 	created, err := queries.CreateLeaveRequest(ctx, db.CreateLeaveRequestParams{
@@ -126,7 +136,7 @@ func CreateRequest(ctx context.Context, queries *db.Queries, employee LockedEmpl
 		CreatedAt:  request.CreatedAt,
 	})
 	if postgres.IsConstraintViolation(err, "leave_requests_no_overlap") {
-		return db.LeaveRequest{}, errOverlap
+		return db.LeaveRequest{}, ErrOverlap
 	}
 	if err != nil {
 		return db.LeaveRequest{}, fmt.Errorf("create leave request: %w", err)
@@ -134,7 +144,8 @@ func CreateRequest(ctx context.Context, queries *db.Queries, employee LockedEmpl
 	return created, checkAllowance(ctx, queries, employee, FindYear(period.StartDate, employee.LeaveYearStartMonth))
 }
 
-func isWithinEmployment(period Period, employee db.Employee) bool {
+// IsWithinEmployment reports whether the employee is employed on every date of period.
+func IsWithinEmployment(period Period, employee db.Employee) bool {
 	endsInTime := employee.EndDate == nil || !period.EndDate.After(*employee.EndDate)
 	return endsInTime && !period.StartDate.Before(employee.StartDate)
 }

@@ -10,11 +10,12 @@ import (
 
 // src/rules/leaveDays.js repeats this file's rules for the offline preview. Both run testdata/leave-days.json.
 
+// The exported errors also apply to other absences.
 var (
-	errEndBeforeStart   = apperror.Invalid("end_before_start", "endDate is before startDate")
+	ErrEndBeforeStart   = apperror.Invalid("end_before_start", "endDate is before startDate")
 	errInvalidHalfDay   = apperror.Invalid("invalid_half_day", "halfStart and halfEnd are both set on a single date")
 	errCrossesLeaveYear = apperror.Invalid("crosses_leave_year", "startDate and endDate are in different leave years")
-	errNoWorkingDays    = apperror.Invalid("no_working_days", "no date from startDate to endDate is a working day")
+	ErrNoWorkingDays    = apperror.Invalid("no_working_days", "no date from startDate to endDate is a working day")
 )
 
 // Period is the dates of a request. HalfStart starts the first date at noon, and HalfEnd ends the last at noon.
@@ -57,13 +58,13 @@ func ValidatePeriod(period Period, schedule Schedule, leaveYearStartMonth time.M
 	year := FindYear(period.StartDate, leaveYearStartMonth)
 	switch {
 	case period.EndDate.Before(period.StartDate):
-		return errEndBeforeStart
+		return ErrEndBeforeStart
 	case period.EndDate.Equal(period.StartDate) && period.HalfStart && period.HalfEnd:
 		return errInvalidHalfDay
 	case period.EndDate.After(year.End):
 		return errCrossesLeaveYear.WithParam("boundaryDate", dates.Format(year.AddYears(1).Start))
 	case CountHalfDays(period, schedule) == 0:
-		return errNoWorkingDays
+		return ErrNoWorkingDays
 	default:
 		return nil
 	}

@@ -46,7 +46,7 @@ func RecountRequests(ctx context.Context, queries *db.Queries, scope RecountScop
 	for _, request := range requests {
 		halfDays := CountHalfDays(
 			Period{StartDate: request.StartDate, EndDate: request.EndDate, HalfStart: request.HalfStart, HalfEnd: request.HalfEnd},
-			Schedule{WorkingDays: request.WorkingDays, PublicHolidays: request.PublicHolidays})
+			Schedule{WorkingDays: request.WorkingDays, PublicHolidays: request.FreeDates})
 		if halfDays != request.HalfDays {
 			changes.Ids, changes.HalfDays = append(changes.Ids, request.ID), append(changes.HalfDays, halfDays)
 			previousHalfDaysByID[request.ID] = request.HalfDays

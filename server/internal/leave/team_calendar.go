@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"staffnook/server/internal/access"
@@ -29,17 +30,22 @@ func (h *Handler) GetTeamCalendar(ctx context.Context, request api.GetTeamCalend
 
 	row, err := h.queries.GetTeamCalendar(ctx, db.GetTeamCalendarParams{
 		ApproverID: principal.EmployeeID, FirstDate: firstDate, LastDate: firstDate.AddDate(0, 1, -1),
+		Today: principal.Today, HasAbsences: principal.HasModule(api.ModuleSickness),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("get team calendar: %w", err)
 	}
 
 	calendar := api.GetTeamCalendar200JSONResponse{Month: month, Today: dates.ToAPI(principal.Today), TeamSize: int(row.TeamSize)}
+	var absences []api.TeamLeave
 	if err := errors.Join(
+		json.Unmarshal(row.Absences, &absences),
 		json.Unmarshal(row.Leave, &calendar.Leave),
 		json.Unmarshal(row.PublicHolidays, &calendar.PublicHolidays),
 	); err != nil {
 		return nil, fmt.Errorf("decode team calendar: %w", err)
 	}
+	calendar.Leave = append(calendar.Leave, absences...)
+	slices.SortStableFunc(calendar.Leave, func(a, b api.TeamLeave) int { return a.StartDate.Compare(b.StartDate.Time) })
 	return calendar, nil
 }

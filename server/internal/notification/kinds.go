@@ -25,6 +25,14 @@ const (
 	TaskSentBack       Kind = "task_sent_back"
 	SurveyOpened       Kind = "survey_opened"
 	AnnouncementPosted Kind = "announcement_posted"
+
+	AbsenceRequested        Kind = "absence_requested"
+	AbsenceApproved         Kind = "absence_approved"
+	AbsenceRejected         Kind = "absence_rejected"
+	AbsenceWithdrawn        Kind = "absence_withdrawn"
+	SicknessReported        Kind = "sickness_reported"
+	SicknessReviewRequested Kind = "sickness_review_requested"
+	SicknessReviewed        Kind = "sickness_reviewed"
 )
 
 type definition struct {
@@ -61,6 +69,34 @@ var definitionsByKind = map[Kind]definition{
 	LeaveRevoked: {
 		category: api.MailCategoryCancellations, module: api.ModuleLeave, path: "holidays/{itemId}", detail: "{period}",
 		english: "{actor} cancelled your holiday", german: "{actor} hat deinen Urlaub storniert",
+	},
+	AbsenceRequested: {
+		category: api.MailCategoryRequests, module: api.ModuleSickness, path: "approvals/{itemId}", detail: "{period}",
+		english: "{actor} requested time off", german: "{actor} hat eine Freistellung beantragt",
+	},
+	AbsenceApproved: {
+		category: api.MailCategoryDecisions, module: api.ModuleSickness, path: "absences/{itemId}", detail: "{period}",
+		english: "{actor} approved your time off", german: "{actor} hat deine Freistellung genehmigt",
+	},
+	AbsenceRejected: {
+		category: api.MailCategoryDecisions, module: api.ModuleSickness, path: "absences/{itemId}", detail: "{period}",
+		english: "{actor} rejected your time off", german: "{actor} hat deine Freistellung abgelehnt",
+	},
+	AbsenceWithdrawn: {
+		category: api.MailCategoryCancellations, module: api.ModuleSickness, path: "absences/{itemId}", detail: "{period}",
+		english: "{actor} withdrew an absence", german: "{actor} hat eine Abwesenheit zurückgezogen",
+	},
+	SicknessReported: {
+		category: api.MailCategoryRequests, module: api.ModuleSickness, path: "absences/{itemId}",
+		english: "{actor} reported an absence", german: "{actor} hat eine Abwesenheit gemeldet",
+	},
+	SicknessReviewRequested: {
+		category: api.MailCategoryRequests, module: api.ModuleSickness, path: "absence-reviews",
+		english: "Holiday days need your review", german: "Urlaubstage warten auf deine Prüfung",
+	},
+	SicknessReviewed: {
+		category: api.MailCategoryDecisions, module: api.ModuleSickness, path: "absences/{itemId}",
+		english: "{actor} reviewed your holiday days", german: "{actor} hat deine Urlaubstage geprüft",
 	},
 	ClaimSubmitted: {
 		category: api.MailCategoryRequests, module: api.ModuleExpenses, path: "approvals/{itemId}", detail: "{title}",

@@ -55,9 +55,23 @@ WHERE r.company_id = @company_id AND r.id = @id AND r.status IN ('pending', 'app
 RETURNING e.manager_id, r.decided_at;
 
 -- name: ListExportedLeave :many
-SELECT e.employee_number, e.full_name, e.email, r.start_date, r.end_date, r.half_start, r.half_end, r.half_days, r.status
-FROM employees e
-JOIN leave_requests r ON r.employee_id = e.id
-WHERE e.company_id = @company_id AND r.start_date >= @year_start AND r.start_date <= @year_end
-  AND r.status IN ('pending', 'approved')
-ORDER BY e.full_name COLLATE "und-x-icu", e.id, r.start_date, r.half_start;
+-- An absence is cut to the leave year, so that the exports of two years count no day twice.
+SELECT e.employee_number, e.full_name, e.email, entry.type::text AS type, entry.start_date::date AS start_date,
+       entry.end_date::date AS end_date, entry.is_open_ended::boolean AS is_open_ended,
+       entry.half_start::boolean AS half_start, entry.half_end::boolean AS half_end,
+       entry.half_days::integer AS half_days, entry.status::text AS status
+FROM employees e, LATERAL (
+    SELECT 'holiday' AS type, r.start_date, r.end_date, false AS is_open_ended, r.half_start, r.half_end, r.half_days, r.status
+    FROM leave_requests r
+    WHERE r.employee_id = e.id AND r.start_date >= @year_start::date AND r.start_date <= @year_end::date
+    UNION ALL
+    SELECT a.type::text, cut.start_date, cut.end_date, a.end_date IS NULL AND cut.end_date < @year_end::date, false, false,
+           (SELECT 2 * count(*) FROM working_dates(e, cut.start_date, cut.end_date)), a.status
+    FROM absences a, LATERAL (
+        SELECT greatest(a.start_date, @year_start::date) AS start_date,
+               least(absence_last_date(a.start_date, a.end_date, @today::date), @year_end::date) AS end_date
+    ) cut
+    WHERE @has_absences::boolean AND a.employee_id = e.id AND cut.start_date <= cut.end_date
+) entry
+WHERE e.company_id = @company_id AND entry.status IN ('pending', 'approved')
+ORDER BY e.full_name COLLATE "und-x-icu", e.id, entry.start_date, entry.half_start;

@@ -41,12 +41,15 @@ SELECT sqlc.embed(r),
        canceller.full_name AS cancelled_by_name,
        approver.id AS approver_id,
        approver.full_name AS approver_name,
-       leave_return_date(e, upper(leave_period(r.start_date, r.end_date, r.half_start, r.half_end)))::date AS return_date,
+       leave_return_date(
+           e, upper(leave_period(r.start_date, r.end_date, r.half_start, r.half_end)), c.enabled_modules, @today::date
+       )::date AS return_date,
        leave_balance_json(
            r.company_id, r.employee_id, leave_year_start(r.start_date, @start_month::integer), @today::date
        )::json AS balance
 FROM leave_requests r
 JOIN employees e ON e.id = r.employee_id
+JOIN companies c ON c.id = r.company_id
 LEFT JOIN employees decider ON decider.id = r.decided_by
 LEFT JOIN employees canceller ON canceller.id = r.cancelled_by
 LEFT JOIN employees approver ON approver.id = e.manager_id AND approver.id = ANY (approver_ids(e.id))
@@ -80,8 +83,9 @@ SELECT e.working_days, e.start_date, e.end_date,
            SELECT leave_balance_json(e.company_id, e.id, year_start, @today::date)
            FROM unnest(@year_starts::date[]) AS year_start
        ))::json AS balances,
-       colleagues_away_json(e, @today::date, @last_date::date, 500, false)::json AS colleagues_away
+       colleagues_away_json(e, c.enabled_modules, @today::date, @last_date::date, @today::date, 500, false)::json AS colleagues_away
 FROM employees e
+JOIN companies c ON c.id = e.company_id
 WHERE e.company_id = @company_id AND e.id = @employee_id;
 
 -- name: ListPlannedLeave :many
@@ -97,6 +101,8 @@ WITH team AS MATERIALIZED (
 )
 SELECT team.size::integer AS team_size,
        team_leave_json(team.ids, leave_period(@first_date::date, @last_date::date, false, false), NULL)::json AS leave,
+       (CASE WHEN @has_absences::boolean THEN team_absences_json(team.ids, @first_date::date, @last_date::date, @today::date)
+             ELSE '[]' END)::json AS absences,
        public_holidays_json(e.holiday_calendar_id, @first_date::date, @last_date::date)::json AS public_holidays
 FROM team, employees e
 WHERE e.id = @approver_id::uuid;

@@ -14,7 +14,9 @@ FOR NO KEY UPDATE;
 SELECT r.id, r.start_date, r.end_date, r.half_start, r.half_end, r.half_days, e.working_days,
        ARRAY(SELECT h.date FROM public_holidays h
              WHERE h.calendar_id = e.holiday_calendar_id AND h.date >= r.start_date AND h.date <= r.end_date
-       )::date[] AS public_holidays
+             UNION ALL
+             SELECT d.date FROM reviewed_leave_days d WHERE d.leave_request_id = r.id AND d.is_refunded
+       )::date[] AS free_dates
 FROM leave_requests r
 JOIN employees e ON e.id = r.employee_id
 WHERE r.employee_id = ANY (@employee_ids::uuid[]) AND r.status IN ('pending', 'approved')
