@@ -49,9 +49,7 @@ const openPerson = async (page, name) => {
   await page.getByRole('button', { name }).click();
 };
 
-test('acceptance 10: shows everyone the new colour and logo after a relaunch', async ({
-  openApp,
-}) => {
+test('acceptance check 10: branding', async ({ openApp }) => {
   const { page, employeePage } = await saveGreenBrand(openApp);
 
   for (const phone of [page, employeePage]) {

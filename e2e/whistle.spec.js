@@ -66,9 +66,7 @@ const readDeviceStorage = page =>
     ]);
   });
 
-test('acceptance 8: an anonymous report has no reporterId, and its code and PIN show HR’s reply', async ({
-  openApp,
-}) => {
+test('acceptance check 8: anonymous report', async ({ openApp }) => {
   const { employees } = await createCompany();
   const reporterPage = await openApp(employees['maya.okafor']);
   const credentials = await sendAnonymousReport(reporterPage);
@@ -89,7 +87,7 @@ test('acceptance 8: an anonymous report has no reporterId, and its code and PIN 
   await expect(reporterPage.getByText('Thank you. Which nights?')).toBeVisible();
 });
 
-test('acceptance 9: five wrong PINs lock the code for 15 minutes', async ({ openApp }) => {
+test('acceptance check 9: PIN lockout', async ({ openApp }) => {
   const [caseCode] = (await createCompanyWithCase()).caseCodes;
   const page = await openApp(null);
   await pressButton(page, 'Follow up a report');

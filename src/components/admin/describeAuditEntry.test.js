@@ -19,7 +19,7 @@ it.each([
   [
     'company.leave_year_changed',
     { previousMonth: '1', month: '4' },
-    'Chloe moved the start of the leave year from January to April.',
+    'Chloe moved the start of the holiday year from January to April.',
   ],
   [
     'company.default_allowance_changed',

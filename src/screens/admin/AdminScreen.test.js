@@ -147,6 +147,6 @@ describe('Settings', () => {
   it('explains why the leave year is fixed', async () => {
     await renderTab('settings');
 
-    expect(await screen.findByText(/^The leave year is fixed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The holiday year is fixed/)).toBeOnTheScreen();
   });
 });
