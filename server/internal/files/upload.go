@@ -15,6 +15,7 @@ const (
 	maxImageEdge  = 1600
 	maxImageBytes = 999_999
 	maxLogoEdge   = 512
+	maxAvatarEdge = 512
 )
 
 type uploadPolicy struct {
@@ -31,6 +32,10 @@ var (
 		api.UploadPurposeReceipt:    {access.Rule{Roles: allRoles, Module: api.ModuleExpenses}, photoOutput},
 		api.UploadPurposeOnboarding: {access.Rule{Roles: allRoles, Module: api.ModuleOnboarding}, photoOutput},
 		api.UploadPurposeSickNote:   {access.Rule{Roles: allRoles, Module: api.ModuleSickness}, photoOutput},
+		api.UploadPurposeAvatar: {
+			access.Rule{Roles: allRoles},
+			images.Output{ContentType: images.ContentTypeJPEG, MaxEdge: maxAvatarEdge, MaxBytes: maxImageBytes},
+		},
 		api.UploadPurposeLogo: {
 			access.Rule{Roles: []api.Role{api.RoleHrAdmin}},
 			images.Output{ContentType: images.ContentTypePNG, MaxEdge: maxLogoEdge},

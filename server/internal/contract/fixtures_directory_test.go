@@ -1,0 +1,7 @@
+package contract
+
+func init() {
+	fixturesByPath["/directory/{id}"] = func(s *scenario) string {
+		return "/directory/" + s.caller.ID.String()
+	}
+}

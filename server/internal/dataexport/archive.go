@@ -1,0 +1,97 @@
+package dataexport
+
+import (
+	"archive/zip"
+	"context"
+	"embed"
+	"fmt"
+	"html/template"
+	"io"
+	"io/fs"
+	"strings"
+
+	"staffnook/server/internal/access"
+	"staffnook/server/internal/dates"
+)
+
+var (
+	// Each file NN_name.sql is one section of the page. Its query takes the company id as $1 and the employee
+	// id as $2, and its column names are keys in text.json. sqlc is not used because it cannot stream rows.
+	//
+	//go:embed sections/*.sql
+	sectionFiles embed.FS
+
+	//go:embed page.html
+	pageSource   string
+	pageTemplate = template.Must(template.New("page").Parse(pageSource))
+)
+
+// writeArchive writes the page and then its attachments, holding one row or one copy buffer at a time.
+func (h *Handler) writeArchive(ctx context.Context, principal *access.Principal, destination io.Writer) error {
+	archive := zip.NewWriter(destination)
+	page, err := archive.CreateHeader(&zip.FileHeader{Name: "my-data.html", Method: zip.Deflate, Modified: h.now()})
+	if err != nil {
+		return err
+	}
+	formatter := &recordFormatter{text: textByLocale[principal.Locale], location: principal.Location}
+	if err := h.writePage(ctx, principal, formatter, page); err != nil {
+		return err
+	}
+	for _, attachment := range formatter.attachments {
+		// PDFs and JPEGs are already compressed, but some unzip tools reject a streamed entry that is only stored.
+		entry, err := archive.CreateHeader(&zip.FileHeader{Name: attachment.Path, Method: zip.Deflate, Modified: h.now()})
+		if err != nil {
+			return err
+		}
+		if err := h.store.Copy(ctx, principal.CompanyID, attachment.fileID, 0, entry); err != nil {
+			return err
+		}
+	}
+	return archive.Close()
+}
+
+func (h *Handler) writePage(ctx context.Context, principal *access.Principal, formatter *recordFormatter, page io.Writer) error {
+	header := map[string]any{"Locale": principal.Locale, "Text": formatter.text.Page, "Date": dates.Format(principal.Today)}
+	if err := pageTemplate.ExecuteTemplate(page, "header", header); err != nil {
+		return err
+	}
+	sections, err := fs.ReadDir(sectionFiles, "sections")
+	if err != nil {
+		return err
+	}
+	for _, section := range sections {
+		if err := h.writeSection(ctx, principal, formatter, page, section.Name()); err != nil {
+			return fmt.Errorf("write section %s: %w", section.Name(), err)
+		}
+	}
+	return nil
+}
+
+func (h *Handler) writeSection(ctx context.Context, principal *access.Principal, formatter *recordFormatter, page io.Writer, fileName string) error {
+	query, err := sectionFiles.ReadFile("sections/" + fileName)
+	if err != nil {
+		return err
+	}
+	_, name, _ := strings.Cut(strings.TrimSuffix(fileName, ".sql"), "_")
+	if err := pageTemplate.ExecuteTemplate(page, "heading", formatter.text.Sections[name]); err != nil {
+		return err
+	}
+	rows, err := h.pool.Query(ctx, string(query), principal.CompanyID, principal.EmployeeID)
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for rows.Next() {
+		record, err := formatter.formatRecord(name, rows)
+		if err != nil {
+			return err
+		}
+		if err := pageTemplate.ExecuteTemplate(page, "record", record); err != nil {
+			return err
+		}
+	}
+	if rows.Err() == nil && rows.CommandTag().RowsAffected() == 0 {
+		return pageTemplate.ExecuteTemplate(page, "empty", formatter.text.Page["empty"])
+	}
+	return rows.Err()
+}
