@@ -1001,6 +1001,105 @@ components:
           type: boolean
         hasInvites:
           type: boolean
+    PhoneNumber:
+      type: string
+      description: 3 to 20 digits, with an optional leading plus and common separators.
+      maxLength: 40
+      pattern: ^\(?\+?[ ()./-]*([0-9][ ()./-]*){3,20}$
+      example: +44 20 7946 0123
+    Colleague:
+      type: object
+      required:
+        - id
+        - fullName
+        - email
+        - isAway
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        jobTitle:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        photoUrl:
+          type: string
+          description: A link that needs no token and is valid for at least an hour.
+        isAway:
+          type: boolean
+          description: Absent today, for any reason.
+    ColleagueList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Colleague"
+        nextCursor:
+          type: string
+    ColleagueDetail:
+      type: object
+      required:
+        - colleague
+        - reports
+        - hasMoreReports
+      properties:
+        colleague:
+          $ref: "#/components/schemas/Colleague"
+        manager:
+          $ref: "#/components/schemas/Colleague"
+        reports:
+          type: array
+          description: The first 100 by name.
+          items:
+            $ref: "#/components/schemas/Colleague"
+        hasMoreReports:
+          type: boolean
+    EmergencyContact:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - phone
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        relationship:
+          type: string
+          maxLength: 100
+          x-go-type-skip-optional-pointer: true
+        phone:
+          $ref: "#/components/schemas/PhoneNumber"
+    EmployeeContact:
+      type: object
+      properties:
+        phone:
+          type: string
+        photoUrl:
+          type: string
+        emergencyContact:
+          $ref: "#/components/schemas/EmergencyContact"
+    PhoneInput:
+      type: object
+      additionalProperties: false
+      properties:
+        phone:
+          $ref: "#/components/schemas/PhoneNumber"
+    PhotoInput:
+      type: object
+      additionalProperties: false
+      properties:
+        photoId:
+          type: string
+          format: uuid
     PdfFile:
       type: object
       description: A PDF from the upload page.
@@ -1591,7 +1690,7 @@ components:
       enum:
         - receipt
         - onboarding
-        - sick_note
+        - avatar
         - logo
     Upload:
       type: object
@@ -5146,6 +5245,175 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/AuditEntryList"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/data-export:
+    post:
+      operationId: exportMyData
+      summary: Returns a link to a ZIP of what is held about the caller.
+      description: It never contains whistle-blower cases or anonymous survey answers. The error is 429 `too_many_attempts`, after 5 exports in an hour.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-timeout-seconds: 120
+      responses:
+        "200":
+          description: The link.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FileLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /directory:
+    get:
+      operationId: listColleagues
+      summary: Lists the company's current employees by name.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: directory
+      parameters:
+        - name: search
+          in: query
+          description: Starts of words in the name or job title.
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ColleagueList"
+        default:
+          $ref: "#/components/responses/Error"
+  /directory/{id}:
+    get:
+      operationId: getColleague
+      summary: Returns a listed employee with their manager and reports.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      x-module: directory
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The colleague.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ColleagueDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/contact:
+    get:
+      operationId: getMyContact
+      summary: Returns the caller's phone, photo and emergency contact.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      responses:
+        "200":
+          description: The details.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeContact"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/phone:
+    put:
+      operationId: setMyPhone
+      summary: Sets the caller's phone number, or removes it if omitted.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PhoneInput"
+      responses:
+        "204":
+          description: The change is saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/photo:
+    put:
+      operationId: setMyPhoto
+      summary: Sets the caller's photo to an `avatar` upload, or removes it if omitted.
+      description: The error is 422 `file_unavailable`.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PhotoInput"
+      responses:
+        "204":
+          description: The change is saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/emergency-contact:
+    put:
+      operationId: setMyEmergencyContact
+      summary: Sets the caller's emergency contact.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmergencyContact"
+      responses:
+        "204":
+          description: The change is saved.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteMyEmergencyContact
+      summary: Removes the caller's emergency contact.
+      x-roles:
+        - employee
+        - manager
+        - hr_admin
+      responses:
+        "204":
+          description: The change is saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}/contact:
+    get:
+      operationId: getEmployeeContact
+      summary: Returns an employee's phone, photo and emergency contact.
+      x-roles:
+        - hr_admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The details.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeContact"
         default:
           $ref: "#/components/responses/Error"
   /documents:

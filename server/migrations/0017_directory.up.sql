@@ -31,11 +31,3 @@ SELECT e.id, e.company_id, e.full_name, e.job_title, e.email, e.status, e.start_
        c.phone, c.photo_id
 FROM employees e
 LEFT JOIN employee_contacts c ON c.employee_id = e.id;
-
-CREATE FUNCTION is_colleague_away(colleague uuid, today date) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
-BEGIN
-    RETURN EXISTS (SELECT FROM leave_requests r
-                   WHERE r.employee_id = colleague AND r.status = 'approved'
-                     AND r.end_date >= today AND r.start_date <= today);
-END
-$$;

@@ -34,7 +34,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    UploadPurpose: { type: string, enum: [receipt, onboarding, sick_note, avatar, logo] }
+    UploadPurpose: { type: string, enum: [receipt, onboarding, avatar, logo] }
     Upload:
       type: object
       required: [id, width, height, sizeBytes]

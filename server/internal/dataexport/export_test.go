@@ -144,3 +144,18 @@ func TestExportMyData_Returns429AfterFiveExports(t *testing.T) {
 
 	team.Post(team.Employee, exportPath, nil).RequireError(http.StatusTooManyRequests, "too_many_attempts")
 }
+
+func TestExportMyData_IncludesNotifications(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	team.CreateApprovedLeave(team.Employee, apitest.Leave{})
+
+	require.Contains(t, exportPage(t, team, team.Employee), "<dt>Subject</dt><dd>Holiday approved</dd>")
+}
+
+func TestExportMyData_IncludesSickness(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	team.Exec(`INSERT INTO absences (company_id, employee_id, type, start_date, status)
+		VALUES ($1, $2, 'sickness', '2027-03-01', 'approved')`, team.Company.ID, team.Employee.ID)
+
+	require.Contains(t, exportPage(t, team, team.Employee), "<dd>Sickness</dd><dt>Start</dt><dd>2027-03-01</dd>")
+}

@@ -19,7 +19,7 @@ import (
 )
 
 // The values of these columns are codes, which text.json translates.
-var codeColumns = []string{"status", "role", "category", "type", "language", "working_days"}
+var codeColumns = []string{"status", "role", "category", "type", "kind", "language", "working_days"}
 
 // record is one row of a section, ready for the page.
 type record struct {

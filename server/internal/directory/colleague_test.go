@@ -106,3 +106,23 @@ func TestGetColleague_IsNotAwayOnPendingLeave(t *testing.T) {
 
 	require.False(t, getColleague(team, team.Employee).Colleague.IsAway)
 }
+
+func TestGetColleague_ShowsSicknessOnlyAsAway(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	team.Exec(`INSERT INTO absences (company_id, employee_id, type, start_date, status)
+		VALUES ($1, $2, 'sickness', $3, 'approved')`, team.Company.ID, team.Employee.ID, today)
+
+	body := string(team.Get(team.Colleague, "/directory/"+team.Employee.ID.String()).Body)
+
+	require.Contains(t, body, `"isAway":true`)
+	require.NotContains(t, body, "sick")
+}
+
+func TestMarkEmployeeLeft_PublishesDirectoryChange(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	subscription := team.Subscribe(team.Colleague)
+
+	team.Post(team.Admin, "/employees/"+team.Employee.ID.String()+"/departure", map[string]string{"endDate": today}).RequireStatus(http.StatusOK)
+
+	require.Contains(t, subscription.ReadTopics(), "directory")
+}

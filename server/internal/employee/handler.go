@@ -101,6 +101,7 @@ func (h *Handler) changeEmployee(ctx context.Context, employeeID uuid.UUID, appl
 func (h *Handler) publishChange(ctx context.Context, affectedIDs ...*uuid.UUID) {
 	companyID := access.GetPrincipal(ctx).CompanyID
 	h.publisher.Publish(ctx, companyID, events.Audience{HRAdmins: true}, Topic, leave.Topic, events.TopicApprovals)
+	h.publisher.PublishDirectoryChange(ctx, companyID)
 
 	var employeeIDs []uuid.UUID
 	for _, id := range affectedIDs {

@@ -78,7 +78,7 @@ func TestAttach_RefusesFileOfColleague(t *testing.T) {
 func TestAttach_RefusesFileOfAnotherPurpose(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	fileID := f.server.UploadImage(f.employee, api.UploadPurposeSickNote)
+	fileID := f.server.UploadImage(f.employee, api.UploadPurposeOnboarding)
 
 	assert.ErrorContains(t, f.replaceReceipt(nil, &fileID), "file_unavailable")
 }

@@ -31,7 +31,6 @@ var (
 	policyByPurpose = map[api.UploadPurpose]uploadPolicy{
 		api.UploadPurposeReceipt:    {access.Rule{Roles: allRoles, Module: api.ModuleExpenses}, photoOutput},
 		api.UploadPurposeOnboarding: {access.Rule{Roles: allRoles, Module: api.ModuleOnboarding}, photoOutput},
-		api.UploadPurposeSickNote:   {access.Rule{Roles: allRoles, Module: api.ModuleSickness}, photoOutput},
 		api.UploadPurposeAvatar: {
 			access.Rule{Roles: allRoles},
 			images.Output{ContentType: images.ContentTypeJPEG, MaxEdge: maxAvatarEdge, MaxBytes: maxImageBytes},

@@ -1,5 +1,6 @@
 -- name: ListColleagues :many
-SELECT sqlc.embed(c), is_colleague_away(c.id, @today::date)::boolean AS is_away
+SELECT sqlc.embed(c),
+       (SELECT is_away_today(e, @modules::text[], @today::date) FROM employees e WHERE e.id = c.id)::boolean AS is_away
 FROM colleagues c
 WHERE c.company_id = @company_id AND is_in_directory(c.status, c.start_date, @today::date)
   AND (c.full_name COLLATE "und-x-icu", c.id) > (@cursor_name::text, @cursor_id::uuid)
@@ -13,7 +14,8 @@ WITH matches AS MATERIALIZED (
     WHERE e.company_id = @company_id
       AND search_words(e.full_name || ' ' || coalesce(e.job_title, '')) @@ search_query(@search::text)
 )
-SELECT sqlc.embed(c), is_colleague_away(c.id, @today::date)::boolean AS is_away
+SELECT sqlc.embed(c),
+       (SELECT is_away_today(e, @modules::text[], @today::date) FROM employees e WHERE e.id = c.id)::boolean AS is_away
 FROM colleagues c
 WHERE c.id = ANY (ARRAY(
     SELECT m.id FROM matches m
@@ -25,7 +27,8 @@ ORDER BY c.full_name COLLATE "und-x-icu", c.id;
 
 -- name: ListColleagueRelations :many
 -- The employee, their manager and their first reports.
-SELECT sqlc.embed(c), is_colleague_away(c.id, @today::date)::boolean AS is_away
+SELECT sqlc.embed(c),
+       (SELECT is_away_today(e, @modules::text[], @today::date) FROM employees e WHERE e.id = c.id)::boolean AS is_away
 FROM colleagues c
 WHERE c.id = ANY (ARRAY(
     SELECT unnest(ARRAY[e.id, e.manager_id]) FROM employees e WHERE e.id = @id::uuid
