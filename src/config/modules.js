@@ -55,6 +55,13 @@ export const MODULES = [
     requires: ['whistle'],
   },
   {
+    key: 'directory',
+    icon: 'account-group-outline',
+    route: 'Directory',
+    roles: ALL_ROLES,
+    requires: ['directory'],
+  },
+  {
     key: 'documents',
     icon: 'folder-outline',
     route: 'Documents',

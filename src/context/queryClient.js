@@ -2,13 +2,19 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 export const HOME_TOPIC = 'home';
+export const DIRECTORY_TOPIC = 'directory';
 const STALE_TIME_MS = 30_000;
 
 /** Refetches the queries of `topics`, and Home, which summarises every module. */
-export const invalidateTopics = (queryClient, topics) =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [topic] }) => topic === HOME_TOPIC || topics.includes(topic),
+export const invalidateTopics = (queryClient, topics) => {
+  // Directory events reach the whole company, and Home shows nothing of the directory.
+  const isDirectoryOnly = topics.length === 1 && topics[0] === DIRECTORY_TOPIC;
+  const staleTopics = isDirectoryOnly ? topics : [HOME_TOPIC, ...topics];
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey: [topic], meta }) =>
+      staleTopics.includes(topic) || staleTopics.includes(meta?.extraTopic),
   });
+};
 
 /**
  * @param {(error: Error) => void} onError Receives every failed query and mutation.

@@ -19,11 +19,14 @@ import {
 } from '../services/directory.service';
 import { uploadImage } from '../services/upload.service';
 import { useDebouncedValue } from './useDebouncedValue';
+import { LEAVE_TOPIC } from './useLeave';
 import { useListedDetailQuery } from './useListedDetailQuery';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
 const CONTACT_TOPIC = 'contact';
 const LIST_KEY = [DIRECTORY_TOPIC, 'list'];
+// Leave events reach only an employee's team and HR, so others learn of "Away" by polling.
+const AWAY_POLL_INTERVAL_MS = 60_000;
 
 /** `typedSearch` is the text as it is typed. Offline, it filters the colleagues that are stored. */
 export const useColleagues = typedSearch => {
@@ -35,7 +38,8 @@ export const useColleagues = typedSearch => {
     queryKey: [...LIST_KEY, search],
     fetchPage: cursor => listColleagues(api, { search, cursor }),
     placeholderData: keepPreviousData,
-    meta: { persist: !search },
+    refetchInterval: AWAY_POLL_INTERVAL_MS,
+    meta: { persist: !search, extraTopic: LEAVE_TOPIC },
   });
   return isOnline ? query : { ...query, items: filterColleagues(query.items, typedSearch) };
 };
@@ -48,7 +52,8 @@ export const useColleague = id => {
     listKey: LIST_KEY,
     id,
     toDetail: colleague => ({ colleague, reports: [] }),
-    meta: { persist: true },
+    refetchInterval: AWAY_POLL_INTERVAL_MS,
+    meta: { persist: true, extraTopic: LEAVE_TOPIC },
   });
 };
 

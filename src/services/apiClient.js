@@ -8,7 +8,8 @@ import { refreshTokens } from './auth.service';
  */
 export const createPublicApiClient = ({ sendRequest, sendUpload, resolveUrl }) => ({
   get: (path, { params } = {}) => sendRequest({ method: 'GET', path, params }),
-  post: (path, body, { params } = {}) => sendRequest({ method: 'POST', path, body, params }),
+  post: (path, body, { params, timeoutMs } = {}) =>
+    sendRequest({ method: 'POST', path, body, params, timeoutMs }),
   put: (path, body, { params } = {}) => sendRequest({ method: 'PUT', path, body, params }),
   patch: (path, body) => sendRequest({ method: 'PATCH', path, body }),
   delete: (path, { params } = {}) => sendRequest({ method: 'DELETE', path, params }),

@@ -44,10 +44,10 @@ export const createTransport = ({ apiUrl, uploads, isOnline }) => {
     }
   };
 
-  const sendRequest = async ({ method, path, body, params, headers }) => {
+  const sendRequest = async ({ method, path, body, params, headers, timeoutMs }) => {
     assertOnline();
     const response = await http
-      .request({ method, url: path, data: body, params, headers })
+      .request({ method, url: path, data: body, params, headers, timeout: timeoutMs })
       .catch(error => {
         throw new ApiError({ kind: error.code === 'ETIMEDOUT' ? 'timeout' : 'network' });
       });

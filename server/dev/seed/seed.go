@@ -22,6 +22,7 @@ var sections = []section{
 	newSection("holidayCalendars", (*seeder).insertHolidayCalendars),
 	newSection("publicHolidays", (*seeder).insertPublicHolidays),
 	newSection("employees", (*seeder).insertEmployees),
+	newSection("contacts", (*seeder).insertContacts),
 	newSection("logoUploader", (*seeder).insertLogo),
 	newSection("hasSetupChecklist", (*seeder).setSetupChecklist),
 	newSection("auditEntries", (*seeder).insertAuditEntries),

@@ -39,6 +39,15 @@ func (p *Principal) HasModule(module api.Module) bool {
 	return slices.Contains(p.Modules, module)
 }
 
+// ListModuleNames returns Modules as strings, for a query's text[] parameter.
+func (p *Principal) ListModuleNames() []string {
+	names := make([]string, len(p.Modules))
+	for index, module := range p.Modules {
+		names[index] = string(module)
+	}
+	return names
+}
+
 type principalKey struct{}
 
 // WithPrincipal returns a context that carries principal.

@@ -9,6 +9,8 @@ import (
 	"staffnook/server/internal/approval"
 	"staffnook/server/internal/auth"
 	"staffnook/server/internal/company"
+	"staffnook/server/internal/dataexport"
+	"staffnook/server/internal/directory"
 	"staffnook/server/internal/document"
 	"staffnook/server/internal/employee"
 	"staffnook/server/internal/expense"
@@ -34,6 +36,8 @@ type (
 	onboardingHandler   = onboarding.Handler
 	documentHandler     = document.Handler
 	notificationHandler = notification.Handler
+	directoryHandler    = directory.Handler
+	dataExportHandler   = dataexport.Handler
 	authHandler         = auth.Handler
 	profileHandler      = profile.Handler
 	employeeHandler     = employee.Handler
@@ -62,6 +66,8 @@ type handlers struct {
 	*authHandler
 	*notificationHandler
 	*profileHandler
+	*directoryHandler
+	*dataExportHandler
 	*employeeHandler
 	*companyHandler
 	*setupHandler
@@ -100,6 +106,8 @@ func registerFeatures(router *router, deps *dependencies) {
 		authHandler:         auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
 		profileHandler:      profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
 		employeeHandler:     employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employeeHooks),
+		directoryHandler:    directory.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
+		dataExportHandler:   dataexport.NewHandler(deps.pool, deps.files, deps.limiter, deps.now),
 		setupHandler:        newSetupHandler(deps),
 		companyHandler:      company.NewHandler(deps.pool, deps.files, deps.publisher),
 		healthHandler:       health.NewHandler(deps.listHealthChecks(), deps.isDraining.Load),

@@ -47,10 +47,7 @@ func (h *Handler) ListApprovals(ctx context.Context, request api.ListApprovalsRe
 }
 
 func (h *Handler) countPending(ctx context.Context, principal *access.Principal, isCompanyScope bool) (api.ApprovalCounts, error) {
-	modules := make([]string, len(principal.Modules))
-	for index, module := range principal.Modules {
-		modules[index] = string(module)
-	}
+	modules := principal.ListModuleNames()
 
 	var encoded []byte
 	var err error

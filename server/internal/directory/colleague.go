@@ -50,7 +50,7 @@ func (h *Handler) ListColleagues(ctx context.Context, request api.ListColleagues
 func (h *Handler) GetColleague(ctx context.Context, request api.GetColleagueRequestObject) (api.GetColleagueResponseObject, error) {
 	principal := access.GetPrincipal(ctx)
 	rows, err := h.queries.ListColleagueRelations(ctx, db.ListColleagueRelationsParams{
-		CompanyID: principal.CompanyID, ID: request.ID, Today: principal.Today, Modules: listModuleNames(principal), ReportLimit: maxReportCount + 1,
+		CompanyID: principal.CompanyID, ID: request.ID, Today: principal.Today, Modules: principal.ListModuleNames(), ReportLimit: maxReportCount + 1,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list relations of colleague: %w", err)
@@ -85,12 +85,12 @@ func (h *Handler) queryColleagues(ctx context.Context, search *string, key listK
 	principal := access.GetPrincipal(ctx)
 	if search == nil {
 		return h.queries.ListColleagues(ctx, db.ListColleaguesParams{
-			CompanyID: principal.CompanyID, Today: principal.Today, Modules: listModuleNames(principal),
+			CompanyID: principal.CompanyID, Today: principal.Today, Modules: principal.ListModuleNames(),
 			CursorName: key.FullName, CursorID: key.ID, RowLimit: cursor.QueryLimit,
 		})
 	}
 	matches, err := h.queries.SearchColleagues(ctx, db.SearchColleaguesParams{
-		CompanyID: principal.CompanyID, Today: principal.Today, Modules: listModuleNames(principal), Search: *search,
+		CompanyID: principal.CompanyID, Today: principal.Today, Modules: principal.ListModuleNames(), Search: *search,
 		CursorName: key.FullName, CursorID: key.ID, RowLimit: cursor.QueryLimit,
 	})
 	rows := make([]db.ListColleaguesRow, len(matches))
@@ -106,12 +106,4 @@ func (h *Handler) toAPIColleague(ctx context.Context, row db.Colleague, isAway b
 		ID: row.ID, FullName: row.FullName, JobTitle: row.JobTitle, Email: row.Email,
 		Phone: row.Phone, PhotoURL: photoURL, IsAway: isAway,
 	}, err
-}
-
-func listModuleNames(principal *access.Principal) []string {
-	names := make([]string, len(principal.Modules))
-	for index, module := range principal.Modules {
-		names[index] = string(module)
-	}
-	return names
 }

@@ -167,6 +167,7 @@ func recountLeave(ctx context.Context, queries *db.Queries, rescheduled []result
 func (h *Handler) publishImport(ctx context.Context, grouped results) {
 	companyID := access.GetPrincipal(ctx).CompanyID
 	h.publisher.Publish(ctx, companyID, events.Audience{HRAdmins: true}, eventTopic, employee.Topic)
+	h.publisher.PublishDirectoryChange(ctx, companyID)
 	if len(grouped[api.StaffImportOutcomeChanged]) > 0 {
 		leave.PublishCompanyChange(ctx, h.publisher, companyID)
 	}

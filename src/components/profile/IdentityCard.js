@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText, Card, PersonAvatar } from '../ui';
 
-export const IdentityCard = ({ employee }) => (
+export const IdentityCard = ({ employee, photoUrl = employee.photoUrl, children }) => (
   <Card contentStyle={styles.content}>
-    <PersonAvatar person={employee} size={72} />
+    <PersonAvatar person={{ ...employee, photoUrl }} size={72} />
     <AppText role="heading" variant="display" align="center" style={styles.name}>
       {employee.fullName}
     </AppText>
@@ -15,6 +15,7 @@ export const IdentityCard = ({ employee }) => (
         {employee.jobTitle}
       </AppText>
     )}
+    {children}
   </Card>
 );
 

@@ -4,6 +4,7 @@ export { default as announcements } from './announcements.json';
 export { default as approvals } from './approvals.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
+export { default as directory } from './directory.json';
 export { default as documents } from './documents.json';
 export { default as expenses } from './expenses.json';
 export { default as home } from './home.json';

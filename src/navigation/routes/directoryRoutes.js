@@ -8,8 +8,18 @@ import { MyPhotoScreen } from '../../screens/employee/profile/MyPhotoScreen';
 const FORM_OPTIONS = { presentation: 'fullScreenModal' };
 
 export const directoryRoutes = [
-  { name: 'Directory', getComponent: () => DirectoryScreen, path: 'directory', module: 'directory' },
-  { name: 'Colleague', getComponent: () => ColleagueScreen, path: 'directory/:id', module: 'directory' },
+  {
+    name: 'Directory',
+    getComponent: () => DirectoryScreen,
+    path: 'directory',
+    module: 'directory',
+  },
+  {
+    name: 'Colleague',
+    getComponent: () => ColleagueScreen,
+    path: 'directory/:id',
+    module: 'directory',
+  },
   { name: 'MyPhoto', getComponent: () => MyPhotoScreen, options: FORM_OPTIONS },
   { name: 'MyPhone', getComponent: () => MyPhoneScreen, options: FORM_OPTIONS },
   { name: 'EmergencyContact', getComponent: () => EmergencyContactScreen, options: FORM_OPTIONS },

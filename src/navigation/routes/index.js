@@ -7,6 +7,7 @@ import { allowanceRoutes } from './allowanceRoutes';
 import { announcementRoutes } from './announcementRoutes';
 import { approvalsRoutes } from './approvalsRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
+import { directoryRoutes } from './directoryRoutes';
 import { documentRoutes } from './documentRoutes';
 import { expensesRoutes } from './expensesRoutes';
 import { homeRoutes } from './homeRoutes';
@@ -29,6 +30,7 @@ export const signedInRoutes = [
   ...expensesRoutes,
   ...whistleRoutes,
   ...onboardingRoutes,
+  ...directoryRoutes,
   ...documentRoutes,
   ...surveyRoutes,
   ...announcementRoutes,

@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../../components/common';
+import { EmployeeContactSection } from '../../../components/directory/EmployeeContactSection';
 import { EmployeeActions } from '../../../components/people/EmployeeActions';
 import { EmployeeOverview } from '../../../components/people/EmployeeOverview';
 import { IdentityCard } from '../../../components/profile/IdentityCard';
@@ -12,6 +13,7 @@ import {
   PageScrollView,
   displayToast,
 } from '../../../components/ui';
+import { useEmployeeContact } from '../../../hooks/useDirectory';
 import { useEmployee, useResendInvite } from '../../../hooks/useEmployees';
 import { formatDate, translateError } from '../../../i18n';
 
@@ -54,6 +56,7 @@ export const EmployeeScreen = ({ navigation, route }) => {
   const { t } = useTranslation('people');
   const { id } = route.params;
   const query = useEmployee(id);
+  const contactQuery = useEmployeeContact(id);
   const status = query.data?.employee.status;
   const editAction = {
     icon: 'pencil-outline',
@@ -71,9 +74,10 @@ export const EmployeeScreen = ({ navigation, route }) => {
       <QueryContent query={query}>
         {detail => (
           <PageScrollView onRefresh={query.refetch}>
-            <IdentityCard employee={detail.employee} />
+            <IdentityCard employee={detail.employee} photoUrl={contactQuery.data?.photoUrl} />
             <StatusMessage detail={detail} />
             <EmployeeOverview detail={detail} />
+            {status !== 'invited' && <EmployeeContactSection query={contactQuery} />}
             <EmployeeActions employee={detail.employee} hasOpenInvite={detail.hasOpenInvite} />
           </PageScrollView>
         )}

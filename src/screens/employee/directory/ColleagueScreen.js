@@ -6,7 +6,13 @@ import { QueryContent } from '../../../components/common';
 import { ColleagueRow } from '../../../components/directory/ColleagueRow';
 import { ContactLinkRow } from '../../../components/directory/ContactLinkRow';
 import { IdentityCard } from '../../../components/profile/IdentityCard';
-import { GroupedList, ListSection, ListSkeleton, PageLayout, TagLabel } from '../../../components/ui';
+import {
+  GroupedList,
+  ListSection,
+  ListSkeleton,
+  PageLayout,
+  TagLabel,
+} from '../../../components/ui';
 import { useColleague } from '../../../hooks/useDirectory';
 import { spacing } from '../../../theme';
 

@@ -2,6 +2,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../../components/common';
+import { MyContactSection } from '../../../components/directory/MyContactSection';
+import { MyDataRow } from '../../../components/directory/MyDataRow';
 import { IdentityCard } from '../../../components/profile/IdentityCard';
 import { LanguageRow } from '../../../components/profile/LanguageRow';
 import { SignOutButton } from '../../../components/profile/SignOutButton';
@@ -13,11 +15,14 @@ import {
   PageLayout,
   PageScrollView,
 } from '../../../components/ui';
+import { useMyContact } from '../../../hooks/useDirectory';
 import { useHomeScreenQuery } from '../../../hooks/useHome';
 
 export const EmployeeProfileScreen = ({ navigation }) => {
   const { t } = useTranslation('profile');
+  const contactQuery = useMyContact();
   const query = useHomeScreenQuery();
+  const refreshProfile = () => Promise.all([query.refetch(), contactQuery.refetch()]);
   return (
     <PageLayout title={t('title')} scroll={false}>
       <QueryContent
@@ -26,9 +31,10 @@ export const EmployeeProfileScreen = ({ navigation }) => {
         errorTitle={t('errorTitle')}
       >
         {({ employee, company }) => (
-          <PageScrollView onRefresh={query.refetch}>
-            <IdentityCard employee={employee} />
+          <PageScrollView onRefresh={refreshProfile}>
+            <IdentityCard employee={employee} photoUrl={contactQuery.data?.photoUrl} />
             <WorkSection employee={employee} company={company} />
+            <MyContactSection contact={contactQuery.data} />
             <ListSection title={t('account.title')} dividerInset="icon">
               <LanguageRow locale={employee.locale} />
               <ListItem
@@ -42,6 +48,7 @@ export const EmployeeProfileScreen = ({ navigation }) => {
                 title={t('account.password')}
                 onPress={() => navigation.navigate('ChangePassword')}
               />
+              <MyDataRow />
             </ListSection>
             <SignOutButton />
           </PageScrollView>

@@ -7,7 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { MyContactLoader } from '../../../components/directory/MyContactLoader';
 import { PhotoSources } from '../../../components/photo';
 import { AccountFormPage } from '../../../components/profile/AccountFormPage';
-import { AppButton, AppText, Card, PersonAvatar, RowDivider, displayToast } from '../../../components/ui';
+import {
+  AppButton,
+  AppText,
+  Card,
+  PersonAvatar,
+  RowDivider,
+  displayToast,
+} from '../../../components/ui';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useSetMyPhoto } from '../../../hooks/useDirectory';
 import { useHome } from '../../../hooks/useHome';
@@ -55,7 +62,7 @@ const PhotoForm = ({ title, contact: { photoUrl } }) => {
             {t('photo.hint')}
           </AppText>
         </View>
-        <RowDivider />
+        <RowDivider inset="none" />
         <PhotoSources maxEdge={MAX_EDGE} onPick={picked => form.setFieldValue('photo', picked)} />
       </Card>
       {photo && (
