@@ -2,17 +2,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useIsOnline } from '../context/deviceState';
 import { useApi } from '../context/SessionContext';
 import {
   createAnnouncement,
   deleteAnnouncement,
   getAnnouncement,
   listAnnouncements,
-  markAnnouncementRead,
   updateAnnouncement,
 } from '../services/announcement.service';
 import { useListedDetailQuery } from './useListedDetailQuery';
+import { useOutbox } from './useOutbox';
 import { usePagedQuery } from './useScreenQuery';
 
 const TOPIC = 'announcements';
@@ -28,10 +27,10 @@ export const useAnnouncements = () => {
   });
 };
 
-/** Loads an announcement, and marks it as read once it is shown and the phone is online. */
+/** Loads an announcement, and marks it as read through the outbox once it is shown. */
 export const useOpenedAnnouncement = id => {
   const api = useApi();
-  const isOnline = useIsOnline();
+  const { getItems, submitItem } = useOutbox();
   const query = useListedDetailQuery({
     queryKey: [TOPIC, 'detail', id],
     queryFn: () => getAnnouncement(api, id),
@@ -40,16 +39,17 @@ export const useOpenedAnnouncement = id => {
     toDetail: announcement => announcement,
   });
   const { mutate: markRead } = useMutation({
-    mutationFn: readId => markAnnouncementRead(api, readId),
-    meta: MUTATION_META,
+    mutationFn: announcementId =>
+      submitItem({ kind: 'announcementRead', payload: { announcementId } }),
   });
 
   const isUnread = query.data?.isUnread;
   useEffect(() => {
-    if (isUnread && isOnline) {
+    const isQueued = getItems().some(item => item.payload.announcementId === id);
+    if (isUnread && !isQueued) {
       markRead(id);
     }
-  }, [id, isUnread, isOnline, markRead]);
+  }, [id, isUnread, getItems, markRead]);
 
   return query;
 };

@@ -2,15 +2,19 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useSession } from '../context/SessionContext';
+import { isUserInput } from '../outbox/kinds';
 
 /** Returns `{ submitItem({ kind, payload, photoUri, editedItem }), discardItem(id) }`. */
 export const useOutbox = () => useSession().outbox;
 
-/** Returns the items of `kind`, or all items, oldest first. */
+/** Returns the items of `kind`, or all that the user entered, oldest first. */
 export const useOutboxItems = kind => {
   const { subscribe, getItems } = useOutbox();
   const items = useSyncExternalStore(subscribe, getItems);
-  return useMemo(() => items.filter(item => !kind || item.kind === kind), [items, kind]);
+  return useMemo(
+    () => items.filter(item => (kind ? item.kind === kind : isUserInput(item))),
+    [items, kind],
+  );
 };
 
 /** Returns the fraction of the item's photo that is uploaded, or undefined between attempts. */

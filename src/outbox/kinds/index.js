@@ -3,6 +3,7 @@
 // `send(api, { payload, clientId, revision, isEditedAfterAttempt, photoUri, onProgress })`, which must
 // be safe to repeat. If `isEditedAfterAttempt`, the server may answer with an earlier version: `send`
 // then applies the edit or throws `already_sent`.
+import { announcementReadKind } from './announcementRead';
 import { expenseKind } from './expense';
 import { leaveKind } from './leave';
 import { surveyKind } from './survey';
@@ -11,4 +12,8 @@ export const outboxKinds = {
   leave: leaveKind,
   survey: surveyKind,
   expense: expenseKind,
+  announcementRead: announcementReadKind,
 };
+
+/** An item whose kind has no `editRoute` holds nothing that the user entered, and is never shown. */
+export const isUserInput = item => Boolean(outboxKinds[item.kind].editRoute);

@@ -79,6 +79,41 @@ describe('reading', () => {
   });
 });
 
+describe('an announcement read offline', () => {
+  const setOnline = async (platform, isOnline) => {
+    act(() => platform.controls.setOnline(isOnline));
+    await flushUpdates();
+  };
+
+  const readOffline = async routes => {
+    const app = await openList(routes);
+    await setOnline(app.platform, false);
+    await pressButton(/Car park closed/);
+    await pressButton('Back');
+    return app;
+  };
+
+  it('is marked as read after reconnecting', async () => {
+    const { platform, server } = await readOffline();
+
+    await setOnline(platform, true);
+
+    expect(server.getRequests(READ_ROUTE)).toHaveLength(1);
+  });
+
+  it('leaves nothing queued if it has been deleted', async () => {
+    const { platform } = await readOffline({
+      [READ_ROUTE]: respondWith(404, { code: 'not_found' }),
+    });
+
+    await setOnline(platform, true);
+
+    expect(await platform.storage.getAllKeys()).not.toContainEqual(
+      expect.stringMatching(/^outbox:/),
+    );
+  });
+});
+
 describe('managing', () => {
   it('posts the trimmed text', async () => {
     const { server } = await openTab({ 'POST /announcements': ANNOUNCEMENT });
