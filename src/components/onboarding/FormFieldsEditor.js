@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { fieldSchema, MAX_FIELD_COUNT, toFieldValues } from '../../rules/onboardingForms';
 import { FIELD_TYPES } from '../../rules/onboardingTasks';
-import { ReorderableList } from '../common';
+import { DiscardChangesSheet, ReorderableList } from '../common';
 import {
   ConfirmSheet,
   FormSwitchRow,
@@ -31,6 +31,7 @@ const FieldSheet = ({ field, onSave, onDismiss }) => {
     schema: fieldSchema,
     onSubmit: onSave,
   });
+  const [isDiscarding, setIsDiscarding] = useState(false);
   return (
     <ConfirmSheet
       visible
@@ -38,7 +39,7 @@ const FieldSheet = ({ field, onSave, onDismiss }) => {
       cancelLabel={t('common:actions.cancel')}
       confirmLabel={t('fieldEditor.save')}
       onConfirm={form.submitForm}
-      onDismiss={onDismiss}
+      onDismiss={form.dirty ? () => setIsDiscarding(true) : onDismiss}
     >
       <FormikProvider value={form}>
         <FormTextInput name="label" label={t('fieldEditor.label')} />
@@ -60,6 +61,11 @@ const FieldSheet = ({ field, onSave, onDismiss }) => {
           <FormSwitchRow name="isRequired" label={t('fieldEditor.required')} />
         </ListSection>
       </FormikProvider>
+      <DiscardChangesSheet
+        visible={isDiscarding}
+        onConfirm={onDismiss}
+        onDismiss={() => setIsDiscarding(false)}
+      />
     </ConfirmSheet>
   );
 };

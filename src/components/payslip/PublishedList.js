@@ -50,6 +50,10 @@ export const PublishedList = () => {
             icon="wallet-outline"
             title={t('published.emptyTitle')}
             message={t('published.emptyHint')}
+            action={{
+              label: t('payslipBatch:steps.upload'),
+              onPress: () => navigation.goBack(),
+            }}
           />
         }
       >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSurveyAnswers } from '../../hooks/useSurveyAnswers';
 import { canAnswerSurvey } from '../../rules/surveys';
+import { DiscardChangesGuard } from '../common';
 import { QueuedAnswersPage } from './QueuedAnswersPage';
 import { SurveyFlow } from './SurveyFlow';
 import { SurveyStatePage } from './SurveyStatePage';
@@ -13,6 +14,7 @@ export const SurveyResponsePage = ({ survey }) => {
   const { t } = useTranslation('surveys');
   const { draft, queuedItem, submission } = useSurveyAnswers(survey);
   const [isEditRequested, setIsEditRequested] = useState(false);
+  const [hasUnsavedEdit, setHasUnsavedEdit] = useState(false);
   // After an attempt the server may have the answers, and it would ignore an edit.
   const canEdit = canAnswerSurvey(survey) && queuedItem?.attempts === 0;
 
@@ -38,21 +40,29 @@ export const SurveyResponsePage = ({ survey }) => {
     }
   }
 
-  const submitAnswers = answers =>
-    submission.mutate(answers, { onSettled: () => setIsEditRequested(false) });
+  const endEdit = () => {
+    setIsEditRequested(false);
+    setHasUnsavedEdit(false);
+  };
+
+  // An edit of queued answers has no draft, so closing the page would lose it.
+  const trackEdit = ({ answers }) => setHasUnsavedEdit(answers !== queuedItem.payload.answers);
 
   return (
-    <SurveyFlow
-      survey={survey}
-      note={formatSchedule(survey, t)}
-      initialProgress={
-        queuedItem ? { index: 0, answers: queuedItem.payload.answers } : draft.savedValues
-      }
-      onProgress={queuedItem ? undefined : draft.saveDraft}
-      submitLabel={t('flow.submit')}
-      isSubmitting={submission.isPending}
-      error={submission.error}
-      onSubmit={submitAnswers}
-    />
+    <>
+      <SurveyFlow
+        survey={survey}
+        note={formatSchedule(survey, t)}
+        initialProgress={
+          queuedItem ? { index: 0, answers: queuedItem.payload.answers } : draft.savedValues
+        }
+        onProgress={queuedItem ? trackEdit : draft.saveDraft}
+        submitLabel={t('flow.submit')}
+        isSubmitting={submission.isPending}
+        error={submission.error}
+        onSubmit={answers => submission.mutate(answers, { onSettled: endEdit })}
+      />
+      <DiscardChangesGuard isDirty={hasUnsavedEdit && !submission.isPending} />
+    </>
   );
 };

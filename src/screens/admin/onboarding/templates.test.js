@@ -114,3 +114,36 @@ it('says when the person already has the template', async () => {
 
   expect(screen.getByText('This person already has this template.')).toBeOnTheScreen();
 });
+
+describe('cancelling a changed form question', () => {
+  const cancelChangedQuestion = async () => {
+    const formTask = {
+      title: 'Contacts',
+      type: 'form',
+      offsetDays: 0,
+      description: '',
+      fields: [],
+    };
+    await openRoute('EditOnboardingTemplate', { template: { ...TEMPLATE, tasks: [formTask] } });
+    await pressButton(/Contacts/);
+    await pressButton('Add question');
+    await enterText('Question', 'Who should we call?');
+    await pressButton('Cancel');
+  };
+
+  it('keeps the text on Keep editing', async () => {
+    await cancelChangedQuestion();
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Who should we call?')).toBeOnTheScreen();
+  });
+
+  it('closes the sheet on Discard', async () => {
+    await cancelChangedQuestion();
+
+    await pressButton('Discard');
+
+    expect(screen.queryByText('New question')).toBeNull();
+  });
+});
