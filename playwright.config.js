@@ -12,6 +12,8 @@ const serverOptions = {
   timeout: SERVER_START_TIMEOUT_MS,
   gracefulShutdown: { signal: 'SIGTERM', timeout: 3_000 },
 };
+// One script visits up to twenty screens.
+const screenScripts = { testDir: 'e2e/screenshots', testMatch: '*.js', timeout: 300_000 };
 
 module.exports = defineConfig({
   fullyParallel: true,
@@ -30,7 +32,8 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.js' },
+    { ...screenScripts, name: 'accessibility', grep: /\(light\)/ },
+    { ...screenScripts, name: 'screenshots', metadata: { writesImages: true } },
   ],
   webServer: [
     {

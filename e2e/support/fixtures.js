@@ -4,15 +4,16 @@ import { buildStorageState, openLink } from './phone';
 
 export const test = baseTest.extend({
   /**
-   * openApp(employee, { link, device }) returns a page on a new phone, signed in unless `employee`
-   * is null. `device` takes browser context options. An uncaught error on any phone fails the test.
+   * openApp(employee, { link, device, settings }) returns a page on a new phone, signed in unless `employee`
+   * is null. `device` takes browser context options, and `settings` those of the preview. An
+   * uncaught error on any phone fails the test.
    */
   openApp: async ({ browser }, provideFixture) => {
     const contexts = [];
     const pageErrors = [];
 
-    await provideFixture(async (employee, { link = '/', device, hasInsets } = {}) => {
-      const storageState = await buildStorageState(employee, { hasInsets });
+    await provideFixture(async (employee, { link = '/', device, settings } = {}) => {
+      const storageState = await buildStorageState(employee, settings);
       const context = await browser.newContext({ ...device, storageState });
       contexts.push(context);
       context.on('weberror', webError => pageErrors.push(webError.error().stack));

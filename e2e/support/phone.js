@@ -6,13 +6,13 @@ import { previewUrl } from './settings';
 const API_PATTERN = `${previewUrl}/api/**`;
 
 /** Returns the preview's localStorage for a phone on which `employee`, if any, has signed in. */
-export const buildStorageState = async (employee, { hasInsets }) => {
+export const buildStorageState = async (employee, settings = {}) => {
   const values = {
     [`app.storage.${INSTALL_MARKER_KEY}`]: 'true',
     ...(employee && {
       [`app.keychain.${TOKENS_KEY}`]: JSON.stringify(await fetchTokens(employee)),
     }),
-    ...(hasInsets && { 'preview.device': 'iphone' }),
+    ...Object.fromEntries(Object.entries(settings).map(([name, value]) => [`preview.${name}`, value])),
   };
   const entries = Object.entries(values).map(([name, value]) => ({ name, value }));
   return { cookies: [], origins: [{ origin: previewUrl, localStorage: entries }] };

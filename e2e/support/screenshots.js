@@ -1,9 +1,11 @@
 // Runs one screenshot script in every selected variant, each on its own copy of the demo company.
 import fs from 'node:fs';
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { createCompany, demoSeed } from './company';
 import { test } from './fixtures';
+import { checkScreen } from './screenCheck';
 import { screenshotDirectory } from './settings';
 import { applyVariant, listSelectedVariants } from './variants';
 
@@ -40,29 +42,38 @@ const takeStableScreenshot = async page => {
   return previousFrame;
 };
 
+const writeScreenshot = async (page, filePath) => {
+  fs.mkdirSync(path.dirname(filePath), { recursive: true });
+  fs.writeFileSync(filePath, await takeStableScreenshot(page));
+};
+
 /**
  * Declares a screenshot script. It receives:
  * - openAs('maya.okafor', '/open/holidays'): a signed-in page; pass null to stay signed out
- * - capture(page, 'holidays-list'): writes screenshots/<variant>/holidays-list.png
+ * - capture(page, 'holidays-list'): checks the screen and writes screenshots/<variant>/holidays-list.png
  * - t('leave:title'): the app's text in the variant's language
  * - company: the result of createCompany
  * `seed` replaces top-level keys of dev/seed.json: { leaveRequests: [] } gives the empty state.
  */
 export const defineScreenshots = (title, runScript, seed = {}) => {
   for (const variant of listSelectedVariants()) {
-    test(`${title} (${variant.name})`, async ({ openApp }) => {
+    test(`${title} (${variant.name})`, async ({ openApp }, { project }) => {
+      const { writesImages } = project.metadata;
       const company = await createCompany(applyVariant({ ...demoSeed, ...seed }, variant));
-      const device = { deviceScaleFactor: 2, ...variant.device };
+      const device = { deviceScaleFactor: writesImages ? 2 : 1, ...variant.device };
+      const settings = { device: 'iphone', ...variant.settings };
 
       const openAs = (employeeKey, link) =>
-        openApp(employeeKey && company.employees[employeeKey], { link, device, hasInsets: true });
+        openApp(employeeKey && company.employees[employeeKey], { link, device, settings });
 
       const capture = async (page, name) => {
         // A phone has no pointer that would leave a control in its hover state.
         await page.mouse.move(0, 0);
-        const directory = path.join(screenshotDirectory, variant.name);
-        fs.mkdirSync(directory, { recursive: true });
-        fs.writeFileSync(path.join(directory, `${name}.png`), await takeStableScreenshot(page));
+        if (writesImages) {
+          await writeScreenshot(page, path.join(screenshotDirectory, variant.name, `${name}.png`));
+        }
+        // A soft assertion lets the script continue, so one run reports every screen.
+        expect.soft(await checkScreen(page), `faults on ${name}`).toEqual([]);
       };
 
       await runScript({ openAs, capture, company, t: createTranslator(variant.language) });

@@ -1,10 +1,12 @@
 // The conditions under which every screen is captured.
 const LONG_SURNAME = 'Featherstonehaugh-Wojciechowska';
+const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
 const VARIANTS = {
   light: {},
   dark: { device: { colorScheme: 'dark' } },
-  narrow: { device: { viewport: { width: 320, height: 640 } } },
+  narrow: { device: SMALL_PHONE },
+  'large-text': { device: SMALL_PHONE, settings: { fontScale: '1.3' } },
   german: { language: 'de', device: { locale: 'de-DE' }, editEmployee: () => ({ locale: 'de' }) },
   'light-brand': {
     company: { name: 'Sunhaven Hotels', primaryColor: '#FFD45C', accentColor: '#1E3A6E' },
