@@ -1,6 +1,8 @@
 // Runs before each app test file.
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { i18n } from '../i18n';
 import { FakeWebSocket } from './FakeWebSocket';
@@ -18,7 +20,17 @@ timeoutManager.setTimeoutProvider({
   clearInterval: timer => clearInterval(timer),
 });
 
+// TanStack Query notifies components from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction(notify => {
+  act(notify);
+});
+
 beforeEach(() => {
+  // An animation would update its view from a timer, also after the test has ended.
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   FakeWebSocket.instances = [];
 });
 beforeEach(() => i18n.changeLanguage('en'));
+
+// The library's own cleanup first yields to the event loop, where a list's render timer can fire.
+afterEach(() => cleanupAsync());
