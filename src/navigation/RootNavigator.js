@@ -7,11 +7,9 @@ import { useSession } from '../context/SessionContext';
 import { createNavigationTheme, useAppTheme } from '../theme';
 import { RouteFrame } from './RouteFrame';
 import { signedInRoutes, signedOutRoutes } from './routes';
+import { getScreenOptions } from './screenOptions';
 
 const Stack = createNativeStackNavigator();
-
-// PageLayout draws the header.
-const SCREEN_OPTIONS = { headerShown: false };
 
 export const RootNavigator = ({ pendingRoutes, onRouteOpened }) => {
   const { isSignedIn } = useSession();
@@ -31,13 +29,13 @@ export const RootNavigator = ({ pendingRoutes, onRouteOpened }) => {
 
   return (
     <NavigationContainer ref={containerRef} theme={theme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator>
         {routes.map(route => (
           <Stack.Screen
             key={route.name}
             name={route.name}
             getComponent={route.getComponent}
-            options={route.options}
+            options={getScreenOptions(route, appTheme.isMotionReduced)}
             initialParams={route.initialParams}
             layout={({ children }) => <RouteFrame route={route}>{children}</RouteFrame>}
           />

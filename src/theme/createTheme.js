@@ -49,6 +49,7 @@ export const createTheme = ({
   primaryColor = DEFAULT_PRIMARY_COLOR,
   accentColor = DEFAULT_ACCENT_COLOR,
   isDark = false,
+  isMotionReduced = false,
 } = {}) => {
   const { colors: neutralColors, tones } = isDark ? darkPalette : lightPalette;
   const colors = {
@@ -69,6 +70,7 @@ export const createTheme = ({
   return {
     ...paperTheme,
     dark: isDark,
+    isMotionReduced,
     colors: { ...paperTheme.colors, ...mapMaterialRoles(colors, tones), ...colors },
     fonts: { ...paperTheme.fonts, ...typography },
     tones: {

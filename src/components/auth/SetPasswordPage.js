@@ -1,6 +1,5 @@
 // The form that exchanges an invite, reset or set-up code and a new password for a session.
 import { FormikProvider } from 'formik';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
@@ -8,7 +7,7 @@ import { useForm } from '../../hooks/useForm';
 import { useSetPassword } from '../../hooks/useSignIn';
 import { MIN_PASSWORD_LENGTH, setPasswordSchema } from '../../rules/authForms';
 import { SubmitButton } from '../common';
-import { FormPasswordInput, IconTile, InlineMessage } from '../ui';
+import { FormPasswordInput, IconTile, InlineMessage, useNextInput } from '../ui';
 import { FormCodeInput } from './authInputs';
 import { AuthPage } from './AuthPage';
 import { LinkFailure } from './LinkResult';
@@ -24,7 +23,7 @@ export const SetPasswordPage = ({ purpose, linkCode, icon, heading, subtitle, ch
   const { t } = useTranslation('auth');
   const { isSignedIn } = useSession();
   const setPassword = useSetPassword(purpose);
-  const passwordInputRef = useRef(null);
+  const [nextKeyProps, passwordInputRef] = useNextInput();
   const form = useForm({
     initialValues: { code: linkCode ?? '', password: '' },
     schema: setPasswordSchema,
@@ -43,13 +42,7 @@ export const SetPasswordPage = ({ purpose, linkCode, icon, heading, subtitle, ch
         subtitle={subtitle}
       >
         {isSignedIn && <InlineMessage tone="warning" message={t('setPassword.replacesSession')} />}
-        {!linkCode && (
-          <FormCodeInput
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordInputRef.current.focus()}
-          />
-        )}
+        {!linkCode && <FormCodeInput {...nextKeyProps} />}
         <FormPasswordInput
           ref={passwordInputRef}
           name="password"

@@ -4,45 +4,45 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
-import { useAppTheme } from '../../theme';
-import { AppIcon } from '../ui';
+import { PrivacyCover, PrivacyCoverContext } from '../ui';
 
 // The flag applies to the whole window, and private screens can be stacked.
-let mountedCount = 0;
+let secureCount = 0;
 
 export const useIsAppActive = () =>
   useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
-export const PrivateScreen = ({ children }) => {
+/** Android takes the app switcher's picture before JavaScript learns that the app is inactive. */
+export const useSecureWindow = isSecure => {
   const { screenPrivacy } = usePlatform();
-  const { colors } = useAppTheme();
-  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    mountedCount += 1;
+    if (!isSecure) {
+      return undefined;
+    }
+    secureCount += 1;
     screenPrivacy.setSecure(true);
     return () => {
-      mountedCount -= 1;
-      screenPrivacy.setSecure(mountedCount > 0);
+      secureCount -= 1;
+      screenPrivacy.setSecure(secureCount > 0);
     };
-  }, [screenPrivacy]);
+  }, [isSecure, screenPrivacy]);
+};
+
+export const PrivateScreen = ({ children }) => {
+  const isAppActive = useIsAppActive();
+  useSecureWindow(true);
 
   return (
-    <View style={styles.screen}>
-      {children}
-      {!isAppActive && (
-        <View
-          testID="privacy-cover"
-          style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}
-        >
-          <AppIcon name="lock-outline" size={48} color="caption" />
-        </View>
-      )}
-    </View>
+    <PrivacyCoverContext value={!isAppActive}>
+      <View style={styles.screen}>
+        {children}
+        <PrivacyCover />
+      </View>
+    </PrivacyCoverContext>
   );
 };
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  cover: { alignItems: 'center', justifyContent: 'center' },
 });

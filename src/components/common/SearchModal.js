@@ -2,7 +2,7 @@
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { PageLayout, SearchInput, useReducedMotion } from '../ui';
+import { PageLayout, PrivacyCover, SearchInput, ToastHost, useReducedMotion } from '../ui';
 
 export const SearchModal = ({ title, searchLabel, search, onSearch, onDismiss, children }) => (
   <Modal
@@ -18,6 +18,8 @@ export const SearchModal = ({ title, searchLabel, search, onSearch, onDismiss, c
       </View>
       {children}
     </PageLayout>
+    <ToastHost isNested />
+    <PrivacyCover />
   </Modal>
 );
 

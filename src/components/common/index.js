@@ -9,7 +9,7 @@ export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard'
 export { InAppBrowser, WebPageSkeleton } from './InAppBrowser';
 export { NotFoundState } from './NotFoundState';
 export { FormPickerField, PickerField } from './PickerField';
-export { PrivateScreen, useIsAppActive } from './PrivateScreen';
+export { PrivateScreen, useIsAppActive, useSecureWindow } from './PrivateScreen';
 export { QueryContent } from './QueryContent';
 export { ReorderableList } from './ReorderableList';
 export { SubmitButton } from './SubmitButton';

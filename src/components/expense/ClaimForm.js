@@ -58,9 +58,9 @@ export const ClaimForm = ({ claim, editedItem }) => {
   const revealFirstError = useEffectEvent(() => {
     const [firstName] = Object.keys(form.errors);
     if (firstName === 'receipt') {
-      scrollRef.current.scrollToEnd();
+      scrollRef.current.scrollToEnd({ animated: false });
     } else if (firstName) {
-      scrollRef.current.scrollTo({ y: 0 });
+      scrollRef.current.scrollTo({ y: 0, animated: false });
     }
   });
   useEffect(() => {

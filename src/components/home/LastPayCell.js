@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../i18n';
 import { spacing } from '../../theme';
-import { useIsAppActive } from '../common';
+import { useIsAppActive, useSecureWindow } from '../common';
 import { formatPay } from '../payslip/payText';
 import { AppIcon, AppText } from '../ui';
 import { SummaryCell } from './SummaryCell';
@@ -17,6 +17,7 @@ export const LastPayCell = ({ home }) => {
   const [isShown, setIsShown] = useState(false);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  useSecureWindow(isShown);
   if (isShown && !(isFocused && isAppActive)) {
     setIsShown(false);
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ALL_ROLES } from '../../config/modules';
 import { LANGUAGES } from '../../i18n';
 import { FormDateField, FormPickerField } from '../common';
-import { FormRowInput, ListSection, SelectRow } from '../ui';
+import { FormRowInput, ListSection, SelectRow, useNextInput } from '../ui';
 import { FormEmployeeField } from './FormEmployeeField';
 
 /** For `useForm`. */
@@ -21,6 +21,7 @@ export const EmployeeFields = ({ employee }) => {
   const { t } = useTranslation('people');
   const { role, manager } = useFormikContext().values;
   const isEmailLocked = employee?.status === 'active';
+  const [fullNameKeyProps, emailRef] = useNextInput();
   const roleNotes = [
     t(`roleHints.${role}`),
     manager?.role === 'employee' && t('form.promotion', { name: manager.fullName }),
@@ -35,15 +36,19 @@ export const EmployeeFields = ({ employee }) => {
           placeholder={t('form.namePlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
+          autoComplete="off"
+          {...(!isEmailLocked && fullNameKeyProps)}
         />
         {isEmailLocked ? (
           <SelectRow icon="lock-outline" label={t('fields.email')} value={employee.email} />
         ) : (
           <FormRowInput
+            ref={emailRef}
             name="email"
             label={t('fields.email')}
             placeholder={t('auth:fields.emailPlaceholder')}
             inputMode="email"
+            autoComplete="off"
             autoCapitalize="none"
             autoCorrect={false}
           />

@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
-import { AppIconButton, AppText } from '../ui';
+import { AppIconButton, AppText, PrivacyCover } from '../ui';
 import { useZoom } from './useZoom';
 
 const FOREGROUND_COLOR = '#FFFFFF';
@@ -70,6 +70,7 @@ export const PhotoViewer = ({ uri, name, hasFailed = false, onClose }) => {
           />
         </View>
       </GestureHandlerRootView>
+      <PrivacyCover />
     </Modal>
   );
 };

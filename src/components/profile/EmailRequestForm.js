@@ -1,17 +1,16 @@
 // The first step of changing the email: the new address and the password.
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useForm } from '../../hooks/useForm';
 import { useRequestEmailChange } from '../../hooks/useProfile';
 import { createChangeEmailSchema } from '../../rules/profileForms';
 import { FormEmailInput } from '../auth/authInputs';
-import { AppText, FormPasswordInput } from '../ui';
+import { AppText, FormPasswordInput, useNextInput } from '../ui';
 import { AccountFormPage } from './AccountFormPage';
 
 export const EmailRequestForm = ({ currentEmail, initialEmail, onSent }) => {
   const { t } = useTranslation('profile');
-  const passwordRef = useRef(null);
+  const [nextKeyProps, passwordRef] = useNextInput();
   const { mutateAsync: requestEmailChange } = useRequestEmailChange();
   const form = useForm({
     initialValues: { email: initialEmail, password: '' },
@@ -30,12 +29,7 @@ export const EmailRequestForm = ({ currentEmail, initialEmail, onSent }) => {
       submitLabel={t('changeEmail.submit')}
     >
       <AppText color="textSecondary">{t('changeEmail.intro', { email: currentEmail })}</AppText>
-      <FormEmailInput
-        label={t('changeEmail.email')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current.focus()}
-      />
+      <FormEmailInput label={t('changeEmail.email')} {...nextKeyProps} />
       <FormPasswordInput
         ref={passwordRef}
         name="password"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { translateError } from '../../i18n';
 import { isAnswered } from '../../rules/surveys';
 import { spacing } from '../../theme';
@@ -51,6 +52,9 @@ export const SurveyFlow = ({
     }
   };
 
+  const showPreviousQuestion = () => updateProgress({ index: index - 1 });
+  useHardwareBack(index > 0, showPreviousQuestion);
+
   const nextLabel = t(question.isOptional && !hasAnswer ? 'flow.skip' : 'flow.next');
   const footer = (
     <>
@@ -60,7 +64,7 @@ export const SurveyFlow = ({
           <AppButton
             variant="secondary"
             label={t('common:actions.back')}
-            onPress={() => updateProgress({ index: index - 1 })}
+            onPress={showPreviousQuestion}
           />
         )}
         <AppButton

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme } from '../../theme';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { PrivacyCover } from './PrivacyCover';
 import { SheetPanel } from './SheetPanel';
 import { ToastHost } from './ToastHost';
 import { useReducedMotion } from './useReducedMotion';
@@ -40,6 +41,7 @@ export const BottomSheet = ({ visible, onDismiss, ...panelProps }) => {
         <SheetPanel onDismiss={onDismiss} {...panelProps} />
       </KeyboardAvoidingArea>
       <ToastHost isNested />
+      <PrivacyCover />
     </Modal>
   );
 };

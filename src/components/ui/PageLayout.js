@@ -1,5 +1,4 @@
 // The frame of a screen: status bar, header, banner, body and pinned footer, above the keyboard.
-import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +9,6 @@ import { PageBannerContext } from './PageBannerContext';
 import { PageFooter } from './PageFooter';
 import { PageScrollView } from './PageScrollView';
 import { PageTitleBar } from './PageTitleBar';
-import { ToastHost } from './ToastHost';
 
 /**
  * `leading` is back, close or none; `action` is `{ icon, label, onPress }`. Pass `scroll={false}`
@@ -33,8 +31,6 @@ export const PageLayout = ({
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const sharedBanner = useContext(PageBannerContext);
-  // On iOS a modal screen covers the app's toast host.
-  const hasOwnToastHost = useIsFocused() && leading === 'close';
   const hasHeader = Boolean(title) || leading !== 'none';
   return (
     <KeyboardAvoidingArea style={{ backgroundColor: colors[background] }}>
@@ -52,7 +48,6 @@ export const PageLayout = ({
         {scroll ? <PageScrollView {...scrollProps}>{children}</PageScrollView> : children}
       </View>
       {Boolean(footer || footerHint) && <PageFooter hint={footerHint}>{footer}</PageFooter>}
-      {hasOwnToastHost && <ToastHost isNested />}
     </KeyboardAvoidingArea>
   );
 };

@@ -1,10 +1,11 @@
 // The surface of a BottomSheet, which slides up when it mounts.
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useReducedMotion } from './useReducedMotion';
 
 const SLIDE_DISTANCE = 320;
@@ -14,17 +15,19 @@ export const SheetPanel = ({ title, message, footer, onDismiss, children }) => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
+  const keyboardProps = useFocusedInputScroll(scrollRef);
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
 
   useEffect(() => {
     const animation = Animated.timing(translateY, {
       toValue: 0,
-      duration: SLIDE_DURATION_MS,
+      duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
       useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();
-  }, [translateY]);
+  }, [translateY, isMotionReduced]);
 
   return (
     <Animated.View
@@ -40,6 +43,8 @@ export const SheetPanel = ({ title, message, footer, onDismiss, children }) => {
     >
       <View style={[styles.handle, { backgroundColor: colors.outline }]} />
       <ScrollView
+        ref={scrollRef}
+        {...keyboardProps}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}

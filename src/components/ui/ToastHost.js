@@ -1,4 +1,4 @@
-// Where toasts appear. The app mounts one, and each sheet or modal page its own.
+// Where toasts appear. The app mounts one, and each Modal its own.
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -6,9 +6,12 @@ import Toast from 'react-native-toast-message';
 import { heights, spacing } from '../../theme';
 import { forgetToast, restoreToast } from './displayToast';
 import { ToastMessage } from './ToastMessage';
+import { useReducedMotion } from './useReducedMotion';
 
 // Clears a pinned footer, so that a toast never covers the screen's main action.
 const FOOTER_CLEARANCE = heights.button + spacing.xxl;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const renderToast = ({ type, text1, isVisible, hide }) =>
   isVisible && <ToastMessage tone={type} message={text1} onPress={() => hide()} />;
@@ -17,12 +20,14 @@ const TOAST_RENDERERS = { success: renderToast, danger: renderToast, info: rende
 
 export const ToastHost = ({ isNested = false }) => {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // A save often shows a toast and closes its sheet at once; the next host takes the toast over.
   // The app's host unmounts with the session, whose toast must not reach the next one.
   useEffect(() => (isNested ? restoreToast : forgetToast), [isNested]);
   return (
     <Toast
       config={TOAST_RENDERERS}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       position="bottom"
       bottomOffset={insets.bottom + FOOTER_CLEARANCE}
     />

@@ -1,4 +1,4 @@
-// Follows the system's Reduce Motion setting, which PaperProvider reports as an animation scale of 0.
+// Whether the system's Reduce Motion setting is on.
 import { useAppTheme } from '../../theme';
 
-export const useReducedMotion = () => useAppTheme().animation.scale === 0;
+export const useReducedMotion = () => useAppTheme().isMotionReduced;

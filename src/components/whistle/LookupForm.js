@@ -1,6 +1,6 @@
 // Asks for a case's code and PIN, and counts down while the code is locked.
 import { FormikProvider } from 'formik';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from '../../hooks/useCountdown';
@@ -14,6 +14,7 @@ import {
   InlineMessage,
   PageLayout,
   useAnnouncement,
+  useNextInput,
 } from '../ui';
 import { CONFIDENTIAL_INPUT_PROPS } from './inputProps';
 import { OnlineSubmitButton } from './OnlineSubmitButton';
@@ -24,7 +25,7 @@ const formatClock = seconds =>
 export const LookupForm = ({ onOpened }) => {
   const { t } = useTranslation('whistle');
   const { sendLookup } = useReporterRequests();
-  const pinInputRef = useRef(null);
+  const [nextKeyProps, pinInputRef] = useNextInput();
   const [lock, setLock] = useState(null);
 
   const form = useForm({
@@ -75,9 +76,7 @@ export const LookupForm = ({ onOpened }) => {
           icon="pound"
           hint={t('followUp.codeHint')}
           autoCapitalize="characters"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => pinInputRef.current.focus()}
+          {...nextKeyProps}
           {...CONFIDENTIAL_INPUT_PROPS}
         />
         <FormTextInput

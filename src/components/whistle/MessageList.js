@@ -12,7 +12,7 @@ export const MessageList = ({ header, messages, renderMessage, onRefresh }) => {
   // scrollToEnd would use the list's estimate of rows that it has not measured yet.
   const revealNewMessage = (width, height) => {
     if (messages.length > shownCountRef.current) {
-      listRef.current.scrollToOffset({ offset: height });
+      listRef.current.scrollToOffset({ offset: height, animated: false });
     }
     shownCountRef.current = messages.length;
   };

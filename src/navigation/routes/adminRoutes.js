@@ -7,7 +7,7 @@ import { EmployeeScreen } from '../../screens/admin/people/EmployeeScreen';
 import { InviteEmployeeScreen } from '../../screens/admin/people/InviteEmployeeScreen';
 import { AuditLogScreen } from '../../screens/admin/settings/AuditLogScreen';
 
-const FORM = { module: 'admin', options: { presentation: 'fullScreenModal' } };
+const FORM = { module: 'admin', isForm: true };
 
 export const adminRoutes = [
   { name: 'Admin', getComponent: () => AdminScreen, path: 'admin/:tab?', module: 'admin' },

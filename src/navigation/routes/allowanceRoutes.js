@@ -11,7 +11,6 @@ import { PublicHolidayScreen } from '../../screens/admin/holidays/PublicHolidayS
 import { RenameHolidayCalendarScreen } from '../../screens/admin/holidays/RenameHolidayCalendarScreen';
 
 const LEAVE_ADMIN = { module: 'leave', roles: ['hr_admin'] };
-const MODAL = { options: { presentation: 'fullScreenModal' } };
 
 export const allowanceRoutes = [
   {
@@ -20,9 +19,14 @@ export const allowanceRoutes = [
     path: 'allowances/:id',
     ...LEAVE_ADMIN,
   },
-  { name: 'EditAllowance', getComponent: () => EditAllowanceScreen, ...LEAVE_ADMIN, ...MODAL },
-  { name: 'RecordLeave', getComponent: () => RecordLeaveScreen, ...LEAVE_ADMIN, ...MODAL },
-  { name: 'BulkAllowances', getComponent: () => BulkAllowancesScreen, ...LEAVE_ADMIN, ...MODAL },
+  { name: 'EditAllowance', getComponent: () => EditAllowanceScreen, ...LEAVE_ADMIN, isForm: true },
+  { name: 'RecordLeave', getComponent: () => RecordLeaveScreen, ...LEAVE_ADMIN, isForm: true },
+  {
+    name: 'BulkAllowances',
+    getComponent: () => BulkAllowancesScreen,
+    ...LEAVE_ADMIN,
+    isForm: true,
+  },
   { name: 'CarryOver', getComponent: () => CarryOverScreen, path: 'carry-over', ...LEAVE_ADMIN },
   {
     name: 'HolidayCalendars',
@@ -40,13 +44,13 @@ export const allowanceRoutes = [
     name: 'NewHolidayCalendar',
     getComponent: () => NewHolidayCalendarScreen,
     module: 'admin',
-    ...MODAL,
+    isForm: true,
   },
   {
     name: 'RenameHolidayCalendar',
     getComponent: () => RenameHolidayCalendarScreen,
     module: 'admin',
-    ...MODAL,
+    isForm: true,
   },
-  { name: 'PublicHoliday', getComponent: () => PublicHolidayScreen, module: 'admin', ...MODAL },
+  { name: 'PublicHoliday', getComponent: () => PublicHolidayScreen, module: 'admin', isForm: true },
 ];

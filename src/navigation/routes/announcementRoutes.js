@@ -10,6 +10,6 @@ export const announcementRoutes = [
     name: 'AnnouncementEditor',
     getComponent: () => AnnouncementEditorScreen,
     roles: ['hr_admin'],
-    options: { presentation: 'fullScreenModal' },
+    isForm: true,
   },
 ].map(route => ({ ...route, module: 'announcements' }));

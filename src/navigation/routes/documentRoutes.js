@@ -24,6 +24,6 @@ export const documentRoutes = [
     name: 'EditDocument',
     getComponent: () => EditDocumentScreen,
     ...HR_PAGE,
-    options: { presentation: 'fullScreenModal' },
+    isForm: true,
   },
 ];

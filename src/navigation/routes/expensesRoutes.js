@@ -10,7 +10,7 @@ export const expensesRoutes = [
     getComponent: () => ClaimFormScreen,
     path: 'expenses/new',
     module: 'expenses',
-    options: { presentation: 'fullScreenModal' },
+    isForm: true,
   },
   { name: 'Claim', getComponent: () => ClaimScreen, path: 'expenses/:id', module: 'expenses' },
 ];

@@ -11,7 +11,7 @@ export const leaveRoutes = [
     getComponent: () => NewLeaveRequestScreen,
     path: 'holidays/new',
     module: 'leave',
-    options: { presentation: 'fullScreenModal' },
+    isForm: true,
   },
   {
     name: 'LeaveRequest',

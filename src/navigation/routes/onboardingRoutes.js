@@ -8,7 +8,7 @@ import { OnboardingScreen } from '../../screens/employee/onboarding/OnboardingSc
 import { OnboardingTaskScreen } from '../../screens/employee/onboarding/OnboardingTaskScreen';
 
 const HR_PAGE = { module: 'onboarding', roles: ['hr_admin'] };
-const HR_FORM = { ...HR_PAGE, options: { presentation: 'fullScreenModal' } };
+const HR_FORM = { ...HR_PAGE, isForm: true };
 
 export const onboardingRoutes = [
   {

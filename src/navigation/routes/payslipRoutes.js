@@ -9,7 +9,7 @@ import { PayslipDetailScreen } from '../../screens/employee/payslips/PayslipDeta
 import { PayslipsScreen } from '../../screens/employee/payslips/PayslipsScreen';
 
 const HR_PAGE = { module: 'payslips', roles: ['hr_admin'] };
-const HR_FORM = { ...HR_PAGE, options: { presentation: 'fullScreenModal' } };
+const HR_FORM = { ...HR_PAGE, isForm: true };
 
 export const payslipRoutes = [
   { name: 'Payslips', getComponent: () => PayslipsScreen, path: 'payslips', module: 'payslips' },

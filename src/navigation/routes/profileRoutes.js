@@ -3,10 +3,8 @@ import { ChangeEmailScreen } from '../../screens/employee/profile/ChangeEmailScr
 import { ChangePasswordScreen } from '../../screens/employee/profile/ChangePasswordScreen';
 import { EmployeeProfileScreen } from '../../screens/employee/profile/EmployeeProfileScreen';
 
-const FORM_OPTIONS = { presentation: 'fullScreenModal' };
-
 export const profileRoutes = [
   { name: 'Profile', getComponent: () => EmployeeProfileScreen, path: 'profile' },
-  { name: 'ChangePassword', getComponent: () => ChangePasswordScreen, options: FORM_OPTIONS },
-  { name: 'ChangeEmail', getComponent: () => ChangeEmailScreen, options: FORM_OPTIONS },
+  { name: 'ChangePassword', getComponent: () => ChangePasswordScreen, isForm: true },
+  { name: 'ChangeEmail', getComponent: () => ChangeEmailScreen, isForm: true },
 ];

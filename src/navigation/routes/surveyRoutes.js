@@ -7,13 +7,12 @@ import { SurveyScreen } from '../../screens/employee/surveys/SurveyScreen';
 import { SurveysScreen } from '../../screens/employee/surveys/SurveysScreen';
 
 const roles = ['hr_admin'];
-const options = { presentation: 'fullScreenModal' };
 
 export const surveyRoutes = [
   { name: 'Surveys', getComponent: () => SurveysScreen, path: 'surveys' },
-  { name: 'Survey', getComponent: () => SurveyScreen, path: 'surveys/:id', options },
-  { name: 'SurveyEditor', getComponent: () => SurveyEditorScreen, roles, options },
-  { name: 'SurveyPreview', getComponent: () => SurveyPreviewScreen, roles, options },
+  { name: 'Survey', getComponent: () => SurveyScreen, path: 'surveys/:id', isForm: true },
+  { name: 'SurveyEditor', getComponent: () => SurveyEditorScreen, roles, isForm: true },
+  { name: 'SurveyPreview', getComponent: () => SurveyPreviewScreen, roles, isForm: true },
   {
     name: 'SurveyResults',
     getComponent: () => SurveyResultsScreen,

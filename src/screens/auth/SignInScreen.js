@@ -1,6 +1,5 @@
 // Sign-in by password, and the way to a magic link, a password reset or an invite code.
 import { FormikProvider } from 'formik';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import {
   InlineMessage,
   StaffnookMark,
   TextLink,
+  useNextInput,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useForm } from '../../hooks/useForm';
@@ -35,7 +35,7 @@ export const SignInScreen = ({ navigation }) => {
   const { hasExpired } = useSession();
   const signIn = useSignIn();
   const requestLink = useRequestMagicLink();
-  const passwordInputRef = useRef(null);
+  const [nextKeyProps, passwordInputRef] = useNextInput();
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
@@ -61,11 +61,7 @@ export const SignInScreen = ({ navigation }) => {
         footer={<SignInFooter />}
       >
         {hasExpired && <InlineMessage message={t('signIn.sessionExpired')} />}
-        <FormEmailInput
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordInputRef.current.focus()}
-        />
+        <FormEmailInput {...nextKeyProps} />
         <FormPasswordInput
           ref={passwordInputRef}
           name="password"

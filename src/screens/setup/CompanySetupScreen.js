@@ -6,7 +6,7 @@ import { AdminFormLoader, AdminFormPage } from '../../components/admin/AdminForm
 import { LinkResult } from '../../components/auth/LinkResult';
 import { CountryFields } from '../../components/company/CountryFields';
 import { DefaultAllowanceField, LeaveYearField } from '../../components/company/policyFields';
-import { AppText, FormRowInput, ListSection } from '../../components/ui';
+import { AppText, FormRowInput, ListSection, useNextInput } from '../../components/ui';
 import { useRequestCompanySetup, useSetupOptions } from '../../hooks/useCompanySetup';
 import { useForm } from '../../hooks/useForm';
 import { setupSchema } from '../../rules/companyForms';
@@ -27,6 +27,8 @@ const SetupForm = ({ countries }) => {
   const { t, i18n } = useTranslation('setup');
   const navigation = useNavigation();
   const requestSetup = useRequestCompanySetup();
+  const [nameKeyProps, fullNameRef] = useNextInput();
+  const [fullNameKeyProps, emailRef] = useNextInput();
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: setupSchema,
@@ -46,15 +48,19 @@ const SetupForm = ({ countries }) => {
           placeholder={t('form.namePlaceholder')}
           autoCapitalize="words"
           textContentType="organizationName"
+          {...nameKeyProps}
         />
         <FormRowInput
+          ref={fullNameRef}
           name="fullName"
           label={t('form.fullName')}
           placeholder={t('people:form.namePlaceholder')}
           autoCapitalize="words"
           autoComplete="name"
+          {...fullNameKeyProps}
         />
         <FormRowInput
+          ref={emailRef}
           name="email"
           label={t('form.email')}
           placeholder={t('auth:fields.emailPlaceholder')}

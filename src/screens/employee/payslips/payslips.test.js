@@ -111,6 +111,15 @@ it('hides the last pay on Home until it is tapped', async () => {
   expect(screen.getByText('£2,615.40')).toBeOnTheScreen();
 });
 
+it('secures the window while Home shows the last pay', async () => {
+  const { platform } = await renderApp({ home: HOME });
+  const setSecure = jest.spyOn(platform.screenPrivacy, 'setSecure');
+
+  await pressButton(/Last pay/);
+
+  expect(setSecure).toHaveBeenLastCalledWith(true);
+});
+
 describe('offline copy', () => {
   it('writes no pay amount to AsyncStorage', async () => {
     const { platform } = await renderList();

@@ -1,9 +1,8 @@
 // Replaces the employee's password, given the current one.
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountFormPage } from '../../../components/profile/AccountFormPage';
-import { FormPasswordInput, displayToast } from '../../../components/ui';
+import { FormPasswordInput, displayToast, useNextInput } from '../../../components/ui';
 import { useForm } from '../../../hooks/useForm';
 import { useChangePassword } from '../../../hooks/useProfile';
 import { MIN_PASSWORD_LENGTH } from '../../../rules/authForms';
@@ -17,7 +16,7 @@ const FIELDS_BY_CODE = {
 
 export const ChangePasswordScreen = ({ navigation }) => {
   const { t } = useTranslation('profile');
-  const newPasswordRef = useRef(null);
+  const [nextKeyProps, newPasswordRef] = useNextInput();
   const { mutateAsync: changePassword } = useChangePassword();
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
@@ -40,9 +39,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
       <FormPasswordInput
         name="currentPassword"
         label={t('changePassword.current')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => newPasswordRef.current.focus()}
+        {...nextKeyProps}
       />
       <FormPasswordInput
         ref={newPasswordRef}

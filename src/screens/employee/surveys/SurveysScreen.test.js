@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   createFakePlatform,
@@ -209,4 +210,18 @@ describe('answers on the phone', () => {
       [2],
     ]);
   });
+});
+
+it("shows the previous question on Android's Back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openSurvey();
+  await chooseOption('radio', 'Agree');
+  await pressButton('Next');
+
+  const [, latestListener] = addEventListener.mock.lastCall;
+  act(() => {
+    latestListener();
+  });
+
+  expect(screen.getByRole('radio', { name: 'Agree' })).toBeChecked();
 });
