@@ -76,5 +76,5 @@ defineScreenshots(
     await employeePage.getByText(t('ui:accessDenied.title')).waitFor();
     await capture(employeePage, 'approvals-access-denied');
   },
-  { leaveRequests: [] },
+  { leaveRequests: [], expenseClaims: [] },
 );

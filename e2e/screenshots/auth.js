@@ -1,4 +1,11 @@
-import { defineScreenshots, failRequests, fillField, openLink, pressButton } from '../support';
+import {
+  defineScreenshots,
+  demoSeed,
+  failRequests,
+  fillField,
+  openLink,
+  pressButton,
+} from '../support';
 
 defineScreenshots('sign-in', async ({ openAs, capture, company, t }) => {
   const page = await openAs(null);
@@ -49,4 +56,39 @@ defineScreenshots('session and guards', async ({ openAs, capture, t }) => {
   await openLink(page, '/');
   await page.getByText(t('auth:signIn.sessionExpired')).waitFor();
   await capture(page, 'auth-session-expired');
+});
+
+defineScreenshots('too many attempts', async ({ openAs, capture, company, t }) => {
+  const page = await openAs(null);
+  await page.route('**/api/auth/login', route =>
+    route.fulfill({
+      status: 429,
+      headers: { 'Retry-After': '900' },
+      json: { code: 'too_many_attempts', message: 'too_many_attempts' },
+    }),
+  );
+  await fillField(page, t('auth:fields.email'), company.employees['maya.okafor'].email);
+  await fillField(page, t('auth:fields.password'), 'not the password');
+  await pressButton(page, t('auth:signIn.submit'));
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'auth-too-many-attempts');
+});
+
+defineScreenshots(
+  'module off',
+  async ({ openAs, capture, t }) => {
+    const page = await openAs('maya.okafor', '/open/holidays');
+    await page.getByText(t('ui:moduleOff.title')).waitFor();
+    await capture(page, 'module-off');
+  },
+  { company: { ...demoSeed.company, enabledModules: ['expenses'] } },
+);
+
+defineScreenshots('crash', async ({ openAs, capture, t }) => {
+  const page = await openAs('maya.okafor');
+  // A list whose item is null fails to render.
+  await page.route('**/api/announcements*', route => route.fulfill({ json: { items: [null] } }));
+  await openLink(page, '/open/announcements');
+  await page.getByText(t('crash.title')).waitFor();
+  await capture(page, 'crash');
 });

@@ -60,7 +60,11 @@ export const defineScreenshots = (title, runScript, seed = {}) => {
     test(`${title} (${variant.name})`, async ({ openApp }, { project }) => {
       const { writesImages } = project.metadata;
       const company = await createCompany(applyVariant({ ...demoSeed, ...seed }, variant));
-      const device = { deviceScaleFactor: writesImages ? 2 : 1, ...variant.device };
+      const device = {
+        deviceScaleFactor: writesImages ? 2 : 1,
+        reducedMotion: 'reduce',
+        ...variant.device,
+      };
       const settings = { device: 'iphone', ...variant.settings };
 
       const openAs = (employeeKey, link) =>
