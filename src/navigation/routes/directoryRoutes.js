@@ -5,8 +5,6 @@ import { EmergencyContactScreen } from '../../screens/employee/profile/Emergency
 import { MyPhoneScreen } from '../../screens/employee/profile/MyPhoneScreen';
 import { MyPhotoScreen } from '../../screens/employee/profile/MyPhotoScreen';
 
-const FORM_OPTIONS = { presentation: 'fullScreenModal' };
-
 export const directoryRoutes = [
   {
     name: 'Directory',
@@ -20,7 +18,7 @@ export const directoryRoutes = [
     path: 'directory/:id',
     module: 'directory',
   },
-  { name: 'MyPhoto', getComponent: () => MyPhotoScreen, options: FORM_OPTIONS },
-  { name: 'MyPhone', getComponent: () => MyPhoneScreen, options: FORM_OPTIONS },
-  { name: 'EmergencyContact', getComponent: () => EmergencyContactScreen, options: FORM_OPTIONS },
+  { name: 'MyPhoto', getComponent: () => MyPhotoScreen, isForm: true },
+  { name: 'MyPhone', getComponent: () => MyPhoneScreen, isForm: true },
+  { name: 'EmergencyContact', getComponent: () => EmergencyContactScreen, isForm: true },
 ];
