@@ -21,7 +21,7 @@ const waitUntilSettled = page =>
   page.evaluate(async requiredFrameCount => {
     let idleFrameCount = 0;
     const isSpinner = ({ target }) => target.parentElement?.closest('[role=progressbar]');
-    const observer = new MutationObserver(mutations => {
+    const observer = new window.MutationObserver(mutations => {
       if (!mutations.every(isSpinner)) {
         idleFrameCount = 0;
       }
