@@ -4,8 +4,10 @@
 export const listLayoutFindings = () => {
   const MIN_TARGET_SIZE = 44;
   const TOLERANCE = 1;
-  const CONTROL_SELECTOR = 'input, textarea, button, [tabindex="0"][role]:not([role=presentation], [role=none], [role=dialog])';
-  const BROKEN_TEXT_PATTERN = /\bundefined\b|\bNaN\b|\bnull\b|\[object |Invalid Date|\{\{|\[missing /;
+  const CONTROL_SELECTOR =
+    'input, textarea, button, [tabindex="0"][role]:not([role=presentation], [role=none], [role=dialog])';
+  const BROKEN_TEXT_PATTERN =
+    /\bundefined\b|\bNaN\b|\bnull\b|\[object |Invalid Date|\{\{|\[missing /;
 
   const listVisible = selector =>
     [...document.querySelectorAll(selector)].filter(element => element.checkVisibility());

@@ -12,7 +12,9 @@ export const buildStorageState = async (employee, settings = {}) => {
     ...(employee && {
       [`app.keychain.${TOKENS_KEY}`]: JSON.stringify(await fetchTokens(employee)),
     }),
-    ...Object.fromEntries(Object.entries(settings).map(([name, value]) => [`preview.${name}`, value])),
+    ...Object.fromEntries(
+      Object.entries(settings).map(([name, value]) => [`preview.${name}`, value]),
+    ),
   };
   const entries = Object.entries(values).map(([name, value]) => ({ name, value }));
   return { cookies: [], origins: [{ origin: previewUrl, localStorage: entries }] };
