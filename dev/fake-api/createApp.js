@@ -11,6 +11,7 @@ import { createExpenseRouter } from './routes/expenses';
 import { createHomeRouter } from './routes/home';
 import { createImportRouter } from './routes/imports';
 import { createLeaveRouter } from './routes/leave';
+import { createNotificationRouter } from './routes/notifications';
 import { createOnboardingRouter } from './routes/onboarding';
 import { createPayslipRouter, createPayslipViewerRouter } from './routes/payslips';
 import { createProfileRouter } from './routes/profile';
@@ -32,6 +33,7 @@ const SIGNED_IN_ROUTERS = [
   createHomeRouter,
   createImportRouter,
   createLeaveRouter,
+  createNotificationRouter,
   createOnboardingRouter,
   createPayslipRouter,
   createProfileRouter,

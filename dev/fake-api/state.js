@@ -9,6 +9,7 @@ import { seedLeaveRequests } from './leaveRequests';
 import { seedAnnouncements } from './routes/announcements';
 import { seedSurveys } from './routes/surveys';
 import { seedDocuments } from './routes/documents';
+import { seedInboxes } from './routes/notifications';
 import { seedOnboarding } from './routes/onboarding';
 import { seedPayslips } from './routes/payslips';
 
@@ -52,6 +53,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
   state.expenseClaims = seedExpenseClaims(state, seed.expenseClaims);
   state.surveys = seedSurveys(state, seed.surveys);
   state.announcements = seedAnnouncements(state, seed.announcements);
+  state.inboxes = seedInboxes(state);
   state.payslips = seedPayslips(state, seed.payslips);
   return state;
 };

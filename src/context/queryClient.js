@@ -3,13 +3,14 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 export const HOME_TOPIC = 'home';
 export const DIRECTORY_TOPIC = 'directory';
+export const NOTIFICATIONS_TOPIC = 'notifications';
 const STALE_TIME_MS = 30_000;
 
-/** Refetches the queries of `topics`, and Home, which summarises every module. */
+/** Refetches the queries of `topics`, and Home and the inbox, which summarise every module. */
 export const invalidateTopics = (queryClient, topics) => {
   // Directory events reach the whole company, and Home shows nothing of the directory.
   const isDirectoryOnly = topics.length === 1 && topics[0] === DIRECTORY_TOPIC;
-  const staleTopics = isDirectoryOnly ? topics : [HOME_TOPIC, ...topics];
+  const staleTopics = isDirectoryOnly ? topics : [HOME_TOPIC, NOTIFICATIONS_TOPIC, ...topics];
   return queryClient.invalidateQueries({
     predicate: ({ queryKey: [topic], meta }) =>
       staleTopics.includes(topic) || staleTopics.includes(meta?.extraTopic),

@@ -9,6 +9,7 @@ import { summarizeAnnouncements } from './announcements';
 import { listPendingRequests } from './approvals';
 import { summarizeSurveys } from './surveys';
 import { summarizeDocuments } from './documents';
+import { hasUnreadNotifications } from './notifications';
 import { summarizeOnboarding } from './onboarding';
 import { summarizePayslips } from './payslips';
 
@@ -77,6 +78,7 @@ export const createHomeRouter = state =>
   Router().get('/home', ({ employee }, response) => {
     const weekStart = getWeekStart(state.today);
     const summary = {
+      hasUnreadNotifications: hasUnreadNotifications(state, employee) || undefined,
       leave: summarizeLeave(state, employee),
       payslips: summarizePayslips(state, employee),
       surveys: summarizeSurveys(state, employee),

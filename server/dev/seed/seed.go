@@ -35,6 +35,7 @@ var sections = []section{
 	newSection("expenseClaims", (*seeder).insertExpenseClaims),
 	newSection("payslips", (*seeder).insertPayslips),
 	newSection("payslipBatch", (*seeder).insertPayslipBatch),
+	newSection("notifications", (*seeder).insertNotifications),
 	newSection("cases", (*seeder).insertCases),
 }
 

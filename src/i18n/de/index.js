@@ -10,6 +10,7 @@ export { default as expenses } from './expenses.json';
 export { default as home } from './home.json';
 export { default as imports } from './imports.json';
 export { default as leave } from './leave.json';
+export { default as notifications } from './notifications.json';
 export { default as onboarding } from './onboarding.json';
 export { default as outbox } from './outbox.json';
 export { default as payslipBatch } from './payslipBatch.json';

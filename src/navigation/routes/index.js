@@ -13,6 +13,7 @@ import { expensesRoutes } from './expensesRoutes';
 import { homeRoutes } from './homeRoutes';
 import { importRoutes } from './importRoutes';
 import { leaveRoutes } from './leaveRoutes';
+import { notificationRoutes } from './notificationRoutes';
 import { onboardingRoutes } from './onboardingRoutes';
 import { payslipRoutes } from './payslipRoutes';
 import { profileRoutes } from './profileRoutes';
@@ -26,6 +27,7 @@ export const signedInRoutes = [
   { name: 'PdfViewer', getComponent: () => PdfViewerScreen },
   { name: 'UploadPage', getComponent: () => UploadPageScreen, roles: ['hr_admin'] },
   ...profileRoutes,
+  ...notificationRoutes,
   ...leaveRoutes,
   ...expensesRoutes,
   ...whistleRoutes,

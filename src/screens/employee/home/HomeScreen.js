@@ -11,6 +11,7 @@ import { HomeSkeleton } from '../../../components/home/HomeSkeleton';
 import { ModuleGrid } from '../../../components/home/ModuleGrid';
 import { ProfileButton } from '../../../components/home/ProfileButton';
 import { SummaryCard, listSummaryCells } from '../../../components/home/SummaryCard';
+import { NotificationBell } from '../../../components/notification/NotificationBell';
 import { RefusedItemNotices } from '../../../components/outbox/RefusedItemNotices';
 import { SignOutButton } from '../../../components/profile/SignOutButton';
 import { PageLayout } from '../../../components/ui';
@@ -46,6 +47,7 @@ export const HomeScreen = () => {
         today={today}
         hasOverlap={hasSummary}
       >
+        <NotificationBell hasUnread={home.summary.hasUnreadNotifications} />
         <ProfileButton fullName={employee.fullName} />
       </BrandHeader>
       {hasSummary && <SummaryCard home={home} />}

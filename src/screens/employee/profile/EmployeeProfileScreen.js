@@ -38,6 +38,11 @@ export const EmployeeProfileScreen = ({ navigation }) => {
             <ListSection title={t('account.title')} dividerInset="icon">
               <LanguageRow locale={employee.locale} />
               <ListItem
+                icon="bell-outline"
+                title={t('notifications:mail.title')}
+                onPress={() => navigation.navigate('MailSettings')}
+              />
+              <ListItem
                 icon="email-outline"
                 title={t('account.email')}
                 subtitle={employee.email}
