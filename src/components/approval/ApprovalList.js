@@ -68,7 +68,6 @@ export const ApprovalList = ({ query, kind, view, onViewChange, onOpen }) => {
       }
     : { label: t('bulk.select'), onPress: () => setIsSelecting(true) };
   const emptyAction = {
-    variant: 'secondary',
     label: t(isDecided ? 'empty.showPending' : 'empty.showDecided'),
     onPress: () => onViewChange(isDecided ? 'pending' : 'decided'),
   };

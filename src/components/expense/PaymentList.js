@@ -143,7 +143,6 @@ export const PaymentList = ({ onShowPending }) => {
                 title={t('pay.emptyTitle')}
                 message={t('pay.emptyHint')}
                 action={{
-                  variant: 'secondary',
                   label: t('approvals:empty.showPending'),
                   onPress: onShowPending,
                 }}

@@ -33,7 +33,6 @@ export const CasesTab = () => {
       action={{
         label: t('cases.refresh'),
         icon: 'refresh',
-        variant: 'secondary',
         onPress: () => query.refetch(),
       }}
     />

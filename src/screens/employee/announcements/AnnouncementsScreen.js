@@ -15,7 +15,7 @@ export const AnnouncementsScreen = ({ navigation }) => {
         emptyState={{
           badgeIcon: 'check',
           message: t('announcements:emptyHint'),
-          action: { label: t('actions.backToHome'), variant: 'secondary', onPress: goHome },
+          action: { label: t('actions.backToHome'), onPress: goHome },
         }}
       />
     </PageLayout>

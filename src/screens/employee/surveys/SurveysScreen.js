@@ -33,7 +33,7 @@ export const SurveysScreen = () => {
       badgeIcon="check"
       title={t('list.emptyTitle')}
       message={t('list.emptyHint')}
-      action={{ label: t('common:actions.backToHome'), variant: 'secondary', onPress: goHome }}
+      action={{ label: t('common:actions.backToHome'), onPress: goHome }}
     />
   );
 
