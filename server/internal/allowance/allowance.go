@@ -2,10 +2,10 @@ package allowance
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"

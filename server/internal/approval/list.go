@@ -2,8 +2,9 @@ package approval
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
+
+	"github.com/segmentio/encoding/json"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"

@@ -13,12 +13,12 @@ package home
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/segmentio/encoding/json"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"

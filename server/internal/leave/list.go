@@ -2,12 +2,12 @@ package leave
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"github.com/segmentio/encoding/json"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"

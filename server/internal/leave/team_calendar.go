@@ -2,11 +2,12 @@ package leave
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"slices"
 	"time"
+
+	"github.com/segmentio/encoding/json"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
