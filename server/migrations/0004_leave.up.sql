@@ -59,7 +59,7 @@ CREATE INDEX leave_requests_active_idx ON leave_requests (employee_id, end_date,
     INCLUDE (status, half_days, half_start, half_end) WHERE status IN ('pending', 'approved');
 CREATE INDEX leave_requests_pending_idx ON leave_requests (employee_id) WHERE status = 'pending';
 CREATE INDEX leave_requests_company_pending_idx ON leave_requests (company_id, start_date, id)
-    WHERE status = 'pending';
+    INCLUDE (employee_id) WHERE status = 'pending';
 CREATE INDEX leave_requests_decided_idx ON leave_requests (decided_by, decided_at, id)
     WHERE decided_by IS NOT NULL;
 

@@ -47,6 +47,60 @@ SELECT e.id, e.company_id, e.full_name, e.email, e.employee_number, e.job_title,
 FROM employees e
 LEFT JOIN employees manager ON manager.id = e.manager_id;
 
+-- Sum employee_count for a headcount, which then costs the same in a company of any size.
+CREATE TABLE headcounts (
+    id                  bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    company_id          uuid NOT NULL,
+    holiday_calendar_id uuid NOT NULL,
+    status              employee_status NOT NULL,
+    employee_count      integer NOT NULL
+);
+CREATE INDEX headcounts_company_idx ON headcounts (company_id);
+
+-- Merges a statement's changes with the company's rows that no other transaction holds. It never
+-- waits for a lock, so it cannot deadlock; the next change merges the rows that it skipped.
+CREATE FUNCTION update_headcounts() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    changes headcounts[];
+BEGIN
+    IF TG_OP <> 'DELETE' THEN
+        changes := ARRAY(SELECT (0, company_id, holiday_calendar_id, status, count(*))::headcounts
+                         FROM new_rows GROUP BY company_id, holiday_calendar_id, status);
+    END IF;
+    IF TG_OP <> 'INSERT' THEN
+        changes := changes || ARRAY(SELECT (0, company_id, holiday_calendar_id, status, -count(*))::headcounts
+                                    FROM old_rows GROUP BY company_id, holiday_calendar_id, status);
+    END IF;
+    IF NOT EXISTS (SELECT FROM unnest(changes) GROUP BY holiday_calendar_id, status HAVING sum(employee_count) <> 0) THEN
+        RETURN NULL;
+    END IF;
+    WITH removed AS (
+        DELETE FROM headcounts WHERE id = ANY (ARRAY(
+            SELECT id FROM headcounts WHERE company_id IN (SELECT company_id FROM unnest(changes))
+            FOR UPDATE SKIP LOCKED))
+        RETURNING *
+    )
+    INSERT INTO headcounts (company_id, holiday_calendar_id, status, employee_count)
+    SELECT company_id, holiday_calendar_id, status, sum(employee_count)
+    FROM (SELECT * FROM removed UNION ALL SELECT * FROM unnest(changes)) merged
+    GROUP BY company_id, holiday_calendar_id, status
+    HAVING sum(employee_count) <> 0;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER count_inserted_employees AFTER INSERT ON employees
+    REFERENCING NEW TABLE AS new_rows EXECUTE FUNCTION update_headcounts();
+CREATE TRIGGER count_updated_employees AFTER UPDATE ON employees
+    REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows EXECUTE FUNCTION update_headcounts();
+CREATE TRIGGER count_deleted_employees AFTER DELETE ON employees
+    REFERENCING OLD TABLE AS old_rows EXECUTE FUNCTION update_headcounts();
+
+CREATE FUNCTION count_active_employees(company uuid) RETURNS integer LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN coalesce(sum(employee_count), 0) FROM headcounts WHERE company_id = company AND status = 'active';
+END
+$$;
+
 -- HomeSetupSummary
 CREATE FUNCTION home_setup_json(company companies, founder uuid) RETURNS json LANGUAGE plpgsql STABLE AS $$
 BEGIN

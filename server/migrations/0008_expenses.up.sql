@@ -40,7 +40,7 @@ CREATE INDEX expense_claims_employee_idx ON expense_claims (employee_id, date, i
 CREATE INDEX expense_claims_open_idx ON expense_claims (employee_id, status)
     INCLUDE (currency, amount_minor) WHERE status IN ('submitted', 'approved', 'rejected');
 CREATE INDEX expense_claims_company_submitted_idx ON expense_claims (company_id, submitted_at, id)
-    WHERE status = 'submitted';
+    INCLUDE (employee_id) WHERE status = 'submitted';
 CREATE INDEX expense_claims_company_approved_idx ON expense_claims (company_id, decided_at, id)
     WHERE status = 'approved';
 CREATE INDEX expense_claims_decided_idx ON expense_claims (decided_by, decided_at, id)

@@ -45,10 +45,6 @@ CREATE TABLE survey_completions (
     FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id)
 );
 
-CREATE FUNCTION count_survey_audience(company uuid) RETURNS integer LANGUAGE sql STABLE AS $$
-    SELECT count(*)::integer FROM employees WHERE company_id = company AND status = 'active'
-$$;
-
 -- HomeSurveysSummary.
 CREATE FUNCTION home_surveys_json(employee employees, time_zone text)
 RETURNS json LANGUAGE plpgsql STABLE AS $$

@@ -26,7 +26,9 @@ CREATE TABLE announcement_reads (
 CREATE FUNCTION unread_announcements(company uuid, reader uuid, today date)
 RETURNS SETOF announcements LANGUAGE sql STABLE AS $$
     SELECT a.* FROM announcements a
-    WHERE a.company_id = company AND a.created_at > today - 30 AND a.author_id <> reader
+    WHERE a.company_id = company AND a.author_id <> reader
+      -- With one bound only, a generic plan expects a third of the rows and scans the table.
+      AND a.created_at > (today - 30)::timestamptz AND a.created_at < 'infinity'
       AND NOT EXISTS (SELECT FROM announcement_reads r WHERE r.announcement_id = a.id AND r.employee_id = reader)
 $$;
 

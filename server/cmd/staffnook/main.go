@@ -67,6 +67,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	if err != nil {
 		return err
 	}
+	reduceMemoryUse(settings, environment)
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", ":"+strconv.Itoa(settings.Port))
 	if err != nil {
 		return fmt.Errorf("listen on PORT %d: %w", settings.Port, err)

@@ -33,12 +33,14 @@ VALUES (@company_id, @document_id, @version, @employee_id, @acknowledged_at)
 ON CONFLICT DO NOTHING;
 
 -- name: CountDocumentReaders :one
-SELECT count(e.id) AS employee_count, count(a.employee_id) AS acknowledged_count
+-- Few employees are not active, so subtracting theirs avoids a join for every acknowledgement.
+SELECT count_active_employees(d.company_id)::bigint AS employee_count,
+       ((SELECT count(*) FROM document_acknowledgements a WHERE a.document_id = d.id AND a.version = d.version)
+        - (SELECT count(*) FROM employees e
+           JOIN document_acknowledgements a ON a.document_id = d.id AND a.version = d.version AND a.employee_id = e.id
+           WHERE e.company_id = d.company_id AND e.status IN ('invited', 'left')))::bigint AS acknowledged_count
 FROM documents d
-JOIN employees e ON e.company_id = d.company_id AND e.status = 'active'
-LEFT JOIN document_acknowledgements a ON a.document_id = d.id AND a.version = d.version AND a.employee_id = e.id
-WHERE d.id = @id AND d.company_id = @company_id
-GROUP BY d.id;
+WHERE d.id = @id AND d.company_id = @company_id;
 
 -- name: ListDocumentReaders :many
 SELECT e.id, e.full_name, e.job_title, a.acknowledged_at

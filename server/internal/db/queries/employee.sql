@@ -32,10 +32,10 @@ WHERE s.id = ANY (ARRAY(
 ORDER BY s.full_name COLLATE "und-x-icu", s.id;
 
 -- name: CountEmployeesByStatus :one
-SELECT count(*) FILTER (WHERE status = 'active') AS active_count,
-       count(*) FILTER (WHERE status = 'invited') AS invited_count,
-       count(*) FILTER (WHERE status = 'left') AS left_count
-FROM employees WHERE company_id = @company_id;
+SELECT coalesce(sum(employee_count) FILTER (WHERE status = 'active'), 0)::bigint AS active_count,
+       coalesce(sum(employee_count) FILTER (WHERE status = 'invited'), 0)::bigint AS invited_count,
+       coalesce(sum(employee_count) FILTER (WHERE status = 'left'), 0)::bigint AS left_count
+FROM headcounts WHERE company_id = @company_id;
 
 -- name: GetEmployeeDetail :one
 SELECT sqlc.embed(s), e.end_date, e.locale, e.working_days, e.holiday_calendar_id, calendar.name AS calendar_name,

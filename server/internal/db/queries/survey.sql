@@ -24,7 +24,7 @@ FROM surveys s
 WHERE s.company_id = @company_id AND s.id = @id;
 
 -- name: GetSurveyWithAudience :one
-SELECT sqlc.embed(s), coalesce(s.audience_count, count_survey_audience(s.company_id))::integer AS audience_count
+SELECT sqlc.embed(s), coalesce(s.audience_count, count_active_employees(s.company_id))::integer AS audience_count
 FROM surveys s
 WHERE s.company_id = @company_id AND s.id = @id;
 
@@ -48,14 +48,14 @@ DELETE FROM surveys WHERE company_id = @company_id AND id = @id;
 
 -- name: CloseSurvey :exec
 UPDATE surveys
-SET status = 'closed', closes_at = least(closes_at, @now::timestamptz), audience_count = count_survey_audience(company_id)
+SET status = 'closed', closes_at = least(closes_at, @now::timestamptz), audience_count = count_active_employees(company_id)
 WHERE company_id = @company_id AND id = @id;
 
 -- name: OpenDueSurveys :many
 UPDATE surveys SET status = 'open' WHERE status = 'scheduled' AND opens_at <= @now RETURNING *;
 
 -- name: CloseDueSurveys :many
-UPDATE surveys SET status = 'closed', audience_count = count_survey_audience(company_id)
+UPDATE surveys SET status = 'closed', audience_count = count_active_employees(company_id)
 WHERE status = 'open' AND closes_at <= @now
 RETURNING *;
 
