@@ -29,7 +29,7 @@ const createTranslator = language => {
 };
 
 // React Native animates in JavaScript on the web, so only two equal frames show that it has ended.
-const takeStableScreenshot = async page => {
+export const takeStableScreenshot = async page => {
   let previousFrame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
     await page.waitForTimeout(FRAME_INTERVAL_MS);
