@@ -196,6 +196,16 @@ describe('answers on the phone', () => {
     expect(await readStorage(platform)).not.toContain(SECRET_ANSWER);
   });
 
+  it('asks before an edit of queued answers is closed', async () => {
+    await queueAnswers();
+    await pressButton('Change answers');
+    await chooseOption('radio', 'Disagree');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('sends only the edited version of queued answers', async () => {
     const { platform, server } = await queueAnswers();
     await pressButton('Change answers');
