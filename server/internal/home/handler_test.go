@@ -96,8 +96,9 @@ func TestGetHome_ListsColleaguesAndReportsAwayThisWeek(t *testing.T) {
 	team.Clock.Set(time.Date(2027, time.March, 7, 9, 0, 0, 0, time.UTC))
 	team.CreateApprovedLeave(team.Colleague, apitest.Leave{StartDate: "2027-02-26", EndDate: "2027-03-01"})
 	team.CreateApprovedLeave(team.Colleague, apitest.Leave{StartDate: "2027-03-08"})
+	// The period is cut at the start of the week.
 	expected := []api.AwayPeriod{{
-		Employee: team.Colleague.Ref(), StartDate: apitest.ParseDate("2027-02-26"), EndDate: apitest.ParseDate("2027-03-01"),
+		Employee: team.Colleague.Ref(), StartDate: apitest.ParseDate("2027-03-01"), EndDate: apitest.ParseDate("2027-03-01"),
 		ReturnDate: new(apitest.ParseDate("2027-03-02")),
 	}}
 
