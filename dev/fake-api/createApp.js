@@ -1,6 +1,7 @@
 // The in-memory API. A module adds its router to one of the two lists.
 import express from 'express';
 import { ApiError } from './ApiError';
+import { createAbsenceRouter } from './routes/absences';
 import { createAllowanceRouter } from './routes/allowances';
 import { createAnnouncementRouter } from './routes/announcements';
 import { createApprovalRouter } from './routes/approvals';
@@ -23,6 +24,7 @@ import { createSwitchRouter } from './switches';
 const PUBLIC_ROUTERS = [createAuthRouter, createPayslipViewerRouter, createReporterRouter];
 
 const SIGNED_IN_ROUTERS = [
+  createAbsenceRouter,
   createAllowanceRouter,
   createAnnouncementRouter,
   createApprovalRouter,

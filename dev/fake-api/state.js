@@ -6,6 +6,7 @@ import { listEnglandHolidays } from '../demo/englandHolidays';
 import { seedCases } from './cases';
 import { seedExpenseClaims } from './expenseClaims';
 import { seedLeaveRequests } from './leaveRequests';
+import { seedAbsences } from './routes/absences';
 import { seedAnnouncements } from './routes/announcements';
 import { seedSurveys } from './routes/surveys';
 import { seedDocuments } from './routes/documents';
@@ -47,6 +48,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
     imageUrls: new Map(),
   };
   state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);
+  state.absences = seedAbsences(state, seed.absences);
   state.cases = seedCases(state, seed.cases);
   state.onboarding = seedOnboarding(state, seed.onboardingTemplates);
   state.documents = seedDocuments(state, seed.documents);

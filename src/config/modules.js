@@ -62,6 +62,14 @@ export const MODULES = [
     requires: ['directory'],
   },
   {
+    key: 'sickness',
+    icon: 'calendar-heart-outline',
+    route: 'Absences',
+    roles: ALL_ROLES,
+    requires: ['sickness'],
+    badge: 'sickness',
+  },
+  {
     key: 'documents',
     icon: 'folder-outline',
     route: 'Documents',

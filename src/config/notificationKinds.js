@@ -4,6 +4,7 @@ import { APPROVER_ROLES, getModule, isModuleEnabled } from './modules';
 const getIcon = moduleKey => getModule(moduleKey).icon;
 
 const LEAVE = { icon: getIcon('leave'), route: 'LeaveRequest' };
+const ABSENCE = { icon: getIcon('sickness'), route: 'Absence' };
 const CLAIM = { icon: getIcon('expenses'), route: 'Claim' };
 const TASK = { icon: getIcon('onboarding'), route: 'OnboardingTask' };
 
@@ -15,6 +16,13 @@ const NOTIFICATION_KINDS = {
   leave_recorded: LEAVE,
   leave_cancelled: { ...LEAVE, tone: 'neutral', route: 'Approval' },
   leave_revoked: { ...LEAVE, tone: 'neutral' },
+  absence_requested: { ...ABSENCE, route: 'Approval' },
+  absence_approved: { ...ABSENCE, tone: 'success' },
+  absence_rejected: { ...ABSENCE, tone: 'danger' },
+  absence_withdrawn: { ...ABSENCE, tone: 'neutral' },
+  sickness_reported: { ...ABSENCE, tone: 'info' },
+  sickness_review_requested: { ...ABSENCE, tone: 'warning', route: 'AbsenceReviews' },
+  sickness_reviewed: ABSENCE,
   claim_submitted: { ...CLAIM, route: 'Approval' },
   claim_approved: { ...CLAIM, tone: 'success' },
   claim_rejected: { ...CLAIM, tone: 'danger' },

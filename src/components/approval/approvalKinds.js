@@ -1,6 +1,8 @@
 // The kinds of request that Approvals shows. Each has its texts under `<kind>` in approvals.json.
+import { ABSENCE_TOPIC } from '../../hooks/useAbsences';
 import { EXPENSES_TOPIC } from '../../hooks/useExpenses';
 import { LEAVE_TOPIC } from '../../hooks/useLeave';
+import { AbsenceApprovalCard, AbsenceApprovalDetail } from './absenceApproval';
 import { ExpenseApprovalCard } from './ExpenseApprovalCard';
 import { ExpenseApprovalDetail } from './ExpenseApprovalDetail';
 import { LeaveApprovalCard } from './LeaveApprovalCard';
@@ -22,6 +24,12 @@ export const APPROVAL_KINDS = {
     topic: EXPENSES_TOPIC,
     Card: ExpenseApprovalCard,
     Detail: ExpenseApprovalDetail,
+  },
+  absence: {
+    module: 'sickness',
+    topic: ABSENCE_TOPIC,
+    Card: AbsenceApprovalCard,
+    Detail: AbsenceApprovalDetail,
   },
 };
 

@@ -13,6 +13,10 @@ const TILE_SUBTITLES = {
           amount: formatAmount(expenses.approvedMinor, company.currencyDefault),
         })
       : formatCount(t, 'expenses.submitted', expenses?.submittedCount)),
+  sickness: ({ absence }, t) =>
+    absence?.openSickness
+      ? t('tiles.sickness.open', { date: formatDate(absence.openSickness.startDate) })
+      : formatCount(t, 'sickness.review', absence?.reviewCount),
   onboarding: ({ onboarding }, t) =>
     onboarding?.taskCount > 0 &&
     t(
@@ -26,6 +30,7 @@ const TILE_SUBTITLES = {
     [
       formatCount(t, 'approvals.leave', approvals?.leaveCount),
       formatCount(t, 'approvals.expense', approvals?.expenseCount),
+      formatCount(t, 'approvals.absence', approvals?.absenceCount),
     ]
       .filter(Boolean)
       .join(', '),

@@ -39,7 +39,13 @@ const buildStartStep = (t, { status, startDate }, today) => {
   };
 };
 
-export const LeaveTimeline = ({ request, approver, cancelledByName, today }) => {
+export const LeaveTimeline = ({
+  request,
+  approver,
+  cancelledByName,
+  today,
+  hasStartStep = true,
+}) => {
   const { t } = useTranslation('leave');
   const steps = [
     !request.isRecorded && {
@@ -48,7 +54,7 @@ export const LeaveTimeline = ({ request, approver, cancelledByName, today }) => 
       subtitle: formatTimestamp(request.createdAt),
     },
     buildDecisionStep(t, request, approver),
-    usesAllowance(request) && buildStartStep(t, request, today),
+    hasStartStep && usesAllowance(request) && buildStartStep(t, request, today),
     request.status === 'cancelled' && {
       state: 'cancelled',
       title: cancelledByName

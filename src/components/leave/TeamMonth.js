@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../i18n';
 import { groupLeaveByDate, listEmployees } from '../../rules/teamCalendar';
+import { AbsenceRow } from '../absence/AbsenceRow';
 import { CalendarLegend } from '../calendar/CalendarLegend';
 import { MonthCalendar } from '../calendar/MonthCalendar';
 import { GroupedList, ListItem, ListSection, ListSkeleton } from '../ui';
@@ -11,6 +12,12 @@ import { TeamCalendarDay } from './TeamCalendarDay';
 import { TeamLeaveRow } from './TeamLeaveRow';
 
 /** While `isLoading`, `calendar` is a month with no leave, and the day list is a skeleton. */
+const toAbsence = ({ absenceType, isOpenEnded, endDate, ...leave }) => ({
+  ...leave,
+  type: absenceType,
+  endDate: isOpenEnded ? undefined : endDate,
+});
+
 export const TeamMonth = ({
   calendar,
   isLoading,
@@ -61,7 +68,19 @@ export const TeamMonth = ({
         />
       }
       sections={[{ key: selectedDate, ...heading, data: selectedLeave }]}
-      renderItem={({ item }) => <TeamLeaveRow leave={item} onPress={() => onOpenLeave(item.id)} />}
+      renderItem={({ item }) =>
+        item.absenceType ? (
+          <AbsenceRow
+            absence={toAbsence(item)}
+            scope="team"
+            today={calendar.today}
+            onOpen={() => onOpenLeave(item)}
+            hasChevron
+          />
+        ) : (
+          <TeamLeaveRow leave={item} onPress={() => onOpenLeave(item)} />
+        )
+      }
       empty={
         isLoading ? (
           <ListSkeleton rowCounts={[2]} isPadded={false} />

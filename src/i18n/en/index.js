@@ -1,3 +1,4 @@
+export { default as absence } from './absence.json';
 export { default as admin } from './admin.json';
 export { default as allowances } from './allowances.json';
 export { default as announcements } from './announcements.json';

@@ -2,6 +2,7 @@
 import { NotFoundScreen } from '../../screens/NotFoundScreen';
 import { PdfViewerScreen } from '../../screens/shared/PdfViewerScreen';
 import { UploadPageScreen } from '../../screens/shared/UploadPageScreen';
+import { absenceRoutes } from './absenceRoutes';
 import { adminRoutes } from './adminRoutes';
 import { allowanceRoutes } from './allowanceRoutes';
 import { announcementRoutes } from './announcementRoutes';
@@ -29,6 +30,7 @@ export const signedInRoutes = [
   ...profileRoutes,
   ...notificationRoutes,
   ...leaveRoutes,
+  ...absenceRoutes,
   ...expensesRoutes,
   ...whistleRoutes,
   ...onboardingRoutes,

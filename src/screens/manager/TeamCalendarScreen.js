@@ -18,6 +18,11 @@ export const TeamCalendarScreen = ({ navigation }) => {
 
   const showMonth = month =>
     setSelectedDate(month === getMonth(today) ? today : getMonthStart(month));
+  // Sickness needs no decision, so it is not an approval.
+  const openLeave = ({ id, absenceType }) =>
+    absenceType === 'sickness'
+      ? navigation.navigate('Absence', { id })
+      : navigation.navigate('Approval', { id, isFromCalendar: true });
   const todayAction = {
     icon: 'calendar-today',
     label: t('team.today'),
@@ -34,7 +39,7 @@ export const TeamCalendarScreen = ({ navigation }) => {
             selectedDate={selectedDate}
             onSelectDate={setSelectedDate}
             onMonthChange={showMonth}
-            onOpenLeave={id => navigation.navigate('Approval', { id, isFromCalendar: true })}
+            onOpenLeave={openLeave}
             onRefresh={query.refetch}
           />
         )}
