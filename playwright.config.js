@@ -34,6 +34,7 @@ module.exports = defineConfig({
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
     { ...screenScripts, name: 'accessibility', grep: /\(light\)/ },
     { ...screenScripts, name: 'screenshots', metadata: { writesImages: true } },
+    { name: 'readme', testDir: 'e2e/readme', testMatch: '*.js' },
   ],
   webServer: [
     {
