@@ -50,5 +50,8 @@ it('stays open during a request', async () => {
 it('announces its error', async () => {
   await renderSheet({ error: 'Already decided' });
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Already decided');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Already decided',
+    { queue: true },
+  );
 });

@@ -1,6 +1,7 @@
 // Shows and announces a short confirmation or failure. `tone` is success, danger or info.
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+
+import { announceMessage } from './useAnnouncement';
 
 const VISIBILITY_TIME_MS = 4000;
 
@@ -18,7 +19,7 @@ export const displayToast = (message, { tone = 'success' } = {}) => {
     onHide: forgetToast,
   };
   Toast.show(visibleToast);
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 };
 
 /** Shows the visible toast again in the topmost host, after its own host has unmounted. */

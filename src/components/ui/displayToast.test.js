@@ -31,7 +31,10 @@ it('announces its message', async () => {
 
   act(() => displayToast('Holiday approved'));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Holiday approved');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Holiday approved',
+    { queue: true },
+  );
 });
 
 it('stays visible after the sheet that showed it closes', async () => {

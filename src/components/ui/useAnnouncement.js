@@ -2,10 +2,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+// Unless it is queued, each message interrupts VoiceOver, and only a form's last error is heard.
+export const announceMessage = message =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+
 export const useAnnouncement = message => {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 };
