@@ -1,10 +1,12 @@
 // A list row. `subtitle` and `trailing` take text or an element; `children` go under the row.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { heights, spacing } from '../../theme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
+
+const MIN_TEXT_WIDTH = 104;
 
 const renderSecondary = content =>
   typeof content === 'string' ? (
@@ -26,30 +28,33 @@ export const ListItem = ({
   hasChevron = Boolean(onPress),
   children,
   ...pressableProps
-}) => (
-  <PressableArea onPress={onPress} {...pressableProps}>
-    <View style={[styles.row, Boolean(subtitle) && styles.twoLineRow]}>
-      {icon ? (
-        <AppIcon name={icon} color={titleColor === 'text' ? 'textSecondary' : titleColor} />
-      ) : (
-        leading
-      )}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
-            {title}
-          </AppText>
-          {renderSecondary(subtitle || null)}
+}) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <PressableArea onPress={onPress} {...pressableProps}>
+      <View style={[styles.row, Boolean(subtitle) && styles.twoLineRow]}>
+        {icon ? (
+          <AppIcon name={icon} color={titleColor === 'text' ? 'textSecondary' : titleColor} />
+        ) : (
+          leading
+        )}
+        <View style={styles.body}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
+              {title}
+            </AppText>
+            {renderSecondary(subtitle || null)}
+          </View>
+          {Boolean(trailing) && <View style={styles.trailing}>{renderSecondary(trailing)}</View>}
         </View>
-        {Boolean(trailing) && <View style={styles.trailing}>{renderSecondary(trailing)}</View>}
+        {hasChevron && (
+          <AppIcon name="chevron-right" size={20} color="caption" style={styles.chevron} />
+        )}
       </View>
-      {hasChevron && (
-        <AppIcon name="chevron-right" size={20} color="caption" style={styles.chevron} />
-      )}
-    </View>
-    {children && <View style={[styles.below, leading && styles.belowLeading]}>{children}</View>}
-  </PressableArea>
-);
+      {children && <View style={[styles.below, leading && styles.belowLeading]}>{children}</View>}
+    </PressableArea>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {
@@ -70,7 +75,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
   chevron: { marginLeft: -spacing.xs, marginRight: -6 },
   below: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
