@@ -44,7 +44,11 @@ test('README strip', async ({ openApp, page: stripPage }) => {
   const images = [];
   for (const { employeeKey, link, colorScheme, prepare } of SCREENS) {
     const device = { colorScheme, deviceScaleFactor: 2 };
-    const page = await openApp(employees[employeeKey], { link, device, hasInsets: true });
+    const page = await openApp(employees[employeeKey], {
+      link,
+      device,
+      settings: { device: 'iphone' },
+    });
     await prepare(page);
     await page.mouse.move(0, 0);
     const screenshot = await takeStableScreenshot(page);
