@@ -3,7 +3,7 @@ import { MutationObserver } from '@tanstack/react-query';
 import { ApiError } from '../services/ApiError';
 import { createQueryClient } from './queryClient';
 
-const TOPICS = ['approvals', 'home', 'leave'];
+const TOPICS = ['approvals', 'directory', 'home', 'leave'];
 
 const listInvalidatedTopics = async mutationOptions => {
   const queryClient = createQueryClient(
@@ -14,6 +14,15 @@ const listInvalidatedTopics = async mutationOptions => {
   await Promise.allSettled([new MutationObserver(queryClient, mutationOptions).mutate()]);
   return TOPICS.filter(topic => queryClient.getQueryState([topic, 'list']).isInvalidated);
 };
+
+it('does not invalidate Home for the directory topic alone', async () => {
+  const actual = await listInvalidatedTopics({
+    mutationFn: async () => {},
+    meta: { invalidates: ['directory'] },
+  });
+
+  expect(actual).toEqual(['directory']);
+});
 
 it('invalidates the declared topics and Home after a mutation', async () => {
   const actual = await listInvalidatedTopics({

@@ -72,10 +72,9 @@ export const useEmployeeContact = id => {
   return useQuery({ queryKey: [CONTACT_TOPIC, id], queryFn: () => getEmployeeContact(api, id) });
 };
 
-const useContactMutation = (operation, options) => {
+const useContactMutation = operation => {
   const api = useApi();
   return useMutation({
-    ...options,
     mutationFn: input => operation(api, input),
     meta: { invalidates: [CONTACT_TOPIC, DIRECTORY_TOPIC] },
   });
@@ -85,8 +84,7 @@ export const useSetMyPhone = () => useContactMutation(setMyPhone);
 
 export const useSetMyEmergencyContact = () => useContactMutation(setMyEmergencyContact);
 
-export const useDeleteMyEmergencyContact = options =>
-  useContactMutation(deleteMyEmergencyContact, options);
+export const useDeleteMyEmergencyContact = () => useContactMutation(deleteMyEmergencyContact);
 
 /** The mutation takes `{ uri }`, or null to remove the photo. */
 export const useSetMyPhoto = () =>

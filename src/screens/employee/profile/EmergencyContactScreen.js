@@ -1,12 +1,12 @@
 // Edits the person whom HR calls in an emergency.
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '../../../components/common';
 import { MyContactLoader } from '../../../components/directory/MyContactLoader';
 import { AccountFormPage } from '../../../components/profile/AccountFormPage';
-import { FormTextInput, InlineMessage, displayToast } from '../../../components/ui';
+import { FormTextInput, InlineMessage, displayToast, useNextInput } from '../../../components/ui';
 import { useDeleteMyEmergencyContact, useSetMyEmergencyContact } from '../../../hooks/useDirectory';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { emergencyContactSchema } from '../../../rules/directory';
@@ -14,31 +14,32 @@ import { emergencyContactSchema } from '../../../rules/directory';
 const EmergencyContactForm = ({ title, contact: { emergencyContact } }) => {
   const { t } = useTranslation('directory');
   const navigation = useNavigation();
-  const relationshipRef = useRef(null);
-  const phoneRef = useRef(null);
+  const [nameKeyProps, relationshipRef] = useNextInput();
+  const [relationshipKeyProps, phoneRef] = useNextInput();
 
-  const closeForm = () => {
-    displayToast(t('saved'));
-    navigation.goBack();
-  };
   const { mutateAsync: setContact } = useSetMyEmergencyContact();
-  const deletion = useDeleteMyEmergencyContact({ onSuccess: closeForm });
+  const deletion = useDeleteMyEmergencyContact();
   const form = useRecordForm({
     initialValues: { name: '', relationship: '', phone: '', ...emergencyContact },
     schema: emergencyContactSchema,
-    onSubmit: values => setContact(values).then(closeForm),
+    onSubmit: async values => {
+      await setContact(values);
+      displayToast(t('saved'));
+      navigation.goBack();
+    },
   });
 
-  const getNextKeyProps = nextRef => ({
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => nextRef.current.focus(),
-  });
+  // An effect, so that the discard guard is already off when the form closes.
+  useEffect(() => {
+    if (deletion.isSuccess) {
+      navigation.goBack();
+    }
+  }, [deletion.isSuccess, navigation]);
 
   return (
     <AccountFormPage
-      // Edits to a contact that is being deleted need no "discard changes" question.
-      form={{ ...form, dirty: form.dirty && !deletion.isPending && !deletion.isSuccess }}
+      // Edits to a contact that has been deleted need no "discard changes" question.
+      form={{ ...form, dirty: form.dirty && !deletion.isSuccess }}
       title={title}
       submitLabel={t('common:actions.save')}
     >
@@ -48,14 +49,14 @@ const EmergencyContactForm = ({ title, contact: { emergencyContact } }) => {
         label={t('emergency.name')}
         autoCapitalize="words"
         autoComplete="off"
-        {...getNextKeyProps(relationshipRef)}
+        {...nameKeyProps}
       />
       <FormTextInput
         ref={relationshipRef}
         name="relationship"
         label={t('emergency.relationship')}
         hint={t('emergency.relationshipHint')}
-        {...getNextKeyProps(phoneRef)}
+        {...relationshipKeyProps}
       />
       <FormTextInput
         ref={phoneRef}
