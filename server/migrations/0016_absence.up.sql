@@ -34,9 +34,10 @@ CREATE UNIQUE INDEX absences_client_idx ON absences (client_id, employee_id) WHE
 CREATE INDEX absences_employee_idx ON absences (employee_id, start_date, id);
 CREATE INDEX absences_company_idx ON absences (company_id, start_date, id);
 CREATE INDEX absences_active_idx ON absences (employee_id, coalesce(end_date, 'infinity'), start_date)
-    WHERE status IN ('pending', 'approved');
+    INCLUDE (end_date, status) WHERE status IN ('pending', 'approved');
 CREATE INDEX absences_pending_idx ON absences (employee_id) WHERE status = 'pending';
-CREATE INDEX absences_company_pending_idx ON absences (company_id, start_date, id) WHERE status = 'pending';
+CREATE INDEX absences_company_pending_idx ON absences (company_id, start_date, id)
+    INCLUDE (employee_id, type) WHERE status = 'pending';
 CREATE INDEX absences_decided_idx ON absences (decided_by, decided_at, id) WHERE decided_by IS NOT NULL;
 CREATE INDEX absences_review_idx ON absences (company_id, start_date, id) WHERE needs_review;
 
@@ -229,21 +230,22 @@ DECLARE
 BEGIN
     RETURN array_to_json(ARRAY(
         SELECT json_build_object(
-            'employee', json_build_object('id', e.id, 'fullName', e.full_name),
+            'employee', json_build_object('id', (colleague).id, 'fullName', (colleague).full_name),
             'startDate', lower(away.period)::date,
             'endDate', (upper(away.period) - interval '12 hours')::date,
             'halfStart', lower(away.period)::time = '12:00',
             'halfEnd', upper(away.period)::time = '12:00',
-            'returnDate', CASE WHEN has_return_date THEN leave_return_date(e, upper(away.period), modules, today) END)
+            'returnDate', CASE WHEN has_return_date THEN leave_return_date(colleague, upper(away.period), modules, today) END)
         FROM (
-            SELECT employee_id, unnest(range_agg(period)) * tsrange(first_date, NULL) AS period
+            -- For a join, the planner overestimates unnest and reads every employee.
+            SELECT (SELECT e FROM employees e WHERE e.id = employee_id) AS colleague,
+                   unnest(range_agg(period)) * tsrange(first_date, NULL) AS period
             FROM away_periods(team, modules, first_date, last_date, today)
             GROUP BY employee_id
         ) away
-        JOIN employees e ON e.id = away.employee_id
         WHERE upper(away.period) - lower(away.period) >= interval '7 days' OR EXISTS (
-            SELECT FROM working_dates(e, lower(away.period)::date, (upper(away.period) - interval '12 hours')::date))
-        ORDER BY lower(away.period)::date, e.full_name, lower(away.period)
+            SELECT FROM working_dates(colleague, lower(away.period)::date, (upper(away.period) - interval '12 hours')::date))
+        ORDER BY lower(away.period)::date, (colleague).full_name, lower(away.period)
         LIMIT max_count));
 END
 $$;
