@@ -7,6 +7,7 @@ import { createAnnouncementRouter } from './routes/announcements';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
 import { createCompanyRouter } from './routes/company';
+import { createDirectoryRouter } from './routes/directory';
 import { createDocumentRouter } from './routes/documents';
 import { createExpenseRouter } from './routes/expenses';
 import { createHomeRouter } from './routes/home';
@@ -28,6 +29,7 @@ const SIGNED_IN_ROUTERS = [
   createAllowanceRouter,
   createAnnouncementRouter,
   createApprovalRouter,
+  createDirectoryRouter,
   createDocumentRouter,
   createCompanyRouter,
   createCaseRouter,

@@ -40,6 +40,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
     sendMail,
     company: { id: randomUUID(), ...seed.company },
     employees: seedEmployees(seed.employees, today),
+    contacts: seed.contacts ?? [],
     publicHolidays: [year - 1, year, year + 1].flatMap(listEnglandHolidays),
     employeesByAccessToken: new Map(),
     employeesByRefreshToken: new Map(),
