@@ -2517,6 +2517,7 @@ components:
           description: The values for the kind's text, such as actor, title, startDate and endDate.
           additionalProperties:
             type: string
+          x-go-type: json.RawMessage
         isUnread:
           type: boolean
         createdAt:

@@ -67,6 +67,8 @@ components:
           type: object
           description: The values for the kind's text, such as actor, title, startDate and endDate.
           additionalProperties: { type: string }
+          # Passed through from PostgreSQL, without decoding it into a map for each row.
+          x-go-type: json.RawMessage
         isUnread: { type: boolean }
         createdAt: { type: string, format: date-time }
     NotificationList:

@@ -2,7 +2,6 @@ package notification
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"math"
 
@@ -31,9 +30,8 @@ func (h *Handler) ListNotifications(ctx context.Context, request api.ListNotific
 	}
 	items := make([]api.Notification, len(rows))
 	for index, row := range rows {
-		items[index] = api.Notification{ID: row.ID, Kind: row.Kind, ItemID: row.ItemID, IsUnread: !row.IsRead, CreatedAt: row.CreatedAt.UTC()}
-		if err := json.Unmarshal(row.Params, &items[index].Params); err != nil {
-			return nil, fmt.Errorf("decode params of notification %s: %w", row.ID, err)
+		items[index] = api.Notification{
+			ID: row.ID, Kind: row.Kind, ItemID: row.ItemID, Params: row.Params, IsUnread: !row.IsRead, CreatedAt: row.CreatedAt.UTC(),
 		}
 	}
 	return api.ListNotifications200JSONResponse{Items: items, NextCursor: nextCursor}, nil

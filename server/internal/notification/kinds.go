@@ -5,7 +5,7 @@ import "staffnook/server/internal/api"
 // Kind names an event. It is stored, and is also the kind of its mail.
 type Kind string
 
-// A new kind needs a constant, an entry in definitionsByKind, and its row in the app's notificationKinds.js.
+// docs/notifications.md lists the steps to add a kind.
 const (
 	LeaveRequested     Kind = "leave_requested"
 	LeaveApproved      Kind = "leave_approved"

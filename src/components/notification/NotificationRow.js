@@ -24,22 +24,30 @@ export const NotificationRow = ({ notification, timeFormat, onPress }) => {
     <PressableArea aria-label={label} onPress={onPress} contentStyle={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <AppText
-          variant={isUnread ? 'bodyStrong' : 'body'}
-          color={isUnread ? 'text' : 'textSecondary'}
-        >
-          {title}
-        </AppText>
-        {detail && (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        <View style={styles.line}>
+          <AppText
+            variant={isUnread ? 'bodyStrong' : 'body'}
+            color={isUnread ? 'text' : 'textSecondary'}
+            style={styles.lineText}
+          >
+            {title}
+          </AppText>
+          {isUnread && <View style={[styles.dot, { backgroundColor: colors.primaryText }]} />}
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.lineText}
+          >
             {detail}
           </AppText>
-        )}
-        <AppText variant="caption" color="caption">
-          {time}
-        </AppText>
+          <AppText variant="caption" color="caption" style={styles.time}>
+            {time}
+          </AppText>
+        </View>
       </View>
-      <View style={[styles.dot, isUnread && { backgroundColor: colors.primaryText }]} />
     </PressableArea>
   );
 };
@@ -52,5 +60,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  lineText: { flex: 1 },
+  time: { alignSelf: 'flex-end' },
   dot: { width: 8, height: 8, marginTop: 7, borderRadius: radii.full },
 });

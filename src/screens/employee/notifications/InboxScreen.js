@@ -83,7 +83,7 @@ export const InboxScreen = ({ navigation }) => {
             renderItem={({ item, section }) => (
               <NotificationRow
                 notification={item}
-                timeFormat={section.key === 'earlier' ? 'weekdayShortDayMonthShort' : 'time'}
+                timeFormat={section.key === 'earlier' ? 'dayMonthShort' : 'time'}
                 onPress={() => openNotification(item)}
               />
             )}
