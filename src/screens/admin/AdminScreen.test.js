@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildHome, flushUpdates, renderRoute, respondWith } from '../../testing';
+import { buildHome, enterText, pressControl, renderRoute, respondWith } from '../../testing';
 import {
   buildAdminHome,
   buildCompanySettings,
@@ -24,16 +24,6 @@ const renderTab = (tab, routes, home = buildAdminHome()) =>
     },
   });
 
-const typeText = async (label, text) => {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await flushUpdates();
-};
-
-const pressControl = async (role, name) => {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
-};
-
 afterEach(() => jest.restoreAllMocks());
 
 it('denies access to a manager', async () => {
@@ -50,7 +40,7 @@ it('explains a link to the tab of a switched-off module', async () => {
 
 it('asks before a changed tab is left for another', async () => {
   await renderTab('branding');
-  await typeText('Display name', 'Sunhaven');
+  await enterText('Display name', 'Sunhaven');
 
   await pressControl('tab', 'Modules');
 
@@ -88,16 +78,16 @@ describe('Branding', () => {
   it('switches to black text on a light primary colour', async () => {
     await renderTab('branding');
 
-    await typeText('Primary colour', 'ffd45c');
+    await enterText('Primary colour', 'ffd45c');
 
     expect(screen.getByText('Black text on primary')).toBeOnTheScreen();
   });
 
   it('keeps the last valid colour in the preview while one is half typed', async () => {
     await renderTab('branding');
-    await typeText('Primary colour', '#1E3A6E');
+    await enterText('Primary colour', '#1E3A6E');
 
-    await typeText('Primary colour', '#1E3');
+    await enterText('Primary colour', '#1E3');
 
     expect(screen.getByTestId('brand-preview', { includeHiddenElements: true })).toHaveStyle({
       backgroundColor: '#1E3A6E',
@@ -106,7 +96,7 @@ describe('Branding', () => {
 
   it('refuses to save a three-digit colour', async () => {
     await renderTab('branding');
-    await typeText('Accent colour', '#F00');
+    await enterText('Accent colour', '#F00');
 
     await pressControl('button', 'Save branding');
 
@@ -134,7 +124,7 @@ describe('Settings', () => {
     const { server } = await renderTab('settings', {
       'PUT /company/settings': buildCompanySettings(),
     });
-    await typeText('Default allowance, in days a year', '27,5');
+    await enterText('Default allowance, in days a year', '27,5');
 
     await pressControl('button', 'Save settings');
 

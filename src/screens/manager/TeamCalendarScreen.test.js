@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildHome, flushUpdates, renderRoute } from '../../testing';
+import { buildHome, pressButton, renderRoute } from '../../testing';
 import { buildTeamCalendar, buildTeamLeave } from '../../testing/leaveBuilders';
 
 const renderCalendar = async (leave = [buildTeamLeave()]) => {
@@ -52,8 +52,7 @@ it('shows the next month after a swipe to the left', async () => {
 
 it('returns to today from another month', async () => {
   await renderCalendar();
-  fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
-  await flushUpdates();
+  await pressButton('Next month');
 
   fireEvent.press(screen.getByRole('button', { name: 'Go to today' }));
 

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { EMPLOYEE_ID, flushUpdates, pressButton, renderRoute, TODAY } from '../../testing';
+import { EMPLOYEE_ID, pressButton, pressControl, renderRoute, TODAY } from '../../testing';
 import { buildExpenseApproval, buildExpensesHome } from '../../testing/expenseBuilders';
 
 const APPROVALS = [
@@ -36,8 +36,7 @@ const renderPayments = async () => {
     'GET /expense-payments': { items, isAtLimit: false },
     'POST /expense-payments': {},
   });
-  fireEvent.press(await screen.findByRole('radio', { name: 'To pay' }));
-  await flushUpdates();
+  await pressControl('radio', 'To pay');
   return result;
 };
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildHome, flushUpdates, pressButton, renderRoute, respondWith } from '../../../testing';
+import { buildHome, pressButton, pressControl, renderRoute, respondWith } from '../../../testing';
 
 const MAPPING = [
   { field: 'fullName', columnIndex: 0 },
@@ -140,8 +140,7 @@ describe('reviewing', () => {
     );
     const { server } = await renderImport({ draft }, { [OPTIONS_ROUTE]: buildDraft() });
 
-    fireEvent.press(screen.getByRole('radio', { name: '4 March 2021' }));
-    await flushUpdates();
+    await pressControl('radio', '4 March 2021');
 
     expect(server.getRequests(OPTIONS_ROUTE)[0].body).toEqual({
       mapping: MAPPING,

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, renderRoute, respondWith } from '../../../testing';
+import { pressButton, renderRoute, respondWith } from '../../../testing';
 import { buildAdminHome, buildEmployeeDetail } from '../../../testing/employeeBuilders';
 
 const renderEmployee = (overrides, routes) =>
@@ -9,11 +9,6 @@ const renderEmployee = (overrides, routes) =>
     home: buildAdminHome(),
     routes: { 'GET /employees/aisha': buildEmployeeDetail(overrides), ...routes },
   });
-
-const pressButton = async name => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-};
 
 it('offers a first invite to an employee who has none', async () => {
   await renderEmployee({ employee: { status: 'invited' } });

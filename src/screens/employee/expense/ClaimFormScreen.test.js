@@ -7,8 +7,11 @@ import {
   flushUpdates,
   getLatestSocket,
   pressButton,
+  pressLastButton,
   renderRoute,
   respondWith,
+  setOnline,
+  terminateApp,
 } from '../../../testing';
 import {
   buildClaim,
@@ -42,22 +45,11 @@ const fillNewClaim = async amount => {
   await enterText('Description', 'Taxi to Harrogate');
 };
 
-const setOnline = async (platform, isOnline) => {
-  act(() => platform.controls.setOnline(isOnline));
-  await flushUpdates();
-};
-
 const queueClaimWithPhoto = async platform => {
   await setOnline(platform, false);
   await fillNewClaim('34.60');
   await pressButton('Camera');
   await pressButton('Submit');
-};
-
-const restartApp = ({ controls }) => {
-  screen.unmount();
-  controls.purgeCacheDirectory();
-  return createFakePlatform({ stores: controls.stores });
 };
 
 const listSentClaims = server => server.getRequests('POST /expenses').map(({ body }) => body);
@@ -146,7 +138,7 @@ it('submits a queued claim with its receipt after a restart and a cache purge', 
   await queueClaimWithPhoto(platform);
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 
-  const { server } = await renderExpenses({ platform: restartApp(platform) });
+  const { server } = await renderExpenses({ platform: terminateApp(platform) });
   await flushUpdates();
 
   expect(listSentClaims(server)).toMatchObject([{ amountMinor: 3460, receiptId: 'file-1' }]);
@@ -219,8 +211,7 @@ it('sends nothing after a waiting claim is discarded', async () => {
   await pressButton(/Taxi to Harrogate/);
 
   await pressButton('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-  await flushUpdates();
+  await pressLastButton('Discard');
   await setOnline(platform, true);
 
   expect(listSentClaims(server)).toEqual([]);
@@ -235,7 +226,7 @@ it('restores the typed values after the session has expired', async () => {
   act(() => getLatestSocket().receiveEvent({ topic: 'expenses' }));
   await screen.findByRole('button', { name: 'Sign in' });
 
-  await renderExpenses({ platform: restartApp(platform) });
+  await renderExpenses({ platform: terminateApp(platform) });
   await pressButton('New claim');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('34.60');
@@ -245,7 +236,7 @@ it('asks for the photo again when a restored one has been purged', async () => {
   const { platform } = await renderExpenses();
   await fillNewClaim('34.60');
   await pressButton('Camera');
-  await renderExpenses({ platform: restartApp(platform) });
+  await renderExpenses({ platform: terminateApp(platform) });
   await pressButton('New claim');
 
   await pressButton('Submit');

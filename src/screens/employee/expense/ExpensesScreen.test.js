@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { flushUpdates, pressButton, renderRoute, respondWith } from '../../../testing';
+import { pressButton, pressControl, renderRoute, respondWith } from '../../../testing';
 import {
   buildClaim,
   buildClaimPage,
@@ -48,8 +48,7 @@ it('filters the synced claims while offline', async () => {
   await screen.findByText('Thermometer');
   act(() => platform.controls.setOnline(false));
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Draft' }));
-  await flushUpdates();
+  await pressControl('radio', 'Draft');
 
   expect(screen.getByText('Thermometer')).toBeOnTheScreen();
   expect(screen.queryByText('Taxi from station')).toBeNull();

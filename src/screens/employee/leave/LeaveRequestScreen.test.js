@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, renderRoute, respondWith } from '../../../testing';
+import { pressButton, renderRoute, respondWith } from '../../../testing';
 import { buildLeaveRequest, buildLeaveRequestDetail } from '../../../testing/leaveBuilders';
 
 const CANCEL_ROUTE = 'POST /leave-requests/request-1/cancel';
@@ -21,8 +21,7 @@ const openCancelSheet = async () => {
 
 const confirmCancellation = async () => {
   await openCancelSheet();
-  fireEvent.press(screen.getByRole('button', { name: 'Yes, cancel' }));
-  await flushUpdates();
+  await pressButton('Yes, cancel');
 };
 
 it('names the approver of a pending request', async () => {

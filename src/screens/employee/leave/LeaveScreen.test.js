@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, neverRespond, renderRoute, respondWith } from '../../../testing';
+import {
+  flushUpdates,
+  neverRespond,
+  pressButton,
+  renderRoute,
+  respondWith,
+} from '../../../testing';
 import {
   buildLeaveBalance,
   buildLeavePlanner,
@@ -54,8 +60,7 @@ it('lists another leave year when it is chosen', async () => {
 it('opens a request from the list before its detail has loaded', async () => {
   await renderList();
 
-  fireEvent.press(await screen.findByRole('button', { name: /27 – 29 January/ }));
-  await flushUpdates();
+  await pressButton(/27 – 29 January/);
 
   expect(screen.getByText('27 – 29 January 2027')).toBeOnTheScreen();
 });

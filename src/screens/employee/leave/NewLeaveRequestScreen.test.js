@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { i18n } from '../../../i18n';
-import { buildHome, flushUpdates, renderRoute, respondWith } from '../../../testing';
+import {
+  buildHome,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderRoute,
+  respondWith,
+} from '../../../testing';
 import {
   buildLeaveBalance,
   buildLeavePlanner,
@@ -25,20 +32,10 @@ const renderForm = async ({ planner, home, response = buildLeaveRequest() } = {}
   return { getSentBodies: () => server.getRequests(CREATE_ROUTE).map(request => request.body) };
 };
 
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-};
-
 const selectDays = async (...dayNumbers) => {
   for (const dayNumber of dayNumbers) {
     await pressButton(new RegExp(`^\\w+day ${dayNumber} January 2027`));
   }
-};
-
-const turnOnSwitch = async name => {
-  fireEvent.press(screen.getByRole('switch', { name }));
-  await flushUpdates();
 };
 
 describe('preview', () => {
@@ -57,7 +54,7 @@ describe('preview', () => {
     await renderForm();
     await selectDays(25, 29);
 
-    await turnOnSwitch('Half day on the last day');
+    await pressControl('switch', 'Half day on the last day');
 
     expect(screen.getByText('15.5 left after this')).toBeOnTheScreen();
   });
@@ -138,7 +135,7 @@ describe('sending', () => {
   it('sends an afternoon as halfStart', async () => {
     const { getSentBodies } = await renderForm();
     await selectDays(25);
-    await turnOnSwitch('Half day');
+    await pressControl('switch', 'Half day');
     fireEvent.press(screen.getByText('Afternoon'));
 
     await pressButton('Send request');

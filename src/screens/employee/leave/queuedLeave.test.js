@@ -1,13 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildHome,
-  createFakePlatform,
   failWithTimeout,
   flushUpdates,
   getLatestSocket,
+  pressLastButton,
   renderRoute,
   respondWith,
+  setOnline,
+  terminateApp,
 } from '../../../testing';
 import {
   buildLeavePlanner,
@@ -29,30 +31,12 @@ const launchApp = (routeName, { routes, ...options } = {}) =>
     },
   });
 
-const restartApp = (routeName, { controls }, options) => {
-  screen.unmount();
-  return launchApp(routeName, {
-    platform: createFakePlatform({ stores: controls.stores }),
-    ...options,
-  });
-};
-
-const pressButton = async name => {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await flushUpdates();
-};
-
-const selectDay = dayNumber => pressButton(new RegExp(`^\\w+day ${dayNumber} January 2027`));
-
-const setOnline = async (platform, isOnline) => {
-  act(() => platform.controls.setOnline(isOnline));
-  await flushUpdates();
-};
+const selectDay = dayNumber => pressLastButton(new RegExp(`^\\w+day ${dayNumber} January 2027`));
 
 const sendRequest = async dayNumber => {
-  await pressButton('New request');
+  await pressLastButton('New request');
   await selectDay(dayNumber);
-  await pressButton('Send request');
+  await pressLastButton('Send request');
 };
 
 const queueRequest = async options => {
@@ -82,7 +66,7 @@ describe('a request made offline', () => {
   it('is allowed for in the preview of the next request', async () => {
     await queueRequest();
 
-    await pressButton('New request');
+    await pressLastButton('New request');
     await selectDay(27);
 
     expect(screen.getByText('18 left after this')).toBeOnTheScreen();
@@ -90,9 +74,9 @@ describe('a request made offline', () => {
 
   it('is sent with the dates of its last edit', async () => {
     const { platform, server } = await queueRequest();
-    await pressButton(/Waiting to send/);
+    await pressLastButton(/Waiting to send/);
     await selectDay(26);
-    await pressButton('Send request');
+    await pressLastButton('Send request');
 
     await setOnline(platform, true);
 
@@ -101,9 +85,9 @@ describe('a request made offline', () => {
 
   it('is not sent once discarded', async () => {
     const { platform, server } = await queueRequest();
-    await pressButton(/Waiting to send/);
+    await pressLastButton(/Waiting to send/);
     fireEvent.press(screen.getByText('Discard'));
-    await pressButton('Discard');
+    await pressLastButton('Discard');
 
     await setOnline(platform, true);
 
@@ -114,7 +98,7 @@ describe('a request made offline', () => {
     const routes = { [CREATE_ROUTE]: respondWith(422, { code: 'insufficient_allowance' }) };
     const { platform } = await queueRequest({ routes });
     await setOnline(platform, true);
-    await pressButton('Back');
+    await pressLastButton('Back');
 
     fireEvent.press(await screen.findByText('Review'));
 
@@ -127,7 +111,7 @@ describe('a request made offline', () => {
     await setOnline(platform, true);
     await screen.findByText('Welcome back');
 
-    const { server } = await restartApp('Leave', platform);
+    const { server } = await launchApp('Leave', { platform: terminateApp(platform) });
 
     expect(server.getRequests(CREATE_ROUTE)).toHaveLength(1);
   });
@@ -136,16 +120,19 @@ describe('a request made offline', () => {
     const { platform } = await queueRequest();
 
     const home = buildHome({ employee: { id: 'another-employee' } });
-    const { server } = await restartApp('Leave', platform, { home });
+    const { server } = await launchApp('Leave', { platform: terminateApp(platform), home });
 
     expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
   });
 
   it('is named in the question before signing out', async () => {
     const { platform } = await queueRequest();
-    await restartApp('Profile', platform, { routes: { [CREATE_ROUTE]: failWithTimeout } });
+    await launchApp('Profile', {
+      platform: terminateApp(platform),
+      routes: { [CREATE_ROUTE]: failWithTimeout },
+    });
 
-    await pressButton('Sign out');
+    await pressLastButton('Sign out');
 
     expect(screen.getByText(/1 item hasn’t been sent yet/)).toBeOnTheScreen();
   });
@@ -166,7 +153,7 @@ it('restores an unfinished form after a restart', async () => {
   fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'Cork');
   await flushUpdates();
 
-  await restartApp('NewLeaveRequest', platform);
+  await launchApp('NewLeaveRequest', { platform: terminateApp(platform) });
 
   expect(await screen.findByDisplayValue('Cork')).toBeOnTheScreen();
 });

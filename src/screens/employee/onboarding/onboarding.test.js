@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildHome,
@@ -9,6 +9,7 @@ import {
   failWithNetworkError,
   flushUpdates,
   pressButton,
+  pressControl,
   renderApp,
   renderRoute,
   respondWith,
@@ -62,11 +63,6 @@ const openTask = (task, { detail, role = 'employee', routes, platform } = {}) =>
   });
 
 const openForm = options => openTask({ type: 'form' }, { detail: { fields: FIELDS }, ...options });
-
-const pressControl = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-};
 
 describe('checklist', () => {
   it('shows the progress', async () => {

@@ -1,18 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildHome, flushUpdates, renderRoute, respondWith } from '../../../testing';
+import {
+  buildHome,
+  enterText,
+  pressControl,
+  pressLastButton,
+  renderRoute,
+  respondWith,
+} from '../../../testing';
 
 const NO_CONTENT = respondWith(204);
-
-const pressButton = async name => {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await flushUpdates();
-};
-
-const fillField = async (label, text) => {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-};
 
 describe('details', () => {
   it('shows the manager', async () => {
@@ -31,9 +28,8 @@ describe('details', () => {
 
 describe('language', () => {
   const chooseGerman = async () => {
-    await pressButton(/Language/);
-    fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
-    await flushUpdates();
+    await pressLastButton(/Language/);
+    await pressControl('radio', 'Deutsch');
   };
 
   it('switches to German once it is saved', async () => {
@@ -58,8 +54,8 @@ describe('sign-out', () => {
   it('returns to Sign-in after the confirmation', async () => {
     await renderRoute('Profile', { routes: { 'POST /auth/logout': NO_CONTENT } });
 
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await pressLastButton('Sign out');
+    await pressLastButton('Sign out');
 
     expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   });
@@ -68,10 +64,10 @@ describe('sign-out', () => {
 describe('change password', () => {
   const submitPasswords = async (newPassword, response = NO_CONTENT) => {
     const { server } = await renderRoute('Profile', { routes: { 'PUT /me/password': response } });
-    await pressButton('Change password');
-    await fillField('Current password', 'old passphrase');
-    await fillField('New password', newPassword);
-    await pressButton('Save password');
+    await pressLastButton('Change password');
+    await enterText('Current password', 'old passphrase');
+    await enterText('New password', newPassword);
+    await pressLastButton('Save password');
     return server;
   };
 
@@ -106,7 +102,7 @@ describe('change password', () => {
   it('asks before a changed form is closed', async () => {
     await submitPasswords('short');
 
-    await pressButton('Close');
+    await pressLastButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -119,16 +115,16 @@ describe('change email', () => {
     const { server } = await renderRoute('Profile', {
       routes: { 'POST /me/email': respondWith(202) },
     });
-    await pressButton(/Email/);
-    await fillField('New email', email);
-    await fillField('Your password', 'old passphrase');
-    await pressButton('Send confirmation');
+    await pressLastButton(/Email/);
+    await enterText('New email', email);
+    await enterText('Your password', 'old passphrase');
+    await pressLastButton('Send confirmation');
     return server;
   };
 
   const submitCode = async () => {
-    await fillField('Code from the email', '7K3QD-0MZ8X');
-    await pressButton('Confirm email');
+    await enterText('Code from the email', '7K3QD-0MZ8X');
+    await pressLastButton('Confirm email');
   };
 
   it('refuses the current address in another case', async () => {
@@ -159,7 +155,7 @@ describe('change email', () => {
   it('keeps the typed address when returning to the first step', async () => {
     await requestChange(NEW_EMAIL);
 
-    await pressButton('Change the address or resend');
+    await pressLastButton('Change the address or resend');
 
     expect(screen.getByLabelText('New email')).toHaveDisplayValue(NEW_EMAIL);
   });

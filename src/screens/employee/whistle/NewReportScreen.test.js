@@ -1,15 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { enterText, flushUpdates, pressButton, renderRoute } from '../../../testing';
+import { enterText, flushUpdates, pressButton, pressControl, renderRoute } from '../../../testing';
 import { buildWhistleHome, RECEIPT } from '../../../testing/whistleBuilders';
 
 const DESCRIPTION = 'The guard is removed at night.';
-
-const pressControl = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-};
 
 const fillReport = async (description = DESCRIPTION) => {
   const { platform, server } = await renderRoute('NewReport', { home: buildWhistleHome() });
