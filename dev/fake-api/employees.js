@@ -20,8 +20,5 @@ export const canDecideFor = (approver, requester) =>
 export const requireManager = (request, response, next) =>
   next(request.employee.role === 'employee' ? new ApiError(403, 'access_denied') : undefined);
 
-export const requireAdmin = ({ employee }, response, next) =>
-  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
-
 export const requireHrAdmin = (request, response, next) =>
   next(request.employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));

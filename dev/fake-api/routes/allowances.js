@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { ApiError } from '../ApiError';
-import { findEmployee, requireAdmin, toEmployeeRef } from '../employees';
+import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { getBalance, isWithin, listOwnRequests } from '../leaveRequests';
 import { buildPlanner } from './leave';
 
@@ -35,7 +35,7 @@ export const createAllowanceRouter = state => {
   };
 
   return Router()
-    .use(['/allowances', '/holiday-calendars'], requireAdmin)
+    .use(['/allowances', '/holiday-calendars'], requireHrAdmin)
     .get('/allowances', ({ query: { yearStart = today, search = '' } }, response) => {
       const items = currentEmployees
         .filter(({ fullName }) => fullName.toLowerCase().includes(search.toLowerCase()))

@@ -2,7 +2,7 @@
 import { Router } from 'express';
 import { isHexColor } from '../../../src/rules/color';
 import { ApiError } from '../ApiError';
-import { findEmployee, requireAdmin, toEmployeeRef } from '../employees';
+import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { getBalance } from '../leaveRequests';
 
 const toBranding = ({ name, primaryColor, accentColor, logoId, logoUrl }) => ({
@@ -58,7 +58,7 @@ const listEmployees = (state, { status = 'all', search = '' }) => {
 export const createCompanyRouter = state =>
   Router()
     .get('/company/branding', (request, response) => response.json(toBranding(state.company)))
-    .put('/company/branding', requireAdmin, ({ body }, response) => {
+    .put('/company/branding', requireHrAdmin, ({ body }, response) => {
       if (![body.primaryColor, body.accentColor].every(isHexColor)) {
         throw new ApiError(422, 'validation_failed');
       }
@@ -71,14 +71,14 @@ export const createCompanyRouter = state =>
     .get('/logos/:id/data', ({ params }, response) =>
       response.json({ dataUri: state.imageUrls.get(params.id) }),
     )
-    .put('/company/modules/:module', requireAdmin, ({ body, params }, response) => {
+    .put('/company/modules/:module', requireHrAdmin, ({ body, params }, response) => {
       const otherModules = state.company.enabledModules.filter(name => name !== params.module);
       state.company.enabledModules = body.isEnabled
         ? [...otherModules, params.module]
         : otherModules;
       response.json({ modules: state.company.enabledModules });
     })
-    .get('/company/settings', requireAdmin, (request, response) => {
+    .get('/company/settings', requireHrAdmin, (request, response) => {
       const {
         timeZone,
         currencyDefault,
@@ -99,11 +99,11 @@ export const createCompanyRouter = state =>
     .get('/time-zones', (request, response) =>
       response.json({ items: Intl.supportedValuesOf('timeZone') }),
     )
-    .get('/audit-entries', requireAdmin, (request, response) => response.json({ items: [] }))
-    .get('/employees', requireAdmin, ({ query }, response) =>
+    .get('/audit-entries', requireHrAdmin, (request, response) => response.json({ items: [] }))
+    .get('/employees', requireHrAdmin, ({ query }, response) =>
       response.json(listEmployees(state, query)),
     )
-    .get('/employees/:id', requireAdmin, ({ params }, response) => {
+    .get('/employees/:id', requireHrAdmin, ({ params }, response) => {
       const employee = findEmployee(state, params.id);
       if (!employee) {
         throw new ApiError(404, 'not_found');

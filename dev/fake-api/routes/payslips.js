@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { addDays, getMonth, getMonthStart } from '../../../src/rules/dates';
 import { getMonthPayDates } from '../../../src/rules/payslipForms';
 import { ApiError } from '../ApiError';
-import { findEmployee, toEmployeeRef } from '../employees';
+import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 
 const LINK_LIFETIME_MS = 5 * 60 * 1000;
 
@@ -56,9 +56,6 @@ const authorizeReader = (reader, ownerId) => {
   }
 };
 
-const requireAdmin = ({ employee }, response, next) =>
-  next(employee.role === 'hr_admin' ? undefined : new ApiError(403, 'access_denied'));
-
 const findReadablePayslip = (state, { employee, params }) => {
   const payslip = state.payslips.find(({ id }) => id === params.id);
   if (!payslip) {
@@ -99,13 +96,13 @@ export const createPayslipRouter = state =>
       const url = `${request.protocol}://${request.host}/pdf/payslip-${token}`;
       response.json({ url, viewerUrl: url, expiresAt });
     })
-    .post('/payslips/:id/withdraw', requireAdmin, (request, response) => {
+    .post('/payslips/:id/withdraw', requireHrAdmin, (request, response) => {
       const { id } = findReadablePayslip(state, request);
       state.payslips = state.payslips.filter(payslip => payslip.id !== id);
       response.status(204).end();
     })
-    .get('/published-payslips', requireAdmin, (request, response) => {
+    .get('/published-payslips', requireHrAdmin, (request, response) => {
       const items = state.payslips.map(item => ({ ...item, employee: getOwner(state, item) }));
       response.json({ items });
     })
-    .get('/payslip-batch', requireAdmin, (request, response) => response.json({ items: [] }));
+    .get('/payslip-batch', requireHrAdmin, (request, response) => response.json({ items: [] }));
