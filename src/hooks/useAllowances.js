@@ -1,6 +1,5 @@
 // Allowance queries and mutations, for HR admins.
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
-import { Linking } from 'react-native';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { useApi } from '../context/SessionContext';
 import { getLeaveYearStart } from '../rules/leaveDays';
@@ -16,6 +15,7 @@ import {
   setAllowancesInBulk,
 } from '../services/allowance.service';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useDownload } from './useDownload';
 import { useHome } from './useHome';
 import { LEAVE_TOPIC } from './useLeave';
 import { useLeaveChange, usePreviewedChange } from './useLeaveChange';
@@ -78,9 +78,4 @@ export const useRecordLeave = () => useLeaveChange(recordLeave);
 
 export const useCancelLeaveOnBehalf = () => useLeaveChange(cancelLeaveOnBehalf);
 
-export const useExportAllowances = () => {
-  const api = useApi();
-  return useMutation({
-    mutationFn: async params => Linking.openURL((await exportAllowances(api, params)).url),
-  });
-};
+export const useExportAllowances = () => useDownload(exportAllowances);

@@ -1,6 +1,5 @@
 // Expense queries and mutations. Saving a claim goes through the outbox: see useClaimForm.
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 import { useApi } from '../context/SessionContext';
 import {
@@ -13,6 +12,7 @@ import {
   payExpenseClaims,
   withdrawClaim,
 } from '../services/expense.service';
+import { useDownload } from './useDownload';
 import { useListedDetailQuery } from './useListedDetailQuery';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
@@ -113,9 +113,4 @@ export const usePayClaims = () => {
   });
 };
 
-export const useExportClaims = () => {
-  const api = useApi();
-  return useMutation({
-    mutationFn: async claimIds => Linking.openURL((await exportExpenseClaims(api, claimIds)).url),
-  });
-};
+export const useExportClaims = () => useDownload(exportExpenseClaims);

@@ -1,9 +1,9 @@
 // The links of a PDF. They expire after 5 minutes, so none is cached.
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
+import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../context/SessionContext';
 import { getPdfLink } from '../services/pdf.service';
+import { useDownload } from './useDownload';
 
 /** Resolves to the viewer's address. Each value of `attemptCount` requests one new link. */
 export const usePdfViewerUri = (linkPath, attemptCount) => {
@@ -21,10 +21,4 @@ export const usePdfViewerUri = (linkPath, attemptCount) => {
   });
 };
 
-/** Opens a new link in the system browser, which offers to save or share the file. */
-export const useSavePdf = linkPath => {
-  const api = useApi();
-  return useMutation({
-    mutationFn: async () => Linking.openURL((await getPdfLink(api, linkPath)).url),
-  });
-};
+export const useSavePdf = linkPath => useDownload(api => getPdfLink(api, linkPath));

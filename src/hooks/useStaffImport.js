@@ -1,6 +1,5 @@
 // The staff import. Nothing is stored on the phone: a draft lists people who may never be added.
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 import { useApi } from '../context/SessionContext';
 import {
@@ -12,6 +11,7 @@ import {
   listStaffImportRows,
   setStaffImportOptions,
 } from '../services/staffImport.service';
+import { useDownload } from './useDownload';
 import { PEOPLE_TOPIC } from './useEmployees';
 import { LEAVE_TOPIC } from './useLeave';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
@@ -83,9 +83,4 @@ export const useInviteImportedStaff = () => {
   });
 };
 
-export const useDownloadTemplate = () => {
-  const api = useApi();
-  return useMutation({
-    mutationFn: async () => Linking.openURL((await exportStaffTemplate(api)).url),
-  });
-};
+export const useDownloadTemplate = () => useDownload(exportStaffTemplate);

@@ -1,6 +1,5 @@
 // Survey queries and mutations. Results are never stored on the phone.
 import { useMutation } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 import { useApi } from '../context/SessionContext';
 import {
@@ -15,6 +14,7 @@ import {
   listSurveyTexts,
   updateSurvey,
 } from '../services/survey.service';
+import { useDownload } from './useDownload';
 import { useListedDetailQuery } from './useListedDetailQuery';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
@@ -98,9 +98,4 @@ export const useCloseSurvey = id => {
   return useMutation({ mutationFn: () => closeSurvey(api, id), meta: MUTATION_META });
 };
 
-export const useExportSurveyResults = id => {
-  const api = useApi();
-  return useMutation({
-    mutationFn: async () => Linking.openURL((await exportSurveyResults(api, id)).url),
-  });
-};
+export const useExportSurveyResults = id => useDownload(api => exportSurveyResults(api, id));
