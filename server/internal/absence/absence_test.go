@@ -20,10 +20,6 @@ func getDetail(team *apitest.Team, caller *apitest.Employee, absence api.Absence
 	return apitest.Decode[api.AbsenceDetail](team.Get(caller, buildPath(absence)), http.StatusOK)
 }
 
-func getHome(team *apitest.Team, caller *apitest.Employee) api.Home {
-	return apitest.Decode[api.Home](team.Get(caller, "/home"), http.StatusOK)
-}
-
 func listAbsences(team *apitest.Team, caller *apitest.Employee, scope string) []api.Absence {
 	return apitest.Decode[api.AbsenceList](team.Get(caller, "/absences?scope="+scope), http.StatusOK).Items
 }
@@ -98,11 +94,11 @@ func TestAbsences_UseNoAllowance(t *testing.T) {
 func TestUpdate_ClosesOpenSickness(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	sickness := team.CreateAbsence(team.Employee, apitest.Absence{StartDate: "2027-02-25"})
-	assert.NotNil(t, getHome(team, team.Employee).Summary.Absence.OpenSickness)
+	assert.NotNil(t, team.GetHome(team.Employee).Summary.Absence.OpenSickness)
 
 	setEndDate(team, team.Employee, sickness, "2027-02-26").RequireStatus(http.StatusOK)
 
-	assert.Nil(t, getHome(team, team.Employee).Summary.Absence.OpenSickness)
+	assert.Nil(t, team.GetHome(team.Employee).Summary.Absence.OpenSickness)
 }
 
 func TestUpdate_RefusesManager(t *testing.T) {
@@ -147,7 +143,7 @@ func TestApprovals_ListRequestsButNotSickness(t *testing.T) {
 
 	assert.Len(t, list.Items, 1)
 	assert.Equal(t, request.ID, list.Items[0].ID)
-	assert.Equal(t, 1, getHome(team, team.Manager).Badges.Approvals)
+	assert.Equal(t, 1, team.GetHome(team.Manager).Badges.Approvals)
 }
 
 func TestReject_StoresReason(t *testing.T) {

@@ -46,7 +46,7 @@ func TestReview_IsListedOnceEndDateIsKnown(t *testing.T) {
 	setEndDate(team, team.Employee, sickness, "2027-03-08").RequireStatus(http.StatusOK)
 
 	assert.Equal(t, new(4.0), listAbsences(team, team.Admin, "review")[0].UnreviewedDays)
-	assert.Equal(t, 1, getHome(team, team.Admin).Badges.Sickness)
+	assert.Equal(t, 1, team.GetHome(team.Admin).Badges.Sickness)
 }
 
 func TestReview_IsListedWhenHolidayIsApprovedLater(t *testing.T) {

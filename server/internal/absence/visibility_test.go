@@ -34,7 +34,7 @@ func TestColleagueResponses_AreIdenticalForOpenSicknessAndHoliday(t *testing.T) 
 		return []string{string(team.Get(team.Colleague, "/home").Body), string(team.Get(team.Colleague, "/leave-planner").Body)}
 	}
 	sickness := team.CreateAbsence(team.Employee, apitest.Absence{StartDate: "2026-12-28"})
-	require.Len(t, getHome(team, team.Colleague).Away, 1)
+	require.Len(t, team.GetHome(team.Colleague).Away, 1)
 	actual := readBodies()
 
 	withdrawAbsence(team, team.Employee, sickness).RequireStatus(http.StatusOK)
@@ -46,11 +46,11 @@ func TestColleagueResponses_AreIdenticalForOpenSicknessAndHoliday(t *testing.T) 
 func TestHome_HidesSicknessWithinHoliday(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateApprovedLeave(team.Employee, holidayWeek)
-	expected := getHome(team, team.Colleague).Away
+	expected := team.GetHome(team.Colleague).Away
 
 	team.CreateAbsence(team.Employee, twoSickDays)
 
-	assert.Equal(t, expected, getHome(team, team.Colleague).Away)
+	assert.Equal(t, expected, team.GetHome(team.Colleague).Away)
 }
 
 func TestHome_HidesSicknessWithoutWorkingDay(t *testing.T) {
@@ -58,7 +58,7 @@ func TestHome_HidesSicknessWithoutWorkingDay(t *testing.T) {
 	team.CreatePublicHoliday(team.Company, "2027-03-01", "St David's Day")
 	team.CreateAbsence(team.Employee, apitest.Absence{})
 
-	assert.Empty(t, getHome(team, team.Colleague).Away)
+	assert.Empty(t, team.GetHome(team.Colleague).Away)
 }
 
 func TestHome_ReturnDateSkipsFollowingAbsence(t *testing.T) {
@@ -67,7 +67,7 @@ func TestHome_ReturnDateSkipsFollowingAbsence(t *testing.T) {
 	request := team.CreateAbsence(team.Employee, apitest.Absence{Type: api.AbsenceTypeUnpaid, StartDate: "2027-03-08", EndDate: "2027-03-09"})
 	team.Approve(team.Manager, request.ID).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, new(apitest.ParseDate("2027-03-10")), getHome(team, team.Colleague).Away[0].ReturnDate)
+	assert.Equal(t, new(apitest.ParseDate("2027-03-10")), team.GetHome(team.Colleague).Away[0].ReturnDate)
 }
 
 func TestHome_HidesAbsencesWhenModuleIsOff(t *testing.T) {
@@ -76,7 +76,7 @@ func TestHome_HidesAbsencesWhenModuleIsOff(t *testing.T) {
 
 	team.Exec(`UPDATE companies SET enabled_modules = '{leave}'`)
 
-	assert.Empty(t, getHome(team, team.Colleague).Away)
+	assert.Empty(t, team.GetHome(team.Colleague).Away)
 }
 
 func TestEvents_TellColleagueOnlyTheTopicsOfHoliday(t *testing.T) {

@@ -35,10 +35,6 @@ func listAnnouncements(team *apitest.Team, query string) api.AnnouncementList {
 	return apitest.Decode[api.AnnouncementList](team.Get(team.Employee, "/announcements"+query), http.StatusOK)
 }
 
-func getHome(team *apitest.Team) api.Home {
-	return apitest.Decode[api.Home](team.Get(team.Employee, "/home"), http.StatusOK)
-}
-
 func TestListAnnouncements_SortsPinnedFirstThenNewest(t *testing.T) {
 	team := newTeam(t)
 	postAnnouncement(team, "Pinned", true)
@@ -111,7 +107,7 @@ func TestGetHome_ShowsNewestUnreadAnnouncement(t *testing.T) {
 	postAnnouncement(team, "Middle", false)
 	team.Post(team.Employee, postAnnouncement(team, "Newest", false)+"/read", nil).RequireStatus(http.StatusNoContent)
 
-	home := getHome(team)
+	home := team.GetHome(team.Employee)
 
 	assert.Equal(t, "Middle", home.Summary.Announcements.Title)
 	assert.Equal(t, 2, home.Badges.Announcements)
@@ -152,7 +148,7 @@ func TestDeleteAnnouncement_RemovesItFromHome(t *testing.T) {
 
 	team.Send(team.Admin, http.MethodDelete, path, nil).RequireStatus(http.StatusNoContent)
 
-	assert.Nil(t, getHome(team).Summary.Announcements)
+	assert.Nil(t, team.GetHome(team.Employee).Summary.Announcements)
 }
 
 func TestDeleteAnnouncement_IsAudited(t *testing.T) {

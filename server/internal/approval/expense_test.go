@@ -36,7 +36,7 @@ func TestGetHome_CountsClaimsInApprovalsBadge(t *testing.T) {
 	team, _ := arrangePendingLeave(t)
 	team.CreateClaim(team.Employee, apitest.Claim{})
 
-	assert.Equal(t, 2, apitest.Decode[api.Home](team.Get(team.Manager, "/home"), http.StatusOK).Badges.Approvals)
+	assert.Equal(t, 2, team.GetHome(team.Manager).Badges.Approvals)
 }
 
 func TestGetApproval_FlagsDuplicateClaim(t *testing.T) {

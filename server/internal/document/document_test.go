@@ -56,11 +56,7 @@ func (s *scenario) listReaders(query string) api.DocumentReaderList {
 }
 
 func (s *scenario) getBadge() int {
-	return apitest.Decode[api.Home](s.Get(s.Employee, "/home"), http.StatusOK).Badges.Documents
-}
-
-func (s *scenario) getFileStatus() string {
-	return apitest.QueryValue[string](s.Server, `SELECT status::text FROM files WHERE id = $1`, s.input.File.ID)
+	return s.GetHome(s.Employee).Badges.Documents
 }
 
 func TestListDocuments_OmitsAnotherCompany(t *testing.T) {
@@ -147,7 +143,7 @@ func TestUpdateDocument_ReleasesTheReplacedFile(t *testing.T) {
 
 	s.replaceFile(false)
 
-	assert.Equal(t, "released", s.getFileStatus())
+	assert.Equal(t, "released", s.GetFileStatus(s.input.File.ID))
 }
 
 func TestUpdateDocument_RenamesAndKeepsTheFile(t *testing.T) {
@@ -156,7 +152,7 @@ func TestUpdateDocument_RenamesAndKeepsTheFile(t *testing.T) {
 	s.updateDocument(api.DocumentInput{Title: "Staff handbook", File: s.input.File})
 
 	assert.Equal(t, "Staff handbook", s.listDocuments(s.Employee)[0].Title)
-	assert.Equal(t, "attached", s.getFileStatus())
+	assert.Equal(t, "attached", s.GetFileStatus(s.input.File.ID))
 }
 
 func TestUpdateDocument_NotifiesEveryone(t *testing.T) {
@@ -174,7 +170,7 @@ func TestDeleteDocument_ReleasesItsFile(t *testing.T) {
 
 	s.Send(s.Admin, http.MethodDelete, s.path, nil).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, "released", s.getFileStatus())
+	assert.Equal(t, "released", s.GetFileStatus(s.input.File.ID))
 }
 
 func TestHRChanges_AreAudited(t *testing.T) {

@@ -41,7 +41,7 @@ func TestMarkEmployeeLeft_SendsPendingRequestToHRAdmins(t *testing.T) {
 
 	markLeft(team, team.Manager, nil).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, 1, apitest.Decode[api.Home](team.Get(team.Admin, "/home"), http.StatusOK).Badges.Approvals)
+	assert.Equal(t, 1, team.GetHome(team.Admin).Badges.Approvals)
 }
 
 func TestMarkEmployeeLeft_HandsTeamToOneOfItsMembers(t *testing.T) {

@@ -91,7 +91,7 @@ func TestGetHome_SummarisesOpenClaims(t *testing.T) {
 	team.CreateClaim(team.Employee, apitest.Claim{})
 	team.CreateApprovedClaim(team.Employee, apitest.Claim{AmountMinor: 900})
 
-	home := apitest.Decode[api.Home](team.Get(team.Employee, "/home"), http.StatusOK)
+	home := team.GetHome(team.Employee)
 
 	assert.Equal(t, &api.HomeExpensesSummary{RejectedCount: 1, SubmittedCount: 1, ApprovedMinor: 900}, home.Summary.Expenses)
 	assert.Equal(t, 1, home.Badges.Expenses)

@@ -27,10 +27,6 @@ func createRejectedClaim(team *apitest.Team) uuid.UUID {
 	return id
 }
 
-func getFileStatus(team *apitest.Team, id *uuid.UUID) string {
-	return apitest.QueryValue[string](team.Server, "SELECT status::text FROM files WHERE id = $1", id)
-}
-
 func TestCreateExpenseClaim_StoresConcurrentReplaysOnce(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	body := apitest.Claim{ReceiptID: team.UploadReceipt(team.Employee)}.Body()
@@ -130,7 +126,7 @@ func TestUpdateExpenseClaim_ReleasesReplacedReceipt(t *testing.T) {
 
 	updateClaim(team, draft.ID, apitest.Claim{ReceiptID: team.UploadReceipt(team.Employee)}).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, "released", getFileStatus(team, draft.ReceiptID))
+	assert.Equal(t, "released", team.GetFileStatus(*draft.ReceiptID))
 }
 
 func TestWithdrawClaim_ReturnsDraft(t *testing.T) {
@@ -156,7 +152,7 @@ func TestDeleteExpenseClaim_DeletesDraftAndReleasesReceipt(t *testing.T) {
 	team.Send(team.Employee, http.MethodDelete, buildClaimPath(draft.ID), nil).RequireStatus(http.StatusNoContent)
 
 	require.Empty(t, listClaims(team, "").Items)
-	assert.Equal(t, "released", getFileStatus(team, draft.ReceiptID))
+	assert.Equal(t, "released", team.GetFileStatus(*draft.ReceiptID))
 }
 
 func TestDeleteExpenseClaim_Returns409ForSubmittedClaim(t *testing.T) {

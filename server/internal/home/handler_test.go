@@ -1,7 +1,6 @@
 package home_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -11,17 +10,13 @@ import (
 	"staffnook/server/internal/apitest"
 )
 
-func getHome(team *apitest.Team, caller *apitest.Employee) api.Home {
-	return apitest.Decode[api.Home](team.Get(caller, "/home"), http.StatusOK)
-}
-
 func TestGetHome_DescribesCaller(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 
 	assert.Equal(t, api.HomeEmployee{
 		ID: team.Employee.ID, FullName: team.Employee.FullName, Email: team.Employee.Email,
 		Role: api.RoleEmployee, Locale: api.LocaleEn, Manager: new(team.Manager.Ref()), HasApprover: true,
-	}, getHome(team, team.Employee).Employee)
+	}, team.GetHome(team.Employee).Employee)
 }
 
 func TestGetHome_DescribesCompany(t *testing.T) {
@@ -31,20 +26,20 @@ func TestGetHome_DescribesCompany(t *testing.T) {
 	assert.Equal(t, api.HomeCompany{
 		ID: team.Company.ID, Name: "Fernhill", PrimaryColor: "#0A7F5A", AccentColor: "#112233",
 		TimeZone: "Europe/Berlin", CurrencyDefault: "EUR", LeaveYearStartMonth: 4,
-	}, getHome(team, team.Employee).Company)
+	}, team.GetHome(team.Employee).Company)
 }
 
 func TestGetHome_ReportsNoApproverForOnlyHRAdmin(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 
-	assert.False(t, getHome(team, team.Admin).Employee.HasApprover)
+	assert.False(t, team.GetHome(team.Admin).Employee.HasApprover)
 }
 
 func TestGetHome_ReportsApproverWhenSecondHRAdminExists(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateEmployee(team.Company, apitest.Employee{Role: api.RoleHrAdmin})
 
-	assert.True(t, getHome(team, team.Admin).Employee.HasApprover)
+	assert.True(t, team.GetHome(team.Admin).Employee.HasApprover)
 }
 
 func TestGetHome_SummarizesLeave(t *testing.T) {
@@ -56,13 +51,13 @@ func TestGetHome_SummarizesLeave(t *testing.T) {
 
 	assert.Equal(t, &api.HomeLeaveSummary{
 		RemainingDays: 15.5, TotalDays: 20, BookedDays: 3, PendingCount: 1, NextStartDate: new(apitest.ParseDate("2027-06-07")),
-	}, getHome(team, team.Employee).Summary.Leave)
+	}, team.GetHome(team.Employee).Summary.Leave)
 }
 
 func TestGetHome_OmitsManagerSummariesForEmployee(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 
-	summary := getHome(team, team.Employee).Summary
+	summary := team.GetHome(team.Employee).Summary
 
 	assert.Nil(t, summary.Approvals)
 	assert.Nil(t, summary.Team)
@@ -76,7 +71,7 @@ func TestGetHome_CountsApprovalsWithRequestersByWaitingTime(t *testing.T) {
 	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2027-04-12"})
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-04-19"})
 
-	home := getHome(team, team.Manager)
+	home := team.GetHome(team.Manager)
 
 	assert.Equal(t, 3, home.Badges.Approvals)
 	assert.Equal(t, []api.EmployeeRef{team.Colleague.Ref(), team.Employee.Ref()}, home.Summary.Approvals.Requesters)
@@ -88,7 +83,7 @@ func TestGetHome_CountsEachReportAwayTodayOnce(t *testing.T) {
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-03-01", HalfStart: true})
 	team.CreateLeave(team.Colleague, apitest.Leave{StartDate: "2027-03-01"})
 
-	assert.Equal(t, 1, getHome(team, team.Manager).Summary.Team.AwayTodayCount)
+	assert.Equal(t, 1, team.GetHome(team.Manager).Summary.Team.AwayTodayCount)
 }
 
 func TestGetHome_ListsColleaguesAndReportsAwayThisWeek(t *testing.T) {
@@ -102,8 +97,8 @@ func TestGetHome_ListsColleaguesAndReportsAwayThisWeek(t *testing.T) {
 		ReturnDate: new(apitest.ParseDate("2027-03-02")),
 	}}
 
-	assert.Equal(t, expected, getHome(team, team.Employee).Away)
-	assert.Equal(t, expected, getHome(team, team.Manager).Away)
+	assert.Equal(t, expected, team.GetHome(team.Employee).Away)
+	assert.Equal(t, expected, team.GetHome(team.Manager).Away)
 }
 
 func TestGetHome_HidesOwnPendingAndOtherTeamsLeaveFromAway(t *testing.T) {
@@ -114,7 +109,7 @@ func TestGetHome_HidesOwnPendingAndOtherTeamsLeaveFromAway(t *testing.T) {
 	team.CreateApprovedLeave(outsider, thisWeek)
 	team.CreateLeave(team.Colleague, thisWeek)
 
-	assert.Empty(t, getHome(team, team.Employee).Away)
+	assert.Empty(t, team.GetHome(team.Employee).Away)
 }
 
 func TestGetHome_OmitsLeaveWhenModuleIsOff(t *testing.T) {
@@ -123,7 +118,7 @@ func TestGetHome_OmitsLeaveWhenModuleIsOff(t *testing.T) {
 	team.CreateLeave(team.Employee, apitest.Leave{})
 	team.Exec("UPDATE companies SET enabled_modules = '{}'")
 
-	home := getHome(team, team.Manager)
+	home := team.GetHome(team.Manager)
 
 	assert.Nil(t, home.Summary.Leave)
 	assert.Nil(t, home.Summary.Team)

@@ -21,7 +21,7 @@ func listKinds(team *apitest.Team, employee *apitest.Employee) []string {
 }
 
 func hasBellDot(team *apitest.Team, employee *apitest.Employee) bool {
-	return apitest.Decode[api.Home](team.Get(employee, "/home"), http.StatusOK).Summary.HasUnreadNotifications != nil
+	return team.GetHome(employee).Summary.HasUnreadNotifications != nil
 }
 
 func countRows(team *apitest.Team, table string) int {

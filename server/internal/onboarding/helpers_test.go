@@ -67,14 +67,6 @@ func (s scenario) listProgress(query string) api.OnboardingProgressList {
 	return apitest.Decode[api.OnboardingProgressList](s.Get(s.Admin, "/onboarding-checklists"+query), http.StatusOK)
 }
 
-func (s scenario) getHome() api.Home {
-	return apitest.Decode[api.Home](s.Get(s.Employee, "/home"), http.StatusOK)
-}
-
-func (s scenario) getFileStatus(fileID uuid.UUID) string {
-	return apitest.QueryValue[string](s.Server, `SELECT status::text FROM files WHERE id = $1`, fileID)
-}
-
 func (s scenario) updateTemplate(template api.OnboardingTemplate, tasks ...api.OnboardingTemplateTask) *apitest.Response {
 	input := api.OnboardingTemplateInput{Name: template.Name, Revision: &template.Revision, Tasks: tasks}
 	return s.Send(s.Admin, http.MethodPut, getTemplatePath(template), input)

@@ -80,7 +80,7 @@ func TestCompleteOnboardingTask_ReleasesOnlyTheReplacedPhoto(t *testing.T) {
 
 	s.completeTask(path, api.OnboardingCompletion{PhotoIds: []uuid.UUID{keptID, s.UploadImage(s.Employee, api.UploadPurposeOnboarding)}})
 
-	assert.Equal(t, []string{"attached", "released"}, []string{s.getFileStatus(keptID), s.getFileStatus(replacedID)})
+	assert.Equal(t, []string{"attached", "released"}, []string{s.GetFileStatus(keptID), s.GetFileStatus(replacedID)})
 }
 
 func TestCompleteOnboardingTask_NotifiesOnlyOwnerAndHR(t *testing.T) {
@@ -149,14 +149,14 @@ func TestDeleteOnboardingTask_Returns409ForCompletedTask(t *testing.T) {
 func TestHome_CountsOpenTasksAfterEachChange(t *testing.T) {
 	s := newScenario(t)
 	path := s.assignTasks(readTask, uploadTask, formTask)
-	assert.Equal(t, 3, s.getHome().Badges.Onboarding)
+	assert.Equal(t, 3, s.GetHome(s.Employee).Badges.Onboarding)
 
 	s.completeTask(path, api.OnboardingCompletion{})
-	assert.Equal(t, 2, s.getHome().Badges.Onboarding)
+	assert.Equal(t, 2, s.GetHome(s.Employee).Badges.Onboarding)
 
 	s.sendBackTask(path)
-	assert.Equal(t, 3, s.getHome().Badges.Onboarding)
+	assert.Equal(t, 3, s.GetHome(s.Employee).Badges.Onboarding)
 
 	s.Send(s.Admin, http.MethodDelete, path, nil).RequireStatus(http.StatusNoContent)
-	assert.Equal(t, 2, s.getHome().Badges.Onboarding)
+	assert.Equal(t, 2, s.GetHome(s.Employee).Badges.Onboarding)
 }

@@ -118,7 +118,7 @@ func TestDeleteOnboardingTemplate_KeepsThePDFOfAnAssignedTask(t *testing.T) {
 	s.Send(s.Admin, http.MethodDelete, getTemplatePath(template), nil).RequireStatus(http.StatusNoContent)
 	s.RunJob(onboarding.CleanupJobName)
 
-	assert.Equal(t, "attached", s.getFileStatus(task.Document.ID))
+	assert.Equal(t, "attached", s.GetFileStatus(task.Document.ID))
 }
 
 func TestCleanupJob_ReleasesOnlyThePDFThatNoTemplateUses(t *testing.T) {
@@ -128,8 +128,8 @@ func TestCleanupJob_ReleasesOnlyThePDFThatNoTemplateUses(t *testing.T) {
 
 	s.RunJob(onboarding.CleanupJobName)
 
-	assert.Equal(t, "released", s.getFileStatus(removedTask.Document.ID))
-	assert.Equal(t, "attached", s.getFileStatus(keptTask.Document.ID))
+	assert.Equal(t, "released", s.GetFileStatus(removedTask.Document.ID))
+	assert.Equal(t, "attached", s.GetFileStatus(keptTask.Document.ID))
 }
 
 func TestHRChanges_AreAudited(t *testing.T) {

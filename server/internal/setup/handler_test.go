@@ -38,14 +38,10 @@ func createFounder(server *apitest.Server) *apitest.Employee {
 	return &apitest.Employee{ID: tokens.EmployeeID, CompanyID: apitest.QueryValue[uuid.UUID](server, `SELECT id FROM companies`)}
 }
 
-func getHome(server *apitest.Server, employee *apitest.Employee) api.Home {
-	return apitest.Decode[api.Home](server.Get(employee, "/home"), http.StatusOK)
-}
-
 func TestSetup_MakesFounderHRAdminOfNewCompany(t *testing.T) {
 	server := apitest.NewServer(t)
 
-	home := getHome(server, createFounder(server))
+	home := server.GetHome(createFounder(server))
 
 	assert.Equal(t, api.RoleHrAdmin, home.Employee.Role)
 	assert.Equal(t, "Nordlicht", home.Company.Name)
@@ -64,11 +60,11 @@ func TestSetup_ImportsPublicHolidaysOfRegion(t *testing.T) {
 func TestSetup_ShowsChecklistUntilHidden(t *testing.T) {
 	server := apitest.NewServer(t)
 	founder := createFounder(server)
-	require.Equal(t, &api.HomeSetupSummary{}, getHome(server, founder).Summary.Setup)
+	require.Equal(t, &api.HomeSetupSummary{}, server.GetHome(founder).Summary.Setup)
 
 	server.Send(founder, http.MethodDelete, "/company/setup-checklist", nil).RequireStatus(http.StatusNoContent)
 
-	assert.Nil(t, getHome(server, founder).Summary.Setup)
+	assert.Nil(t, server.GetHome(founder).Summary.Setup)
 }
 
 func TestSetup_CreatesNoCompanyBeforeConfirmation(t *testing.T) {

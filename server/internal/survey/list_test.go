@@ -64,7 +64,7 @@ func TestGetHome_CountsOpenSurveysNotCompleted(t *testing.T) {
 	answeredPath := team.CreateSurvey(team.Admin, apitest.Survey{ClosesOn: "2027-03-02"})
 	team.AnswerSurvey(team.Employee, answeredPath, buildRating(3)).RequireStatus(http.StatusNoContent)
 
-	home := apitest.Decode[api.Home](team.Get(team.Employee, "/home"), http.StatusOK)
+	home := team.GetHome(team.Employee)
 
 	assert.Equal(t, 1, home.Badges.Surveys)
 	assert.Equal(t, "2027-03-12", home.Summary.Surveys.NextClosesOn.String())

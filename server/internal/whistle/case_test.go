@@ -51,7 +51,7 @@ func TestCreateCaseMessage_ReplyAcknowledgesCase(t *testing.T) {
 
 	f.createMessage(api.NewCaseMessage{Body: "Thank you."})
 
-	assert.Zero(t, f.getHome(f.Admin).Badges.Cases)
+	assert.Zero(t, f.GetHome(f.Admin).Badges.Cases)
 }
 
 func TestCreateCaseMessage_NoteLeavesCaseNew(t *testing.T) {
@@ -59,7 +59,7 @@ func TestCreateCaseMessage_NoteLeavesCaseNew(t *testing.T) {
 
 	f.createMessage(api.NewCaseMessage{Body: "Check the rota.", IsInternal: true})
 
-	assert.Equal(t, 1, f.getHome(f.Admin).Badges.Cases)
+	assert.Equal(t, 1, f.GetHome(f.Admin).Badges.Cases)
 }
 
 func TestSetCaseStatus_RecordsRepeatedChangeOnce(t *testing.T) {

@@ -69,10 +69,6 @@ func (f fixture) addRecipient(recipient *apitest.Employee) *apitest.Response {
 	return f.Post(f.Admin, f.Case.Path+"/recipients", api.NewCaseRecipient{EmployeeID: recipient.ID})
 }
 
-func (f fixture) getHome(employee *apitest.Employee) api.Home {
-	return apitest.Decode[api.Home](f.Get(employee, "/home"), http.StatusOK)
-}
-
 func (f fixture) disableModule() {
 	f.Exec(`UPDATE companies SET enabled_modules = '{}'`)
 }

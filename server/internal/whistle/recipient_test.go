@@ -45,7 +45,7 @@ func TestCaseCounts_AreUnchangedForExcludedOrNewAdmin(t *testing.T) {
 
 		assert.Empty(t, list.Items)
 		assert.Zero(t, list.Counts)
-		assert.Zero(t, f.getHome(admin).Badges.Cases)
+		assert.Zero(t, f.GetHome(admin).Badges.Cases)
 	}
 }
 

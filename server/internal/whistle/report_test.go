@@ -121,7 +121,7 @@ func TestCreateCase_CountsDueDatesFromCompanyDate(t *testing.T) {
 func TestGetHome_GivesEveryEmployeeTheSameKeyAndReaders(t *testing.T) {
 	f := newFixture(t)
 
-	assert.Equal(t, f.getHome(f.Manager).Summary.Whistle, f.getHome(f.Employee).Summary.Whistle)
+	assert.Equal(t, f.GetHome(f.Manager).Summary.Whistle, f.GetHome(f.Employee).Summary.Whistle)
 }
 
 func TestGetHome_ListsActiveAdminsAsReaders(t *testing.T) {
@@ -129,5 +129,5 @@ func TestGetHome_ListsActiveAdminsAsReaders(t *testing.T) {
 	f.CreateEmployee(f.Company, apitest.Employee{Role: api.RoleHrAdmin, Status: db.EmployeeStatusInvited})
 
 	expected := []api.EmployeeRef{{ID: f.Admin.ID, FullName: f.Admin.FullName}, {ID: f.OtherAdmin.ID, FullName: "Zoe Other"}}
-	assert.Equal(t, expected, f.getHome(f.Employee).Summary.Whistle.Readers)
+	assert.Equal(t, expected, f.GetHome(f.Employee).Summary.Whistle.Readers)
 }
