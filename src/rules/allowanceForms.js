@@ -3,12 +3,10 @@ import { z } from 'zod/v3';
 
 import { allowanceDaysSchema } from './allowanceDays';
 import { leaveFormSchema } from './leaveForm';
+import { buildRequiredTextSchema } from './textSchemas';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_REASON_LENGTH = 2000;
-
-const buildTextSchema = maxLength =>
-  z.string().trim().min(1, 'required').max(maxLength, 'too_long');
 
 export const allowanceSchema = z.object({
   entitledDays: allowanceDaysSchema,
@@ -28,10 +26,10 @@ export const bulkAllowanceSchema = z.discriminatedUnion('rule', [
 
 export const recordedLeaveSchema = z.object({
   period: leaveFormSchema.shape.period,
-  reason: buildTextSchema(MAX_REASON_LENGTH),
+  reason: buildRequiredTextSchema(MAX_REASON_LENGTH),
 });
 
-export const calendarNameSchema = z.object({ name: buildTextSchema(MAX_NAME_LENGTH) });
+export const calendarNameSchema = z.object({ name: buildRequiredTextSchema(MAX_NAME_LENGTH) });
 
 /** The `countryCode` of a calendar that starts without dates. */
 export const NO_COUNTRY = 'none';

@@ -1,8 +1,10 @@
 // The rules of the announcement form.
 import { z } from 'zod/v3';
 
+import { buildRequiredTextSchema } from './textSchemas';
+
 export const announcementSchema = z.object({
-  title: z.string().trim().min(1).max(100),
+  title: buildRequiredTextSchema(100),
   body: z.string().trim().min(1).max(5000, 'announcement_too_long'),
   isPinned: z.boolean(),
 });

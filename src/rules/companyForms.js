@@ -4,9 +4,9 @@ import { z } from 'zod/v3';
 import { allowanceDaysSchema } from './allowanceDays';
 import { emailSchema } from './authForms';
 import { isHexColor } from './color';
-import { requiredTextSchema } from './employeeForms';
+import { buildRequiredTextSchema } from './textSchemas';
 
-const companyNameSchema = requiredTextSchema(100);
+const companyNameSchema = buildRequiredTextSchema(100);
 const choiceSchema = z.string().min(1, 'choice_required');
 
 /** Accepts a colour with or without its #, in either case. */
@@ -42,7 +42,7 @@ export const setupSchema = z
     name: companyNameSchema,
     countryCode: choiceSchema,
     regionCode: z.string(),
-    fullName: requiredTextSchema(200),
+    fullName: buildRequiredTextSchema(200),
     email: emailSchema,
   })
   .transform(({ countryCode, ...setup }) => setup);

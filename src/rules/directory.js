@@ -1,6 +1,8 @@
 // The directory's offline search, and the rules of the contact forms. The messages are error codes.
 import { z } from 'zod/v3';
 
+import { buildOptionalTextSchema, buildRequiredTextSchema } from './textSchemas';
+
 const PHONE_PATTERN = /^\(?\+?[ ()./-]*([0-9][ ()./-]*){3,20}$/;
 
 // A number pasted from Contacts has direction marks, no-break spaces and typographic dashes.
@@ -21,8 +23,8 @@ export const phoneSchema = z.object({
 });
 
 export const emergencyContactSchema = z.object({
-  name: z.string().trim().min(1, 'required').max(200, 'too_long'),
-  relationship: z.string().trim().max(100, 'too_long'),
+  name: buildRequiredTextSchema(200),
+  relationship: buildOptionalTextSchema(100),
   phone: optionalPhoneSchema.refine(Boolean, 'required'),
 });
 

@@ -1,8 +1,10 @@
 // The rules of company documents.
 import { z } from 'zod/v3';
 
+import { buildRequiredTextSchema } from './textSchemas';
+
 export const documentSchema = z.object({
-  title: z.string().trim().min(1).max(200),
+  title: buildRequiredTextSchema(200),
   file: z.any().refine(Boolean, 'pdf_required'),
   requiresAcknowledgement: z.boolean(),
   shouldAskAgain: z.boolean(),

@@ -3,18 +3,15 @@ import { z } from 'zod/v3';
 
 import { allowanceDaysSchema } from './allowanceDays';
 import { emailSchema } from './authForms';
+import { buildOptionalTextSchema, buildRequiredTextSchema } from './textSchemas';
 
-export const requiredTextSchema = maxLength =>
-  z.string().trim().min(1, 'required').max(maxLength, 'too_long');
-
-const optionalTextSchema = maxLength => z.string().trim().max(maxLength, 'too_long');
 const employeeRefSchema = z.object({ id: z.string() }).nullable();
 
 const detailsShape = {
-  fullName: requiredTextSchema(200),
+  fullName: buildRequiredTextSchema(200),
   email: emailSchema,
-  jobTitle: optionalTextSchema(200),
-  employeeNumber: optionalTextSchema(50),
+  jobTitle: buildOptionalTextSchema(200),
+  employeeNumber: buildOptionalTextSchema(50),
   role: z.string(),
   manager: employeeRefSchema,
   startDate: z.string(),

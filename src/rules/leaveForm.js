@@ -1,6 +1,8 @@
 // Values of the New request form and their transitions.
 import { z } from 'zod/v3';
 
+import { buildOptionalTextSchema } from './textSchemas';
+
 const MAX_NOTE_LENGTH = 2000;
 
 export const EMPTY_PERIOD = { startDate: '', endDate: '', halfStart: false, halfEnd: false };
@@ -12,7 +14,7 @@ export const leaveFormSchema = z.object({
     halfStart: z.boolean(),
     halfEnd: z.boolean(),
   }),
-  note: z.string().trim().max(MAX_NOTE_LENGTH, 'too_long'),
+  note: buildOptionalTextSchema(MAX_NOTE_LENGTH),
 });
 
 // A half-day flag describes one date, so changing the dates clears both.

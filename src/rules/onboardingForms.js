@@ -1,6 +1,8 @@
 // The rules of the onboarding forms. The limits are those of server/openapi/onboarding.yaml.
 import { z } from 'zod/v3';
 
+import { buildRequiredTextSchema } from './textSchemas';
+
 export const MAX_TASK_COUNT = 50;
 export const MAX_FIELD_COUNT = 30;
 export const MAX_PHOTO_COUNT = 10;
@@ -9,7 +11,7 @@ const MAX_OPTION_COUNT = 30;
 const MAX_OPTION_LENGTH = 100;
 const MAX_DAYS_BY_TIMING = { before: 90, after: 730 };
 
-const labelSchema = z.string().trim().min(1).max(200);
+const labelSchema = buildRequiredTextSchema(200);
 
 const addError = (context, name, code, params) =>
   context.addIssue({ code: 'custom', path: [name], message: code, params });
@@ -30,7 +32,7 @@ export const buildCompletionSchema = (type, fields) =>
   });
 
 export const templateSchema = z.object({
-  name: z.string().trim().min(1).max(100),
+  name: buildRequiredTextSchema(100),
   tasks: z.array(z.any()).min(1, 'task_required'),
   revision: z.number().optional(),
 });

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 
 import { addDays } from './dates';
 import { hasOptions } from './surveys';
+import { buildRequiredTextSchema } from './textSchemas';
 
 export const MAX_QUESTION_COUNT = 100;
 export const MAX_OPTION_COUNT = 20;
@@ -18,7 +19,7 @@ const questionSchema = z
   .object({
     id: z.string(),
     kind: z.string(),
-    text: z.string().trim().min(1).max(300),
+    text: buildRequiredTextSchema(300),
     options: z.array(z.string()),
     isOptional: z.boolean(),
   })
@@ -37,7 +38,7 @@ const questionSchema = z
 
 export const surveySchema = z
   .object({
-    title: z.string().trim().min(1).max(100),
+    title: buildRequiredTextSchema(100),
     anonymous: z.boolean(),
     opensOn: z.string(),
     closesOn: z.string(),
