@@ -1,6 +1,6 @@
-import { createApiClient, expect, getDate, test } from './support';
+import { createApiClient, expect, getButton, getDate, test } from './support';
 import { addPublicHoliday, chooseOption } from './support/allowances';
-import { createLeaveTeam, getButton, selectDates } from './support/leave';
+import { createLeaveTeam, getBalance, selectDates } from './support/leave';
 
 const TAB_LINK = '/open/admin/allowances';
 const APPROVED_WEEK = {
@@ -9,8 +9,6 @@ const APPROVED_WEEK = {
   endDate: 'fri+1',
   status: 'approved',
 };
-
-const getBalance = page => page.getByLabel(/days? left$/);
 
 test('an edited allowance reaches the employee’s open app', async ({ openApp }) => {
   const { maya, chloe } = await createLeaveTeam();

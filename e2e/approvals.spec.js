@@ -1,5 +1,5 @@
-import { expect, getDate, test } from './support';
-import { createLeaveTeam, getButton, selectDates } from './support/leave';
+import { expect, getButton, getDate, test } from './support';
+import { createLeaveTeam, selectDates } from './support/leave';
 
 const createTeamWithRequest = () =>
   createLeaveTeam(

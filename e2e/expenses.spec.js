@@ -1,14 +1,14 @@
 import {
   createApiClient,
-  createCompany,
+  createTeam,
   expect,
   fillField,
+  getButton,
   openLink,
   pressButton,
   setOffline,
   test,
 } from './support';
-import { getButton } from './support/leave';
 import { createSidewaysPhoto, inspectPhoto, pickPhoto } from './support/photos';
 
 const NEW_CLAIM_LINK = '/open/expenses/new';
@@ -19,14 +19,6 @@ const TRAIN_CLAIM = {
   amountMinor: 8640,
   description: 'Train to Leeds',
   merchant: 'Pennine Rail',
-};
-
-const createTeam = async (seed = {}) => {
-  const { employees } = await createCompany(seed);
-  const [maya, daniel, chloe] = ['maya.okafor', 'daniel.reid', 'chloe.whitmore'].map(
-    key => employees[key],
-  );
-  return { maya, daniel, chloe };
 };
 
 const fillClaim = async (page, amount) => {

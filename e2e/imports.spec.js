@@ -4,6 +4,7 @@ import {
   createApiClient,
   createCompany,
   expect,
+  getButton,
   getDate,
   openUploadPage,
   pressButton,
@@ -11,7 +12,7 @@ import {
   waitForMail,
 } from './support';
 import { choosePassword, setUpCompany } from './support/admin';
-import { getButton, selectDates } from './support/leave';
+import { selectDates } from './support/leave';
 import { buildCsvFile, buildPeople } from './support/staffFile';
 
 const openImport = async openApp => {

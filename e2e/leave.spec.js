@@ -1,10 +1,8 @@
 import { getMonth } from '../src/rules/dates';
-import { createApiClient, expect, getDate, test } from './support';
-import { createLeaveTeam, getButton, selectDates } from './support/leave';
+import { createApiClient, expect, getButton, getDate, test } from './support';
+import { createLeaveTeam, getBalance, selectDates } from './support/leave';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-
-const getBalance = page => page.getByLabel(/days? left$/);
 
 test('acceptance check 1: leave counting', async ({ openApp }) => {
   const { maya } = await createLeaveTeam(

@@ -1,5 +1,13 @@
-import { createApiClient, expect, getDate, relaunchApp, setOffline, test } from './support';
-import { createLeaveTeam, getButton, selectDates } from './support/leave';
+import {
+  createApiClient,
+  expect,
+  getButton,
+  getDate,
+  relaunchApp,
+  setOffline,
+  test,
+} from './support';
+import { createLeaveTeam, selectDates } from './support/leave';
 
 const openHolidays = async (openApp, employee) => {
   const page = await openApp(employee);

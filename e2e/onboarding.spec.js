@@ -3,6 +3,7 @@ import {
   createCompany,
   expect,
   fillField,
+  getRow,
   openLink,
   openUploadPage,
   pressButton,
@@ -12,7 +13,7 @@ import {
 import { pickPhoto } from './support/photos';
 import { buildTextPdf } from './support/textPdf';
 
-const openRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+const openRow = (page, title) => getRow(page, title).click();
 
 const chooseOption = async (page, label, option) => {
   await openRow(page, `${label},`);

@@ -1,4 +1,12 @@
-import { createApiClient, createCompany, expect, fillField, pressButton, test } from './support';
+import {
+  createApiClient,
+  createCompany,
+  expect,
+  fillField,
+  getButton,
+  pressButton,
+  test,
+} from './support';
 import { buildCsv, printPdf, uploadFiles } from './support/payslips';
 
 const TAB_LINK = '/open/admin/payslips';
@@ -9,8 +17,6 @@ const FIGURES = buildCsv(
 );
 // The job runs every 2 seconds, and its first PDF starts PDFium.
 const PROCESSING = { timeout: 45_000 };
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 const uploadBatch = async (page, htmlByName) => {
   await pressButton(page, 'Start a batch');

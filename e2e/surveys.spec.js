@@ -1,8 +1,9 @@
 import {
   createApiClient,
-  createCompany,
+  createTeam,
   expect,
   fillField,
+  getRow,
   openLink,
   pressButton,
   relaunchApp,
@@ -22,56 +23,47 @@ const OPEN_SURVEY = {
   ],
 };
 
-const createTeam = async (surveys = [OPEN_SURVEY]) => {
-  const { employees } = await createCompany({ surveys });
-  return {
-    maya: employees['maya.okafor'],
-    daniel: employees['daniel.reid'],
-    chloe: employees['chloe.whitmore'],
-  };
-};
-
-const getTile = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+const createSurveyTeam = (surveys = [OPEN_SURVEY]) => createTeam({ surveys });
 
 const answerQuestions = async page => {
-  await getTile(page, 'Winter wellbeing').click();
+  await getRow(page, 'Winter wellbeing').click();
   await page.getByRole('radio', { name: 'Agree', exact: true }).click();
   await pressButton(page, 'Next');
   await fillField(page, 'Your answer', 'More daylight');
 };
 
 test('acceptance check 11: module toggle', async ({ openApp }) => {
-  const { maya, daniel, chloe } = await createTeam();
+  const { maya, daniel, chloe } = await createSurveyTeam();
   const homePages = [await openApp(maya), await openApp(daniel)];
   for (const page of homePages) {
-    await expect(getTile(page, 'Surveys')).toBeVisible();
+    await expect(getRow(page, 'Surveys')).toBeVisible();
   }
 
   const adminPage = await openApp(chloe, { link: '/open/admin/modules' });
   await adminPage.getByRole('switch', { name: 'Surveys' }).click();
 
   for (const page of homePages) {
-    await expect(getTile(page, 'Surveys')).toBeHidden({ timeout: 30_000 });
-    await expect(getTile(page, 'Holidays')).toBeVisible();
+    await expect(getRow(page, 'Surveys')).toBeHidden({ timeout: 30_000 });
+    await expect(getRow(page, 'Holidays')).toBeVisible();
   }
 });
 
 test('acceptance check 12: one response per survey', async ({ openApp }) => {
-  const { maya } = await createTeam();
+  const { maya } = await createSurveyTeam();
   const page = await openApp(maya, { link: '/open/surveys' });
   await answerQuestions(page);
   await pressButton(page, 'Submit');
   await expect(page.getByText('Thank you')).toBeVisible();
   await pressButton(page, 'Done');
 
-  await getTile(page, 'Winter wellbeing').click();
+  await getRow(page, 'Winter wellbeing').click();
 
   await expect(page.getByRole('heading', { name: 'Already submitted' })).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
 });
 
 test('answers queued offline are sent after a restart and leave the phone', async ({ openApp }) => {
-  const { maya, chloe } = await createTeam();
+  const { maya, chloe } = await createSurveyTeam();
   const page = await openApp(maya, { link: '/open/surveys' });
   await answerQuestions(page);
   await setOffline(page, true);
@@ -89,17 +81,17 @@ test('answers queued offline are sent after a restart and leave the phone', asyn
 });
 
 test('a survey built from a template reaches employees', async ({ openApp }) => {
-  const { maya, chloe } = await createTeam([]);
+  const { maya, chloe } = await createSurveyTeam([]);
   const page = await openApp(chloe, { link: '/open/admin/surveys' });
   await pressButton(page, 'New survey');
-  await getTile(page, 'Team pulse').click();
+  await getRow(page, 'Team pulse').click();
   await fillField(page, 'Title', 'January pulse');
 
   await pressButton(page, 'Publish');
   await pressButton(page, 'Open survey');
 
-  await expect(getTile(page, 'January pulse')).toContainText('Open');
+  await expect(getRow(page, 'January pulse')).toContainText('Open');
   const employeePage = await openApp(maya);
   await openLink(employeePage, '/open/surveys');
-  await expect(getTile(employeePage, 'January pulse')).toContainText('6 questions');
+  await expect(getRow(employeePage, 'January pulse')).toContainText('6 questions');
 });

@@ -1,6 +1,6 @@
-import { defineScreenshots, getDate, openLink } from '../support';
+import { defineScreenshots, getButton, getDate, openLink } from '../support';
 import { addPublicHoliday, chooseOption } from '../support/allowances';
-import { getButton, selectDates } from '../support/leave';
+import { selectDates } from '../support/leave';
 import { captureLoadStates } from '../support/loadStates';
 
 const TAB_LINK = '/open/admin/allowances';

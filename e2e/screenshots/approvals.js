@@ -1,6 +1,6 @@
-import { defineScreenshots, getDate, setOffline } from '../support';
+import { defineScreenshots, getButton, getDate, setOffline } from '../support';
 import { captureLoadStates } from '../support/loadStates';
-import { getButton, selectDates } from '../support/leave';
+import { selectDates } from '../support/leave';
 
 const APPROVALS_LINK = '/open/approvals';
 const CALENDAR_LINK = '/open/team-calendar';

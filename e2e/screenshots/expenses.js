@@ -1,5 +1,4 @@
-import { defineScreenshots, fillField, pressButton, setOffline } from '../support';
-import { getButton } from '../support/leave';
+import { defineScreenshots, fillField, getButton, pressButton, setOffline } from '../support';
 import { captureLoadStates } from '../support/loadStates';
 import { pickPhoto } from '../support/photos';
 

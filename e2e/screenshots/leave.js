@@ -1,6 +1,13 @@
-import { defineScreenshots, failRequests, getDate, openLink, setOffline } from '../support';
+import {
+  defineScreenshots,
+  failRequests,
+  getButton,
+  getDate,
+  openLink,
+  setOffline,
+} from '../support';
 import { captureLoadStates } from '../support/loadStates';
-import { getButton, selectDates } from '../support/leave';
+import { selectDates } from '../support/leave';
 
 const HOLIDAYS_LINK = '/open/holidays';
 const FORM_LINK = '/open/holidays/new';

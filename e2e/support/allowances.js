@@ -1,5 +1,5 @@
 // Steps that the allowance tests and screenshots share. They work in both languages.
-import { getButton } from './leave';
+import { getButton } from './actions';
 
 const DONE_PATTERN = /^(Done|Fertig)$/;
 

@@ -50,3 +50,13 @@ export const createCompany = async (seed = {}) => {
   }
   return response.json();
 };
+
+/** Creates a company whose `seed` includes buildTeam(), and returns those three employees. */
+export const createTeam = async seed => {
+  const { employees } = await createCompany(seed);
+  return {
+    maya: employees['maya.okafor'],
+    daniel: employees['daniel.reid'],
+    chloe: employees['chloe.whitmore'],
+  };
+};

@@ -1,8 +1,8 @@
 // Everything that a browser test or a screenshot script imports.
 export { expect } from '@playwright/test';
-export { fillField, pressButton } from './actions';
+export { fillField, getButton, getRow, pressButton } from './actions';
 export { createApiClient } from './api';
-export { buildEmployee, buildTeam, createCompany, demoSeed, getDate } from './company';
+export { buildEmployee, buildTeam, createCompany, createTeam, demoSeed, getDate } from './company';
 export { test } from './fixtures';
 export { listMail, waitForMail } from './mail';
 export { failRequests, openLink, relaunchApp, setOffline, stallRequests } from './phone';

@@ -1,24 +1,17 @@
 // Steps and data that the leave and approval tests share.
 import { addMonths, getMonth } from '../../src/rules/dates';
-import { buildTeam, createCompany, getDate } from './company';
+import { getButton } from './actions';
+import { buildTeam, createTeam, getDate } from './company';
 
 const NEXT_MONTH_PATTERN = /^(Next month|Nächster Monat)$/;
 
 /** Creates Maya's team. The leave year starts this month, so no test crosses its boundary. */
-export const createLeaveTeam = async (mayaOverrides, seed) => {
-  const { employees } = await createCompany({
+export const createLeaveTeam = (mayaOverrides, seed) =>
+  createTeam({
     company: { leaveYearStartMonth: Number(getDate(0).slice(5, 7)) },
     employees: buildTeam({ entitledDays: 20, ...mayaOverrides }),
     ...seed,
   });
-  return {
-    maya: employees['maya.okafor'],
-    daniel: employees['daniel.reid'],
-    chloe: employees['chloe.whitmore'],
-  };
-};
-
-export const getButton = (page, name) => page.getByRole('button', { name });
 
 /** Taps `dates` in ascending order on a calendar that shows the current month. */
 export const selectDates = async (page, dates) => {
@@ -30,3 +23,5 @@ export const selectDates = async (page, dates) => {
     await page.getByTestId(`day-${date}`).click();
   }
 };
+
+export const getBalance = page => page.getByLabel(/days? left$/);
