@@ -14,12 +14,6 @@ import (
 	"staffnook/server/internal/cursor"
 )
 
-func newTeam(t *testing.T) *apitest.Team {
-	t.Helper()
-	t.Parallel()
-	return apitest.NewServer(t).CreateTeam(apitest.Company{})
-}
-
 // postAnnouncement returns the path of a new announcement, and moves the clock so that the next is newer.
 func postAnnouncement(team *apitest.Team, title string, isPinned bool) string {
 	response := team.Post(team.Admin, "/announcements", api.AnnouncementInput{Title: title, Body: "Details", IsPinned: isPinned})
@@ -36,7 +30,7 @@ func listAnnouncements(team *apitest.Team, query string) api.AnnouncementList {
 }
 
 func TestListAnnouncements_SortsPinnedFirstThenNewest(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	postAnnouncement(team, "Pinned", true)
 	postAnnouncement(team, "Older", false)
 	postAnnouncement(team, "Newer", false)
@@ -50,7 +44,7 @@ func TestListAnnouncements_SortsPinnedFirstThenNewest(t *testing.T) {
 }
 
 func TestListAnnouncements_ContinuesAfterCursor(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	for index := range cursor.PageSize + 1 {
 		postAnnouncement(team, fmt.Sprint(index), index > 0)
 	}
@@ -62,14 +56,14 @@ func TestListAnnouncements_ContinuesAfterCursor(t *testing.T) {
 }
 
 func TestListAnnouncements_OmitsOtherCompanies(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	postAnnouncement(team.CreateTeam(apitest.Company{}), "Elsewhere", false)
 
 	assert.Empty(t, listAnnouncements(team, "").Items)
 }
 
 func TestMarkAnnouncementRead_AffectsOnlyCaller(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := postAnnouncement(team, "Canteen", false)
 
 	team.Post(team.Employee, path+"/read", nil).RequireStatus(http.StatusNoContent)
@@ -79,7 +73,7 @@ func TestMarkAnnouncementRead_AffectsOnlyCaller(t *testing.T) {
 }
 
 func TestMarkAnnouncementRead_AcceptsReplay(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := postAnnouncement(team, "Canteen", false)
 	team.Post(team.Employee, path+"/read", nil).RequireStatus(http.StatusNoContent)
 
@@ -87,13 +81,13 @@ func TestMarkAnnouncementRead_AcceptsReplay(t *testing.T) {
 }
 
 func TestGetAnnouncement_IsNotUnreadForAuthor(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	assert.False(t, getAnnouncement(team, team.Admin, postAnnouncement(team, "Canteen", false)).IsUnread)
 }
 
 func TestGetAnnouncement_IsNotUnreadAfter30Days(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := postAnnouncement(team, "Canteen", false)
 
 	team.Clock.Advance(32 * 24 * time.Hour)
@@ -102,7 +96,7 @@ func TestGetAnnouncement_IsNotUnreadAfter30Days(t *testing.T) {
 }
 
 func TestGetHome_ShowsNewestUnreadAnnouncement(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	postAnnouncement(team, "Oldest", true)
 	postAnnouncement(team, "Middle", false)
 	team.Post(team.Employee, postAnnouncement(team, "Newest", false)+"/read", nil).RequireStatus(http.StatusNoContent)
@@ -114,7 +108,7 @@ func TestGetHome_ShowsNewestUnreadAnnouncement(t *testing.T) {
 }
 
 func TestCreateAnnouncement_Returns422ForBlankTitle(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	response := team.Post(team.Admin, "/announcements", api.AnnouncementInput{Title: "  ", Body: "Details"})
 
@@ -122,7 +116,7 @@ func TestCreateAnnouncement_Returns422ForBlankTitle(t *testing.T) {
 }
 
 func TestCreateAnnouncement_PublishesToEveryone(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	subscription := team.Subscribe(team.Employee)
 
 	postAnnouncement(team, "Canteen", false)
@@ -131,7 +125,7 @@ func TestCreateAnnouncement_PublishesToEveryone(t *testing.T) {
 }
 
 func TestUpdateAnnouncement_MarksAsEditedOnlyWhenTextChanges(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := postAnnouncement(team, "Canteen", false)
 
 	pinned := team.Send(team.Admin, http.MethodPut, path, api.AnnouncementInput{Title: "Canteen", Body: "Details", IsPinned: true})
@@ -142,7 +136,7 @@ func TestUpdateAnnouncement_MarksAsEditedOnlyWhenTextChanges(t *testing.T) {
 }
 
 func TestDeleteAnnouncement_RemovesItFromHome(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := postAnnouncement(team, "Canteen", false)
 	team.Post(team.Colleague, path+"/read", nil).RequireStatus(http.StatusNoContent)
 
@@ -152,7 +146,7 @@ func TestDeleteAnnouncement_RemovesItFromHome(t *testing.T) {
 }
 
 func TestDeleteAnnouncement_IsAudited(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	team.Send(team.Admin, http.MethodDelete, postAnnouncement(team, "Canteen", false), nil).RequireStatus(http.StatusNoContent)
 

@@ -34,7 +34,7 @@ const (
 // in 100 million runs; a plain INSERT gives 1,000.
 func TestAnonymousResponses_CannotBeMatchedToCompletions(t *testing.T) {
 	const respondentCount, maxMatchCount = 1000, 10
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := createSurveyWith(team, textQuestion)
 	respondentIDs := apitest.QueryValue[[]uuid.UUID](team.Server, `
 		WITH inserted AS (
@@ -53,7 +53,7 @@ func TestAnonymousResponses_CannotBeMatchedToCompletions(t *testing.T) {
 }
 
 func TestAnonymousResponse_StoresNoEmployeeOrTime(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	submitRatings(team, team.CreateSurvey(team.Admin, apitest.Survey{}), 4)
 
@@ -65,7 +65,7 @@ func TestAnonymousResponse_StoresNoEmployeeOrTime(t *testing.T) {
 }
 
 func TestAnonymousResponse_DoesNotKeepOrderOfSelection(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	submitResponses(team, createSurveyWith(team, multipleQuestion), api.SurveyAnswer{QuestionID: "multiple", Values: []int{2, 0}})
 
@@ -73,7 +73,7 @@ func TestAnonymousResponse_DoesNotKeepOrderOfSelection(t *testing.T) {
 }
 
 func TestAnonymousResponse_WritesNoLogLine(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	submitRatings(team, team.CreateSurvey(team.Admin, apitest.Survey{}), 4)
 
@@ -81,7 +81,7 @@ func TestAnonymousResponse_WritesNoLogLine(t *testing.T) {
 }
 
 func TestAnonymousResponse_WritesNoAuditEntry(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	const countSQL = `SELECT count(*) FROM audit_entries`
 	expected := apitest.QueryValue[int](team.Server, countSQL)
@@ -92,7 +92,7 @@ func TestAnonymousResponse_WritesNoAuditEntry(t *testing.T) {
 }
 
 func TestAnonymousResponse_PublishesNoEvent(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	employeeEvents, adminEvents := team.Subscribe(team.Employee), team.Subscribe(team.Admin)
 

@@ -14,7 +14,7 @@ import (
 )
 
 func TestCreateSurvey_RefusesInvalidDefinition(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	withOptions := func(options ...string) []api.SurveyQuestion {
 		return []api.SurveyQuestion{{ID: "a", Kind: api.SurveyQuestionKindSingle, Text: "Which?", Options: options}}
 	}
@@ -33,7 +33,7 @@ func TestCreateSurvey_RefusesInvalidDefinition(t *testing.T) {
 }
 
 func TestCreateSurvey_AcceptsDraftWithoutQuestions(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsDraft: true, Questions: []api.SurveyQuestion{}})
 
@@ -41,7 +41,7 @@ func TestCreateSurvey_AcceptsDraftWithoutQuestions(t *testing.T) {
 }
 
 func TestCreateSurvey_UsesDaysOfCompanyTimeZone(t *testing.T) {
-	team := newTeam(t).CreateTeam(apitest.Company{TimeZone: "Europe/Berlin"})
+	team := apitest.NewTeam(t, apitest.Company{}).CreateTeam(apitest.Company{TimeZone: "Europe/Berlin"})
 
 	actual := getSurvey(team, team.CreateSurvey(team.Admin, apitest.Survey{OpensOn: "2027-03-27", ClosesOn: "2027-03-28"}))
 
@@ -51,7 +51,7 @@ func TestCreateSurvey_UsesDaysOfCompanyTimeZone(t *testing.T) {
 }
 
 func TestCreateSurvey_PublishesDraftToHROnly(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	employeeEvents, adminEvents := team.Subscribe(team.Employee), team.Subscribe(team.Admin)
 
 	team.CreateSurvey(team.Admin, apitest.Survey{IsDraft: true})
@@ -61,7 +61,7 @@ func TestCreateSurvey_PublishesDraftToHROnly(t *testing.T) {
 }
 
 func TestUpdateSurvey_PublishesDraft(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsDraft: true})
 
 	team.Send(team.Admin, http.MethodPut, path, apitest.Survey{Title: "Final"}.Body()).RequireStatus(http.StatusOK)
@@ -70,14 +70,14 @@ func TestUpdateSurvey_PublishesDraft(t *testing.T) {
 }
 
 func TestUpdateSurvey_Returns409OnceOpen(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 
 	team.Send(team.Admin, http.MethodPut, path, apitest.Survey{IsNamed: true}.Body()).RequireError(http.StatusConflict, "survey_frozen")
 }
 
 func TestUpdateSurvey_CannotReopenClosedSurvey(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	closeSurvey(team, path)
 
@@ -85,7 +85,7 @@ func TestUpdateSurvey_CannotReopenClosedSurvey(t *testing.T) {
 }
 
 func TestDeleteSurvey_DeletesDraft(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsDraft: true})
 
 	team.Send(team.Admin, http.MethodDelete, path, nil).RequireStatus(http.StatusNoContent)
@@ -94,21 +94,21 @@ func TestDeleteSurvey_DeletesDraft(t *testing.T) {
 }
 
 func TestDeleteSurvey_Returns409OnceOpen(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 
 	team.Send(team.Admin, http.MethodDelete, path, nil).RequireError(http.StatusConflict, "survey_frozen")
 }
 
 func TestCloseSurvey_Returns409ForDraft(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsDraft: true})
 
 	team.Post(team.Admin, path+"/close", nil).RequireError(http.StatusConflict, "survey_not_open")
 }
 
 func TestCloseSurvey_CompletesAuditTrail(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 
 	closeSurvey(team, team.CreateSurvey(team.Admin, apitest.Survey{}))
 
@@ -117,7 +117,7 @@ func TestCloseSurvey_CompletesAuditTrail(t *testing.T) {
 }
 
 func TestScheduleJob_FollowsSurveyDates(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{OpensOn: "2027-03-03", ClosesOn: "2027-03-03"})
 
 	var statuses []api.SurveyStatus

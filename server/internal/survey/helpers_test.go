@@ -2,7 +2,6 @@ package survey_test
 
 import (
 	"net/http"
-	"testing"
 
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apitest"
@@ -13,12 +12,6 @@ var (
 	multipleQuestion = api.SurveyQuestion{ID: "multiple", Kind: api.SurveyQuestionKindMultiple, Text: "Which days?", Options: []string{"Mon", "Tue", "Wed"}}
 	textQuestion     = api.SurveyQuestion{ID: "text", Kind: api.SurveyQuestionKindText, Text: "Anything else?"}
 )
-
-func newTeam(t *testing.T) *apitest.Team {
-	t.Helper()
-	t.Parallel()
-	return apitest.NewServer(t).CreateTeam(apitest.Company{})
-}
 
 func buildRating(rating int) api.SurveyAnswer {
 	return api.SurveyAnswer{QuestionID: "rating", Values: []int{rating}}

@@ -25,21 +25,21 @@ func createSurveyOfEachState(team *apitest.Team) {
 }
 
 func TestListSurveys_ListsOpenThenCompleted(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	createSurveyOfEachState(team)
 
 	assert.Equal(t, []string{"Open", "Completed"}, listTitles(team.Get(team.Employee, "/surveys")))
 }
 
 func TestListManagedSurveys_SortsByStatus(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	createSurveyOfEachState(team)
 
 	assert.Equal(t, []string{"Open", "Scheduled", "Draft", "Missed", "Completed"}, listTitles(team.Get(team.Admin, "/managed-surveys")))
 }
 
 func TestSurveyLists_ContinueAfterCursor(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateSurvey(team.Admin, apitest.Survey{Title: "Last", ClosesOn: "2027-03-02"})
 	for range cursor.PageSize {
 		team.CreateSurvey(team.Admin, apitest.Survey{})
@@ -52,14 +52,14 @@ func TestSurveyLists_ContinueAfterCursor(t *testing.T) {
 }
 
 func TestGetSurvey_Returns404ToEmployeeBeforeOpening(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{OpensOn: "2027-03-05"})
 
 	team.Get(team.Employee, path).RequireStatus(http.StatusNotFound)
 }
 
 func TestGetHome_CountsOpenSurveysNotCompleted(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	createSurveyOfEachState(team)
 	answeredPath := team.CreateSurvey(team.Admin, apitest.Survey{ClosesOn: "2027-03-02"})
 	team.AnswerSurvey(team.Employee, answeredPath, buildRating(3)).RequireStatus(http.StatusNoContent)

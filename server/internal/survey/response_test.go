@@ -17,7 +17,7 @@ func countResponses(team *apitest.Team) int {
 }
 
 func TestSubmitSurveyResponse_StoresOneOfParallelSubmissions(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 
 	var group sync.WaitGroup
@@ -31,7 +31,7 @@ func TestSubmitSurveyResponse_StoresOneOfParallelSubmissions(t *testing.T) {
 }
 
 func TestSubmitSurveyResponse_KeepsAllResponsesOfParallelRespondents(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 
 	var group sync.WaitGroup
@@ -46,7 +46,7 @@ func TestSubmitSurveyResponse_KeepsAllResponsesOfParallelRespondents(t *testing.
 }
 
 func TestSubmitSurveyResponse_ReportsReplayAfterClosing(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	team.AnswerSurvey(team.Employee, path, buildRating(4)).RequireStatus(http.StatusNoContent)
 	closeSurvey(team, path)
@@ -55,7 +55,7 @@ func TestSubmitSurveyResponse_ReportsReplayAfterClosing(t *testing.T) {
 }
 
 func TestSubmitSurveyResponse_Returns409AfterClosingEvenIfClockIsBehind(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	closeSurvey(team, path)
 	team.Clock.Advance(-time.Minute)
@@ -64,7 +64,7 @@ func TestSubmitSurveyResponse_Returns409AfterClosingEvenIfClockIsBehind(t *testi
 }
 
 func TestSubmitSurveyResponse_Returns409AfterLastDay(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{ClosesOn: "2027-03-01"})
 	team.Clock.Advance(15 * time.Hour)
 
@@ -72,14 +72,14 @@ func TestSubmitSurveyResponse_Returns409AfterLastDay(t *testing.T) {
 }
 
 func TestSubmitSurveyResponse_Returns404ForDraft(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsDraft: true})
 
 	team.AnswerSurvey(team.Employee, path, buildRating(4)).RequireStatus(http.StatusNotFound)
 }
 
 func TestSubmitSurveyResponse_RefusesAnswersThatDoNotFit(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	questions := []api.SurveyQuestion{apitest.Survey{}.Body().Questions[0], singleQuestion, multipleQuestion, textQuestion}
 	for index := range questions {
 		questions[index].IsOptional = true
@@ -101,7 +101,7 @@ func TestSubmitSurveyResponse_RefusesAnswersThatDoNotFit(t *testing.T) {
 }
 
 func TestSubmitSurveyResponse_RequiresAnswerUnlessOptional(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	optionalQuestion := singleQuestion
 	optionalQuestion.IsOptional = true
 	path := createSurveyWith(team, optionalQuestion, textQuestion)

@@ -28,7 +28,7 @@ func exportLines(team *apitest.Team, path string) []string {
 }
 
 func TestAnonymousResults_AreHiddenWhileOpen(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	submitRatings(team, path, 1, 2, 3, 4, 5, 5)
 
@@ -36,7 +36,7 @@ func TestAnonymousResults_AreHiddenWhileOpen(t *testing.T) {
 }
 
 func TestAnonymousResults_AreHiddenWithFourResponses(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	submitRatings(team, path, 1, 2, 3, 4)
 	closeSurvey(team, path)
@@ -45,7 +45,7 @@ func TestAnonymousResults_AreHiddenWithFourResponses(t *testing.T) {
 }
 
 func TestGetSurveyResults_TotalsScaleOfClosedSurveyWithFiveResponses(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	submitRatings(team, path, 1, 4, 4, 5, 5)
 	closeSurvey(team, path)
@@ -55,7 +55,7 @@ func TestGetSurveyResults_TotalsScaleOfClosedSurveyWithFiveResponses(t *testing.
 }
 
 func TestGetSurveyResults_CountsEachOptionOfMultipleChoice(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsNamed: true, Questions: []api.SurveyQuestion{multipleQuestion}})
 	submitResponses(team, path,
 		api.SurveyAnswer{QuestionID: "multiple", Values: []int{0, 2}}, api.SurveyAnswer{QuestionID: "multiple", Values: []int{2, 2}})
@@ -65,7 +65,7 @@ func TestGetSurveyResults_CountsEachOptionOfMultipleChoice(t *testing.T) {
 }
 
 func TestGetSurveyResults_NamesAuthorOfTextInNamedSurvey(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsNamed: true, Questions: []api.SurveyQuestion{textQuestion}})
 	team.AnswerSurvey(team.Employee, path, buildText("Vegan")).RequireStatus(http.StatusNoContent)
 
@@ -73,7 +73,7 @@ func TestGetSurveyResults_NamesAuthorOfTextInNamedSurvey(t *testing.T) {
 }
 
 func TestGetSurveyResults_IgnoresJoinersAfterClosing(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{})
 	closeSurvey(team, path)
 
@@ -83,7 +83,7 @@ func TestGetSurveyResults_IgnoresJoinersAfterClosing(t *testing.T) {
 }
 
 func TestListSurveyTexts_PagesAnonymousTextsInSortedOrder(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := createSurveyWith(team, textQuestion)
 	for index := cursor.PageSize + 1; index >= 0; index-- {
 		submitResponses(team, path, buildText(fmt.Sprintf("Idea %02d", index)))
@@ -97,7 +97,7 @@ func TestListSurveyTexts_PagesAnonymousTextsInSortedOrder(t *testing.T) {
 }
 
 func TestExportSurveyResults_HasOnlyTotalsForAnonymousSurvey(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := createSurveyWith(team, singleQuestion, textQuestion)
 	for _, text := range []string{"e", "d", "c", "b", "a"} {
 		respondent := team.CreateEmployee(team.Company, apitest.Employee{})
@@ -113,7 +113,7 @@ func TestExportSurveyResults_HasOnlyTotalsForAnonymousSurvey(t *testing.T) {
 }
 
 func TestExportSurveyResults_HasRowPerRespondentForNamedSurvey(t *testing.T) {
-	team := newTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsNamed: true, Questions: []api.SurveyQuestion{multipleQuestion, textQuestion}})
 	respondent := team.CreateEmployee(team.Company, apitest.Employee{FullName: "Maya Okafor", Email: "maya@example.com"})
 	team.AnswerSurvey(respondent, path, api.SurveyAnswer{QuestionID: "multiple", Values: []int{0, 2}}, buildText("=1+1")).
