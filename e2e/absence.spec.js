@@ -1,5 +1,5 @@
-import { expect, pressButton, test } from './support';
-import { createLeaveTeam, getButton } from './support/leave';
+import { expect, getButton, pressButton, test } from './support';
+import { createLeaveTeam } from './support/leave';
 
 test('a sick report takes 3 taps from Home and reaches the manager live', async ({ openApp }) => {
   const { maya, daniel } = await createLeaveTeam();

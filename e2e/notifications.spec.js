@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createApiClient, expect, getDate, test, waitForMail } from './support';
-import { createLeaveTeam, getButton } from './support/leave';
+import { createApiClient, expect, getButton, getDate, test, waitForMail } from './support';
+import { createLeaveTeam } from './support/leave';
 
 test('a request reaches the open inbox of the manager, and the decision the employee', async ({
   openApp,

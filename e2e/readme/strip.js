@@ -1,7 +1,7 @@
 // Writes the README's image: five screens of the demo company, side by side.
 import path from 'node:path';
-import { createCompany, demoSeed, getDate, test } from '../support';
-import { getButton, selectDates } from '../support/leave';
+import { createCompany, demoSeed, getButton, getDate, test } from '../support';
+import { selectDates } from '../support/leave';
 import { takeStableScreenshot } from '../support/screenshots';
 
 const STRIP_PATH = path.resolve(__dirname, '../../docs/screenshots/strip.webp');

@@ -1,5 +1,5 @@
-import { defineScreenshots, getDate, pressButton } from '../support';
-import { getButton, selectDates } from '../support/leave';
+import { defineScreenshots, getButton, getDate, pressButton } from '../support';
+import { selectDates } from '../support/leave';
 import { captureLoadStates } from '../support/loadStates';
 
 const LIST_LINK = '/open/absences';
