@@ -15,7 +15,7 @@ const GRACE = { id: 'grace', fullName: 'Grace Lin', email: 'grace@acme.example',
 const TOM = { ...GRACE, id: 'tom', fullName: 'Tom Ellery' };
 const SEARCH_LABEL = 'Search by name or job title';
 
-const ROUTES = {
+const DEFAULT_RESPONSES = {
   'GET /directory': ({ params }) => ({ items: params.search ? [] : [AISHA, GRACE] }),
   'GET /directory/aisha': {
     colleague: AISHA,
@@ -27,9 +27,9 @@ const ROUTES = {
 
 const home = buildHome({ modules: ['directory'] });
 const renderDirectory = routes =>
-  renderRoute('Directory', { home, routes: { ...ROUTES, ...routes } });
+  renderRoute('Directory', { home, routes: { ...DEFAULT_RESPONSES, ...routes } });
 const renderColleague = () =>
-  renderRoute('Colleague', { home, params: { id: 'aisha' }, routes: ROUTES });
+  renderRoute('Colleague', { home, params: { id: 'aisha' }, routes: DEFAULT_RESPONSES });
 
 describe('list', () => {
   it('marks only the colleague who is away', async () => {
