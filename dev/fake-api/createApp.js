@@ -15,14 +15,21 @@ import { createImportRouter } from './routes/imports';
 import { createLeaveRouter } from './routes/leave';
 import { createNotificationRouter } from './routes/notifications';
 import { createOnboardingRouter } from './routes/onboarding';
-import { createPayslipRouter, createPayslipViewerRouter } from './routes/payslips';
+import { createPayslipRouter } from './routes/payslips';
+import { createPdfViewerRouter } from './routes/pdf';
 import { createProfileRouter } from './routes/profile';
+import { createSetupRouter } from './routes/setup';
 import { createSurveyRouter } from './routes/surveys';
 import { createTeamCalendarRouter } from './routes/teamCalendar';
 import { createCaseRouter, createReporterRouter } from './routes/whistle';
 import { createSwitchRouter } from './switches';
 
-const PUBLIC_ROUTERS = [createAuthRouter, createPayslipViewerRouter, createReporterRouter];
+const PUBLIC_ROUTERS = [
+  createAuthRouter,
+  createPdfViewerRouter,
+  createReporterRouter,
+  createSetupRouter,
+];
 
 const SIGNED_IN_ROUTERS = [
   createAbsenceRouter,

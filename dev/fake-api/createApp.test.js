@@ -41,6 +41,27 @@ describe('reads', () => {
     },
   );
 
+  it.each(['/setup', '/holiday-regions'])('answers %s without a token', async target => {
+    expect((await server.send('GET', target)).status).toBe(200);
+  });
+
+  it.each([
+    ['GET', '/allowance-suggestion?startDate=2027-01-11&workingDayCount=5'],
+    ['POST', '/allowance-changes/carry-over?preview=true'],
+  ])('answers %s %s for an HR admin', async (method, target) => {
+    const sendAsAdmin = await server.signIn('chloe.whitmore');
+
+    expect((await sendAsAdmin(method, target)).status).toBe(200);
+  });
+
+  it('links a document to a page with its title', async () => {
+    const [{ id, title }] = (await sendAsMaya('GET', '/documents')).body.items;
+
+    const { body } = await sendAsMaya('GET', `/documents/${id}/pdf-link`);
+
+    expect(await (await fetch(body.viewerUrl)).text()).toBe(title);
+  });
+
   it('refuses approvals to an employee', async () => {
     expect((await sendAsMaya('GET', '/approvals')).status).toBe(403);
   });
@@ -69,6 +90,17 @@ describe('sign-in', () => {
     const { email } = server.getCredentials('maya.okafor');
     const password = 'a new password';
     await server.send('POST', '/auth/forgot-password', { email });
+
+    await server.send('POST', '/auth/set-password', { token: server.getLatestCode(), password });
+
+    expect((await server.send('POST', '/auth/login', { email, password })).status).toBe(200);
+  });
+
+  it('lets an invited employee sign in after setting a password', async () => {
+    const sendAsAdmin = await server.signIn('chloe.whitmore');
+    const [{ id, email }] = (await sendAsAdmin('GET', '/employees?status=invited')).body.items;
+    const password = 'a first passphrase';
+    await sendAsAdmin('POST', `/employees/${id}/invite`);
 
     await server.send('POST', '/auth/set-password', { token: server.getLatestCode(), password });
 

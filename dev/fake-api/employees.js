@@ -3,6 +3,14 @@ import { ApiError } from './ApiError';
 
 export const findEmployee = (state, id) => state.employees.find(employee => employee.id === id);
 
+export const requireEmployee = (state, id) => {
+  const employee = findEmployee(state, id);
+  if (!employee) {
+    throw new ApiError(404, 'not_found');
+  }
+  return employee;
+};
+
 export const toEmployeeRef = employee =>
   employee && { id: employee.id, fullName: employee.fullName };
 

@@ -45,7 +45,7 @@ export const createState = (seed, { sendMail, now = new Date() }) => {
     employeesByAccessToken: new Map(),
     employeesByRefreshToken: new Map(),
     linkCodes: new Map(),
-    payslipLinks: new Map(),
+    pdfLinks: new Map(),
     imageUrls: new Map(),
   };
   state.leaveRequests = seedLeaveRequests(state, seed.leaveRequests);

@@ -1,17 +1,9 @@
 // Read-only allowances and public holidays. The one calendar has the company's id.
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
-import { ApiError } from '../ApiError';
-import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
+import { requireEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { getBalance, isWithin, listOwnRequests } from '../leaveRequests';
 import { buildPlanner } from './leave';
-
-const UNITED_KINGDOM = {
-  code: 'GB',
-  name: 'United Kingdom',
-  currency: 'GBP',
-  regions: [{ code: 'GB-ENG', name: 'England and Wales', timeZone: 'Europe/London' }],
-};
 
 export const createAllowanceRouter = state => {
   const { today } = state;
@@ -26,40 +18,42 @@ export const createAllowanceRouter = state => {
     lacksNextYear: false,
   };
 
-  const getEmployee = id => {
-    const employee = findEmployee(state, id);
-    if (!employee) {
-      throw new ApiError(404, 'not_found');
-    }
-    return employee;
-  };
-
-  return Router()
-    .use(['/allowances', '/holiday-calendars'], requireHrAdmin)
-    .get('/allowances', ({ query: { yearStart = today, search = '' } }, response) => {
-      const items = currentEmployees
-        .filter(({ fullName }) => fullName.toLowerCase().includes(search.toLowerCase()))
-        .sort((first, second) => first.fullName.localeCompare(second.fullName))
-        .map(employee => ({
-          ...toEmployeeRef(employee),
-          balance: getBalance(state, employee, yearStart),
-        }));
-      response.json({ items });
-    })
-    .get('/allowances/:id', ({ params, query }, response) => {
-      const employee = getEmployee(params.id);
-      const balance = getBalance(state, employee, query.yearStart ?? today);
-      const requests = listOwnRequests(state, employee)
-        .filter(request => isWithin(request, balance.yearStart, balance.yearEnd))
-        .reverse();
-      response.json({ employee: toEmployeeRef(employee), balance, requests, today });
-    })
-    .get('/allowances/:id/planner', ({ params }, response) =>
-      response.json(buildPlanner(state, getEmployee(params.id))),
-    )
-    .get('/holiday-regions', (request, response) => response.json({ items: [UNITED_KINGDOM] }))
-    .get('/holiday-calendars', (request, response) => response.json({ items: [calendar] }))
-    .get(`/holiday-calendars/${calendar.id}`, (request, response) =>
-      response.json({ calendar, holidays, today }),
-    );
+  return (
+    Router()
+      .use(['/allowances', '/holiday-calendars'], requireHrAdmin)
+      .get('/allowances', ({ query: { yearStart = today, search = '' } }, response) => {
+        const items = currentEmployees
+          .filter(({ fullName }) => fullName.toLowerCase().includes(search.toLowerCase()))
+          .sort((first, second) => first.fullName.localeCompare(second.fullName))
+          .map(employee => ({
+            ...toEmployeeRef(employee),
+            balance: getBalance(state, employee, yearStart),
+          }));
+        response.json({ items });
+      })
+      .get('/allowances/:id', ({ params, query }, response) => {
+        const employee = requireEmployee(state, params.id);
+        const balance = getBalance(state, employee, query.yearStart ?? today);
+        const requests = listOwnRequests(state, employee)
+          .filter(request => isWithin(request, balance.yearStart, balance.yearEnd))
+          .reverse();
+        response.json({ employee: toEmployeeRef(employee), balance, requests, today });
+      })
+      .get('/allowances/:id/planner', ({ params }, response) =>
+        response.json(buildPlanner(state, requireEmployee(state, params.id))),
+      )
+      // The screen opens with this preview. The seed's days are already carried over.
+      .post('/allowance-changes/carry-over', requireHrAdmin, (request, response) =>
+        response.json({
+          employeeCount: 0,
+          overdrawnCount: 0,
+          limitDays: state.company.carryOverLimitDays,
+          items: [],
+        }),
+      )
+      .get('/holiday-calendars', (request, response) => response.json({ items: [calendar] }))
+      .get(`/holiday-calendars/${calendar.id}`, (request, response) =>
+        response.json({ calendar, holidays, today }),
+      )
+  );
 };

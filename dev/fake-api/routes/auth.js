@@ -28,9 +28,9 @@ export const createAuthRouter = state => {
     return { ...tokens, employeeId: employee.id };
   };
 
-  const consumeLinkCode = (code, purpose) => {
+  const consumeLinkCode = (code, ...purposes) => {
     const link = state.linkCodes.get(code);
-    if (link?.purpose !== purpose) {
+    if (!purposes.includes(link?.purpose)) {
       throw new ApiError(422, 'invalid_code');
     }
     state.linkCodes.delete(code);
@@ -59,8 +59,8 @@ export const createAuthRouter = state => {
     )
     .post('/auth/forgot-password', handleLinkRequest('reset-password'))
     .post('/auth/set-password', ({ body }, response) => {
-      const { employee } = consumeLinkCode(body.token, 'reset-password');
-      employee.password = body.password;
+      const { employee } = consumeLinkCode(body.token, 'invite', 'reset-password');
+      Object.assign(employee, { password: body.password, status: 'active' });
       response.json(issueTokens(employee));
     })
     .post('/auth/confirm-email', ({ body }, response) => {

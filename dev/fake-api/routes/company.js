@@ -1,9 +1,11 @@
 // The company's branding and modules, and read-only settings, people and audit log.
 import { Router } from 'express';
 import { isHexColor } from '../../../src/rules/color';
+import { addDays } from '../../../src/rules/dates';
 import { ApiError } from '../ApiError';
-import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
-import { getBalance } from '../leaveRequests';
+import { requireEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
+import { getBalance, getYearStart } from '../leaveRequests';
+import { sendLinkCode } from './auth';
 
 const toBranding = ({ name, primaryColor, accentColor, logoId, logoUrl }) => ({
   name,
@@ -33,6 +35,16 @@ const toSummary = (state, employee) => {
     reportCount: reports.length,
   };
 };
+
+const toDetail = (state, employee) => ({
+  employee: toSummary(state, employee),
+  endDate: employee.endDate,
+  locale: employee.locale,
+  workingDays: employee.workingDays,
+  holidayCalendar: getCalendar(state),
+  hasOpenInvite: employee.status === 'invited',
+  balance: getBalance(state, employee, state.today),
+});
 
 const listEmployees = (state, { status = 'all', search = '' }) => {
   const statuses = { all: ['active', 'invited', 'left'], current: ['active', 'invited'] }[
@@ -103,18 +115,21 @@ export const createCompanyRouter = state =>
     .get('/employees', requireHrAdmin, ({ query }, response) =>
       response.json(listEmployees(state, query)),
     )
-    .get('/employees/:id', requireHrAdmin, ({ params }, response) => {
-      const employee = findEmployee(state, params.id);
-      if (!employee) {
-        throw new ApiError(404, 'not_found');
+    .get('/employees/:id', requireHrAdmin, ({ params }, response) =>
+      response.json(toDetail(state, requireEmployee(state, params.id))),
+    )
+    .post('/employees/:id/invite', requireHrAdmin, ({ params }, response) => {
+      const employee = requireEmployee(state, params.id);
+      if (employee.status !== 'invited') {
+        throw new ApiError(409, 'not_invited');
       }
+      sendLinkCode(state, 'invite', employee);
+      response.json(toDetail(state, employee));
+    })
+    // Not pro rata: that rule exists only in Go.
+    .get('/allowance-suggestion', requireHrAdmin, ({ query }, response) =>
       response.json({
-        employee: toSummary(state, employee),
-        endDate: employee.endDate,
-        locale: employee.locale,
-        workingDays: employee.workingDays,
-        holidayCalendar: getCalendar(state),
-        hasOpenInvite: employee.status === 'invited',
-        balance: getBalance(state, employee, state.today),
-      });
-    });
+        entitledDays: state.company.defaultEntitledDays,
+        yearEnd: addDays(getYearStart(state, query.startDate, 1), -1),
+      }),
+    );

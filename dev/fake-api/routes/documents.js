@@ -1,10 +1,11 @@
-// The seed's documents and their acknowledgements, read-only and without their PDFs.
+// The seed's documents and their acknowledgements, read-only.
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { isAwaitingAcknowledgement } from '../../../src/rules/documents';
 import { resolveDate } from '../../demo/dates';
 import { ApiError } from '../ApiError';
 import { requireHrAdmin, toEmployeeRef } from '../employees';
+import { createPdfLink } from './pdf';
 
 export const seedDocuments = (state, entries = []) =>
   entries.map(({ title, publishedOn, requiresAcknowledgement = false, pendingEmployees = [] }) => ({
@@ -29,16 +30,24 @@ export const summarizeDocuments = (state, employee) => ({
   pendingCount: listDocuments(state, employee).filter(isAwaitingAcknowledgement).length,
 });
 
+const findDocument = (state, id) => {
+  const document = state.documents.find(candidate => candidate.id === id);
+  if (!document) {
+    throw new ApiError(404, 'not_found');
+  }
+  return document;
+};
+
 export const createDocumentRouter = state =>
   Router()
     .get('/documents', ({ employee }, response) =>
       response.json({ items: listDocuments(state, employee) }),
     )
+    .get('/documents/:id/pdf-link', (request, response) =>
+      response.json(createPdfLink(state, request, findDocument(state, request.params.id).title)),
+    )
     .get('/documents/:id/readers', requireHrAdmin, ({ params, query }, response) => {
-      const document = state.documents.find(({ id }) => id === params.id);
-      if (!document) {
-        throw new ApiError(404, 'not_found');
-      }
+      const document = findDocument(state, params.id);
       const readers = state.employees
         .filter(({ status }) => status === 'active')
         .map(employee => ({

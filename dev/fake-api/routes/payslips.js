@@ -1,12 +1,11 @@
-// Published payslips. Their "PDF" is a line of text, and there is never an open batch.
+// Published payslips. There is never an open batch.
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { addDays, getMonth, getMonthStart } from '../../../src/rules/dates';
 import { getMonthPayDates } from '../../../src/rules/payslipForms';
 import { ApiError } from '../ApiError';
 import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
-
-const LINK_LIFETIME_MS = 5 * 60 * 1000;
+import { createPdfLink } from './pdf';
 
 const getPreviousMonth = month => getMonth(addDays(getMonthStart(month), -1));
 
@@ -67,16 +66,6 @@ const findReadablePayslip = (state, { employee, params }) => {
 
 const getOwner = (state, { employeeId }) => toEmployeeRef(findEmployee(state, employeeId));
 
-export const createPayslipViewerRouter = state =>
-  Router().get('/pdf/payslip-:token', ({ params }, response) => {
-    const link = state.payslipLinks.get(params.token);
-    if (!link || link.expiresAt <= new Date()) {
-      response.status(410).type('text').send('This link has expired.');
-      return;
-    }
-    response.type('text').send(link.text);
-  });
-
 export const createPayslipRouter = state =>
   Router()
     .get('/payslips', ({ employee, query: { employeeId = employee.id } }, response) => {
@@ -89,12 +78,8 @@ export const createPayslipRouter = state =>
     })
     .get('/payslips/:id/pdf-link', (request, response) => {
       const payslip = findReadablePayslip(state, request);
-      const token = randomUUID();
-      const expiresAt = new Date(Date.now() + LINK_LIFETIME_MS);
       const text = `Payslip of ${getOwner(state, payslip).fullName}\nPaid on ${payslip.payDate}`;
-      state.payslipLinks.set(token, { text, expiresAt });
-      const url = `${request.protocol}://${request.host}/pdf/payslip-${token}`;
-      response.json({ url, viewerUrl: url, expiresAt });
+      response.json(createPdfLink(state, request, text));
     })
     .post('/payslips/:id/withdraw', requireHrAdmin, (request, response) => {
       const { id } = findReadablePayslip(state, request);
