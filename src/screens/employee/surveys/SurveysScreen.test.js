@@ -1,14 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import {
-  createFakePlatform,
   enterText,
-  flushUpdates,
   pressButton,
+  pressControl,
   renderApp,
   renderRoute,
   respondWith,
+  setOnline,
+  terminateApp,
 } from '../../../testing';
 import { buildSurvey, buildSurveysHome } from '../../../testing/surveyBuilders';
 
@@ -33,23 +34,13 @@ const openSurvey = async options => {
   return rendered;
 };
 
-const chooseOption = async (role, name) => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-};
-
 const answerQuestions = async () => {
-  await chooseOption('radio', 'Agree');
+  await pressControl('radio', 'Agree');
   await pressButton('Next');
-  await chooseOption('checkbox', 'Gym');
-  await chooseOption('checkbox', 'Canteen');
+  await pressControl('checkbox', 'Gym');
+  await pressControl('checkbox', 'Canteen');
   await pressButton('Next');
   await enterText('Your answer', SECRET_ANSWER);
-};
-
-const setOnline = async (platform, isOnline) => {
-  act(() => platform.controls.setOnline(isOnline));
-  await flushUpdates();
 };
 
 const queueAnswers = async options => {
@@ -62,11 +53,6 @@ const queueAnswers = async options => {
 
 const readStorage = async ({ storage }) =>
   (await Promise.all((await storage.getAllKeys()).map(key => storage.getItem(key)))).join();
-
-const restartApp = ({ controls }) => {
-  screen.unmount();
-  return createFakePlatform({ stores: controls.stores });
-};
 
 describe('list', () => {
   it('shows the closing date on the Home tile', async () => {
@@ -100,7 +86,7 @@ describe('answering', () => {
 
   it('keeps the answer after Back', async () => {
     await openSurvey();
-    await chooseOption('radio', 'Agree');
+    await pressControl('radio', 'Agree');
     await pressButton('Next');
 
     await pressButton('Back');
@@ -146,7 +132,7 @@ describe('answers on the phone', () => {
     const { platform } = await openSurvey();
     await answerQuestions();
 
-    await openSurvey({ platform: restartApp(platform) });
+    await openSurvey({ platform: terminateApp(platform) });
 
     expect(screen.getByDisplayValue(SECRET_ANSWER)).toBeOnTheScreen();
   });
@@ -165,7 +151,10 @@ describe('answers on the phone', () => {
     const { platform: previousPlatform } = await openSurvey();
     await answerQuestions();
 
-    const { platform } = await renderSurveys({ platform: restartApp(previousPlatform), items: [] });
+    const { platform } = await renderSurveys({
+      platform: terminateApp(previousPlatform),
+      items: [],
+    });
 
     expect(await readStorage(platform)).not.toContain(SECRET_ANSWER);
   });
@@ -199,7 +188,7 @@ describe('answers on the phone', () => {
   it('asks before an edit of queued answers is closed', async () => {
     await queueAnswers();
     await pressButton('Change answers');
-    await chooseOption('radio', 'Disagree');
+    await pressControl('radio', 'Disagree');
 
     await pressButton('Close');
 
@@ -209,7 +198,7 @@ describe('answers on the phone', () => {
   it('sends only the edited version of queued answers', async () => {
     const { platform, server } = await queueAnswers();
     await pressButton('Change answers');
-    await chooseOption('radio', 'Disagree');
+    await pressControl('radio', 'Disagree');
     await pressButton('Next');
     await pressButton('Next');
     await pressButton('Submit');
@@ -225,7 +214,7 @@ describe('answers on the phone', () => {
 it("shows the previous question on Android's Back button", async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await openSurvey();
-  await chooseOption('radio', 'Agree');
+  await pressControl('radio', 'Agree');
   await pressButton('Next');
 
   const [, latestListener] = addEventListener.mock.lastCall;
