@@ -9,7 +9,7 @@ import { findEmployee, isColleague, toEmployeeRef } from './employees';
 
 const DEFAULT_NOTICE_DAYS = 21;
 
-export const getSchedule = (state, employee) => ({
+const getSchedule = (state, employee) => ({
   workingDays: employee.workingDays,
   publicHolidays: state.publicHolidays.map(({ date }) => date),
   leaveYearStartMonth: state.company.leaveYearStartMonth,

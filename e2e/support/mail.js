@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { controlUrl } from './settings';
 
 /** Returns [{ to, subject, text, links }], latest first. */
-export const listMail = async email => {
+const listMail = async email => {
   const response = await fetch(`${controlUrl}/messages?to=${encodeURIComponent(email)}`);
   return response.json();
 };

@@ -2,7 +2,7 @@
 import path from 'node:path';
 import { pressButton } from './actions';
 
-export const RECEIPT_PHOTO = path.resolve(__dirname, '../../dev/demo/receipt.jpg');
+const RECEIPT_PHOTO = path.resolve(__dirname, '../../dev/demo/receipt.jpg');
 
 // An APP1 segment with one tag: orientation (0x0112) 6, which means "rotate 90° clockwise".
 const EXIF_ORIENTATION_6 = Buffer.from(

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import { getMinorDigits, parseAmountMinor } from './money';
 
-export const MAX_AMOUNT_MINOR = 10_000_000;
+const MAX_AMOUNT_MINOR = 10_000_000;
 const MAX_DESCRIPTION_LENGTH = 2000;
 const RECEIPT_THRESHOLD_MAJOR = 25;
 

@@ -1,7 +1,7 @@
 // Builders for whistle-blower responses.
 import { buildHome, TODAY } from './builders';
 
-export const CHLOE = { id: 'chloe-id', fullName: 'Chloe Whitmore' };
+const CHLOE = { id: 'chloe-id', fullName: 'Chloe Whitmore' };
 export const SAMIR = { id: 'samir-id', fullName: 'Samir Haddad' };
 export const RECEIPT = {
   caseCode: 'K7QM4XTD',
