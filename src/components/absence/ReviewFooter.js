@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useReviewSickness } from '../../hooks/useAbsences';
 import { translateError } from '../../i18n';
 import { getFirstName } from '../../rules/names';
+import { displayErrorToast } from '../common';
 import { AppButton, ButtonRow, ConfirmSheet, PageFooter, displayToast } from '../ui';
 
 export const ReviewFooter = ({ absence: { id, employee, unreviewedDays }, onReviewed }) => {
@@ -33,7 +34,7 @@ export const ReviewFooter = ({ absence: { id, employee, unreviewedDays }, onRevi
           // After a 409 the refetched absence may have no footer, so the sheet cannot show the reason.
           if (error.status === 409) {
             setIsConfirming(false);
-            displayToast(translateError(error), { tone: 'danger' });
+            displayErrorToast(error);
           }
         },
       },

@@ -5,17 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useHideSetupChecklist } from '../../hooks/useCompany';
-import { translateError } from '../../i18n';
 import { spacing } from '../../theme';
-import {
-  AppIcon,
-  AppText,
-  ListItem,
-  ListSection,
-  ProgressTrack,
-  TextLink,
-  displayToast,
-} from '../ui';
+import { displayErrorToast } from '../common';
+import { AppIcon, AppText, ListItem, ListSection, ProgressTrack, TextLink } from '../ui';
 
 export const SetupChecklist = ({ progress, employee }) => {
   const { t } = useTranslation('setup', { keyPrefix: 'checklist' });
@@ -42,12 +34,14 @@ export const SetupChecklist = ({ progress, employee }) => {
     return null;
   }
 
-  const onError = error => displayToast(translateError(error), { tone: 'danger' });
   return (
     <ListSection
       title={t('title')}
       trailing={
-        <TextLink label={t('hide')} onPress={() => hideChecklist(undefined, { onError })} />
+        <TextLink
+          label={t('hide')}
+          onPress={() => hideChecklist(undefined, { onError: displayErrorToast })}
+        />
       }
       dividerInset="icon"
     >

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../context/deviceState';
 import { useDeleteClaim, useWithdrawClaim } from '../../hooks/useExpenses';
-import { translateError } from '../../i18n';
+import { displayErrorToast } from '../common';
 import { AppButton, ButtonRow, ConfirmSheet, PageFooter, displayToast } from '../ui';
 
 /** `action` names the texts in expenses.json. */
@@ -27,7 +27,7 @@ const ConfirmedButton = ({ action, mutation, isDestructive, onDone }) => {
         displayToast(t('done'));
         onDone?.();
       })
-      .catch(error => displayToast(translateError(error), { tone: 'danger' }))
+      .catch(displayErrorToast)
       .finally(closeSheet);
 
   return (

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useExpensePayments, useExportClaims } from '../../hooks/useExpenses';
 import { useHome } from '../../hooks/useHome';
 import { useSelection } from '../../hooks/useSelection';
-import { formatAmount, translateError } from '../../i18n';
+import { formatAmount } from '../../i18n';
 import { sumByCurrency } from '../../rules/claimList';
-import { QueryContent } from '../common';
+import { displayErrorToast, QueryContent } from '../common';
 import {
   AppIcon,
   AppText,
@@ -21,7 +21,6 @@ import {
   SummaryPanel,
   TextLink,
   ValueRow,
-  displayToast,
 } from '../ui';
 import { PaymentFooter } from './PaymentFooter';
 
@@ -88,7 +87,7 @@ export const PaymentList = ({ onShowPending }) => {
 
   const exportClaims = claimIds =>
     claimExport.mutate(claimIds, {
-      onError: error => displayToast(translateError(error), { tone: 'danger' }),
+      onError: displayErrorToast,
     });
 
   const finishPayment = claimIds => {

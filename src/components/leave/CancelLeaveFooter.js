@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../context/deviceState';
 import { useCancelLeaveRequest } from '../../hooks/useLeave';
 import { formatDate, formatDateRange, translateError } from '../../i18n';
+import { displayErrorToast } from '../common';
 import { AppButton, ConfirmSheet, PageFooter, displayToast } from '../ui';
 
 export const CancelLeaveFooter = ({ request, onCancelled }) => {
@@ -30,7 +31,7 @@ export const CancelLeaveFooter = ({ request, onCancelled }) => {
         // After a 409 the refetched request has no footer, so the sheet cannot show the reason.
         if (error.status === 409) {
           closeSheet();
-          displayToast(translateError(error), { tone: 'danger' });
+          displayErrorToast(error);
         }
       },
     });

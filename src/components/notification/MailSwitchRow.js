@@ -2,10 +2,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSetMailEnabled } from '../../hooks/useNotifications';
-import { translateError } from '../../i18n';
-import { SwitchRow, displayToast } from '../ui';
-
-const displayError = error => displayToast(translateError(error), { tone: 'danger' });
+import { displayErrorToast } from '../common';
+import { SwitchRow } from '../ui';
 
 export const MailSwitchRow = ({ category, icon, isEnabled }) => {
   const { t } = useTranslation('notifications');
@@ -15,7 +13,7 @@ export const MailSwitchRow = ({ category, icon, isEnabled }) => {
       icon={icon}
       label={t(`mail.categories.${category}`)}
       value={isPending ? variables : isEnabled}
-      onChange={value => mutate(value, { onError: displayError })}
+      onChange={value => mutate(value, { onError: displayErrorToast })}
     />
   );
 };

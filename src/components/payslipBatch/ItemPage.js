@@ -3,15 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useBatchChange } from '../../hooks/usePayslips';
-import { translateError } from '../../i18n';
 import {
   assignPayslipFile,
   assignPayslipRow,
   deletePayslipFile,
   deletePayslipRow,
 } from '../../services/payslip.service';
-import { ChooseFiles } from '../common';
-import { AppButton, displayToast, InlineMessage, ListItem, ListSection, PageLayout } from '../ui';
+import { ChooseFiles, displayErrorToast } from '../common';
+import { AppButton, InlineMessage, ListItem, ListSection, PageLayout } from '../ui';
 import { ItemFacts } from './ItemFacts';
 import { OwnerChoices } from './OwnerChoices';
 import { describeProblem, getItemTitle, PROBLEMS } from './problems';
@@ -31,7 +30,7 @@ export const ItemPage = ({ item, batch }) => {
     if (!change.isPending) {
       change.mutate(send, {
         onSuccess: navigation.goBack,
-        onError: error => displayToast(translateError(error), { tone: 'danger' }),
+        onError: displayErrorToast,
       });
     }
   };

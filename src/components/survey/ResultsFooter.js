@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useCloseSurvey, useExportSurveyResults } from '../../hooks/useSurveys';
 import { translateError } from '../../i18n';
 import { MIN_ANONYMOUS_RESPONSES } from '../../rules/surveys';
-import { AppButton, ButtonRow, ConfirmSheet, displayToast, InlineMessage, PageFooter } from '../ui';
+import { displayErrorToast } from '../common';
+import { AppButton, ButtonRow, ConfirmSheet, InlineMessage, PageFooter } from '../ui';
 
 export const ResultsFooter = ({ survey, canExport }) => {
   const { t } = useTranslation('surveys', { keyPrefix: 'results' });
@@ -21,7 +22,7 @@ export const ResultsFooter = ({ survey, canExport }) => {
 
   const exportResults = () =>
     exporting.mutate(undefined, {
-      onError: error => displayToast(translateError(error), { tone: 'danger' }),
+      onError: displayErrorToast,
     });
 
   return (

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReporterRequests } from '../../hooks/useReporter';
-import { translateError } from '../../i18n';
 import { formatCredential } from '../../rules/whistle';
-import { displayToast, PageLayout } from '../ui';
+import { displayErrorToast } from '../common';
+import { PageLayout } from '../ui';
 import { CaseProgressCard } from './CaseProgressCard';
 import { MessageBubble } from './MessageBubble';
 import { MessageComposer } from './MessageComposer';
@@ -18,10 +18,7 @@ export const ReporterThread = ({ credentials, initialCase }) => {
   const { today, status, isAnonymous, description, createdAt, messages } = reportedCase;
   const isClosed = status === 'closed';
 
-  const refreshCase = () =>
-    sendLookup(credentials).then(setReportedCase, error =>
-      displayToast(translateError(error), { tone: 'danger' }),
-    );
+  const refreshCase = () => sendLookup(credentials).then(setReportedCase, displayErrorToast);
 
   const composer = (
     <MessageComposer

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  displayErrorToast,
   InAppBrowser,
   PrivateScreen,
   QueryContent,
   WebPageSkeleton,
 } from '../../components/common';
-import { AppButton, ErrorState, PageLayout, displayToast } from '../../components/ui';
+import { AppButton, ErrorState, PageLayout } from '../../components/ui';
 import { usePdfViewerUri, useSavePdf } from '../../hooks/usePdfLink';
-import { translateError } from '../../i18n';
 
 const LINK_EXPIRED_STATUS = 410;
 
@@ -44,7 +44,7 @@ export const PdfViewerScreen = ({ route }) => {
       loading={savePdf.isPending}
       onPress={() =>
         savePdf.mutate(undefined, {
-          onError: error => displayToast(translateError(error), { tone: 'danger' }),
+          onError: displayErrorToast,
         })
       }
     />

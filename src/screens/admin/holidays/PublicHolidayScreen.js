@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RecountSheet } from '../../../components/allowance/RecountSheet';
 import { SaveFooter } from '../../../components/allowance/SaveFooter';
-import { FormDateField } from '../../../components/common';
+import { displayErrorToast, FormDateField } from '../../../components/common';
 import {
   AppButton,
   displayToast,
@@ -16,7 +16,6 @@ import {
 } from '../../../components/ui';
 import { useForm } from '../../../hooks/useForm';
 import { useDeletePublicHoliday, useSavePublicHoliday } from '../../../hooks/useHolidayCalendars';
-import { translateError } from '../../../i18n';
 import { publicHolidaySchema } from '../../../rules/allowanceForms';
 
 export const PublicHolidayScreen = ({ navigation, route }) => {
@@ -48,7 +47,7 @@ export const PublicHolidayScreen = ({ navigation, route }) => {
         showCalendar(t('removed'), holiday.date);
       }
     } catch (error) {
-      displayToast(translateError(error), { tone: 'danger' });
+      displayErrorToast(error);
     }
     setIsRemoving(false);
   };

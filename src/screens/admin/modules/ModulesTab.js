@@ -1,17 +1,11 @@
 // Switches the company's modules on and off.
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconTile,
-  ListSection,
-  PageScrollView,
-  SwitchRow,
-  displayToast,
-} from '../../../components/ui';
+import { displayErrorToast } from '../../../components/common';
+import { IconTile, ListSection, PageScrollView, SwitchRow } from '../../../components/ui';
 import { MODULES } from '../../../config/modules';
 import { useSetModuleEnabled } from '../../../hooks/useCompany';
 import { useHome } from '../../../hooks/useHome';
-import { translateError } from '../../../i18n';
 
 // A company module is a tile that depends on a switch of its own name.
 const COMPANY_MODULES = MODULES.filter(({ key, requires }) => requires?.includes(key));
@@ -19,14 +13,13 @@ const COMPANY_MODULES = MODULES.filter(({ key, requires }) => requires?.includes
 const ModuleSwitch = ({ module, isEnabled }) => {
   const { t } = useTranslation('admin');
   const mutation = useSetModuleEnabled(module.key);
-  const onError = error => displayToast(translateError(error), { tone: 'danger' });
   return (
     <SwitchRow
       label={t(`moduleSwitches.${module.key}.name`)}
       hint={t(`moduleSwitches.${module.key}.hint`)}
       leading={<IconTile icon={module.icon} />}
       value={mutation.isPending ? mutation.variables : isEnabled}
-      onChange={value => mutation.mutate(value, { onError })}
+      onChange={value => mutation.mutate(value, { onError: displayErrorToast })}
     />
   );
 };

@@ -1,7 +1,7 @@
 // One employee's record, for HR admins.
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../../components/common';
+import { displayErrorToast, QueryContent } from '../../../components/common';
 import { EmployeeContactSection } from '../../../components/directory/EmployeeContactSection';
 import { EmployeeActions } from '../../../components/people/EmployeeActions';
 import { EmployeeOverview } from '../../../components/people/EmployeeOverview';
@@ -15,7 +15,7 @@ import {
 } from '../../../components/ui';
 import { useEmployeeContact } from '../../../hooks/useDirectory';
 import { useEmployee, useResendInvite } from '../../../hooks/useEmployees';
-import { formatDate, translateError } from '../../../i18n';
+import { formatDate } from '../../../i18n';
 
 const StatusMessage = ({ detail: { employee, endDate, hasOpenInvite } }) => {
   const { t } = useTranslation('people');
@@ -40,7 +40,7 @@ const SendInviteButton = ({ employee, hasOpenInvite }) => {
   const sendInvite = () =>
     resendInvite.mutate(undefined, {
       onSuccess: () => displayToast(t('invite.sent', { email: employee.email })),
-      onError: error => displayToast(translateError(error), { tone: 'danger' }),
+      onError: displayErrorToast,
     });
   return (
     <AppButton

@@ -1,7 +1,7 @@
 // The employee's notifications, newest first. Opening one marks it as read.
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../../components/common';
+import { displayErrorToast, QueryContent } from '../../../components/common';
 import { NotificationRow } from '../../../components/notification/NotificationRow';
 import {
   GroupedList,
@@ -9,7 +9,6 @@ import {
   ListSkeleton,
   PageLayout,
   TextLink,
-  displayToast,
 } from '../../../components/ui';
 import { getNotificationKind } from '../../../config/notificationKinds';
 import { useHome } from '../../../hooks/useHome';
@@ -18,7 +17,6 @@ import {
   useMarkNotificationRead,
   useNotifications,
 } from '../../../hooks/useNotifications';
-import { translateError } from '../../../i18n';
 import { groupNotifications } from '../../../rules/notifications';
 
 export const InboxScreen = ({ navigation }) => {
@@ -47,7 +45,7 @@ export const InboxScreen = ({ navigation }) => {
       disabled={markAllRead.isPending}
       onPress={() =>
         markAllRead.mutate(undefined, {
-          onError: error => displayToast(translateError(error), { tone: 'danger' }),
+          onError: displayErrorToast,
         })
       }
     />
