@@ -5,7 +5,7 @@ import (
 	"bytes"
 	"encoding/csv"
 	"fmt"
-	"strings"
+	"regexp"
 )
 
 // ContentType is the media type of Encode's result.
@@ -13,6 +13,10 @@ const ContentType = "text/csv; charset=utf-8"
 
 // Without it, Excel reads the file in the system's legacy encoding.
 const byteOrderMark = "\uFEFF"
+
+// In German and similar locales Excel splits at semicolons and so ignores our quotes. A semicolon or a
+// line break within a cell then starts a new cell.
+var formulaPattern = regexp.MustCompile(`(^|[;\r\n])([ \t"]*[=+\-@])`)
 
 // Encode returns rows as UTF-8 CSV. A cell that a spreadsheet would run as a formula gets a leading apostrophe.
 func Encode(rows [][]string) ([]byte, error) {
@@ -22,7 +26,7 @@ func Encode(rows [][]string) ([]byte, error) {
 	for rowIndex, row := range rows {
 		cells := make([]string, len(row))
 		for index, cell := range row {
-			cells[index] = escapeFormula(cell)
+			cells[index] = formulaPattern.ReplaceAllString(cell, "$1'$2")
 		}
 		if err := writer.Write(cells); err != nil {
 			return nil, fmt.Errorf("write CSV row %d: %w", rowIndex+1, err)
@@ -30,15 +34,4 @@ func Encode(rows [][]string) ([]byte, error) {
 	}
 	writer.Flush()
 	return content.Bytes(), writer.Error()
-}
-
-// escapeFormula also covers text after a semicolon, where Excel starts a new cell in German and similar locales.
-func escapeFormula(cell string) string {
-	segments := strings.Split(cell, ";")
-	for index, segment := range segments {
-		if strings.IndexAny(strings.TrimLeft(segment, " \t\r\n\""), "=+-@") == 0 {
-			segments[index] = "'" + segment
-		}
-	}
-	return strings.Join(segments, ";")
 }

@@ -25,3 +25,10 @@ func TestEncode_KeepsFormulasAsText(t *testing.T) {
 		assert.Equal(t, byteOrderMark+expected+"\r\n", string(actual))
 	}
 }
+
+func TestEncode_KeepsFormulaAfterLineBreakAsText(t *testing.T) {
+	actual, err := Encode([][]string{{"Taxi\n=1+1"}})
+
+	require.NoError(t, err)
+	assert.Equal(t, byteOrderMark+"\"Taxi\r\n'=1+1\"\r\n", string(actual))
+}
