@@ -2,6 +2,7 @@ package app
 
 import (
 	"errors"
+	"fmt"
 	"net/http"
 	"strings"
 
@@ -9,17 +10,17 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 
 	"staffnook/server/internal/apperror"
+	"staffnook/server/internal/dates"
 	"staffnook/server/internal/spec"
 )
 
-// A body can have as many unknown properties as fit in it; the response names only some.
-const maxFieldErrorCount = 50
-
-var validationOptions = &openapi3filter.Options{
-	MultiError:              true,
-	SkipSettingDefaults:     true,
-	SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
-}
+const (
+	// A body can have as many unknown properties as fit in it; the response names only some.
+	maxFieldErrorCount = 50
+	// Collecting every violation takes several hundred times the size of the body, so a larger one
+	// is validated only up to its first.
+	maxFullyValidatedBytes = 20_000
+)
 
 var fieldCodeByKeyword = map[string]string{
 	"required":  "required",
@@ -38,8 +39,8 @@ func validateRequest(operation *spec.Operation, r *http.Request) error {
 	if len(operation.Parameters) == 0 && !hasJSONBody {
 		return nil
 	}
-	input := &openapi3filter.RequestValidationInput{Request: r, PathParams: map[string]string{}, Options: validationOptions}
-	fields := map[string]string{}
+	input := &openapi3filter.RequestValidationInput{Request: r, PathParams: map[string]string{}, Options: buildValidationOptions(r)}
+	found := violations{fields: map[string]string{}}
 
 	for _, reference := range operation.Parameters {
 		parameter := reference.Value
@@ -47,7 +48,7 @@ func validateRequest(operation *spec.Operation, r *http.Request) error {
 			input.PathParams[parameter.Name] = r.PathValue(parameter.Name)
 		}
 		if err := openapi3filter.ValidateParameter(r.Context(), input, parameter); err != nil {
-			fields[parameter.Name] = getFieldCode(err)
+			found.addField(parameter.Name, err)
 		}
 	}
 	if hasJSONBody {
@@ -55,28 +56,55 @@ func validateRequest(operation *spec.Operation, r *http.Request) error {
 			if _, isSchemaError := errors.AsType[*openapi3.SchemaError](err); !isSchemaError {
 				return apperror.FromBodyError(err, "request body must be JSON with Content-Type application/json")
 			}
-			collectFieldErrors(errors.Unwrap(err), fields)
+			found.addBodyErrors(errors.Unwrap(err))
 		}
 	}
-	if len(fields) > 0 {
-		return apperror.InvalidFields(fields)
+	if len(found.fields) > 0 {
+		return apperror.InvalidFields(found.fields, found.limits...)
 	}
 	return nil
 }
 
-// collectFieldErrors adds an entry such as "questions.0.text" to fields for each schema violation in err.
-func collectFieldErrors(err error, fields map[string]string) {
+func buildValidationOptions(r *http.Request) *openapi3filter.Options {
+	return &openapi3filter.Options{
+		MultiError:              r.ContentLength >= 0 && r.ContentLength <= maxFullyValidatedBytes,
+		SkipSettingDefaults:     true,
+		SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
+	}
+}
+
+type violations struct {
+	// fields maps a path such as "questions.0.text" to an error code.
+	fields map[string]string
+	// limits describes each exceeded limit, and quotes no submitted value.
+	limits []string
+}
+
+func (v *violations) addBodyErrors(err error) {
 	switch typedError := err.(type) { //nolint:errorlint // errors.As would return only the first of a MultiError.
 	case openapi3.MultiError:
 		for _, nestedError := range typedError {
-			collectFieldErrors(nestedError, fields)
+			v.addBodyErrors(nestedError)
 		}
 	case *openapi3.SchemaError:
-		if len(fields) < maxFieldErrorCount {
-			fields[getFieldName(typedError)] = getFieldCode(typedError)
-		}
+		v.addField(getFieldName(typedError), typedError)
 	default:
-		fields["body"] = "invalid"
+		v.addField("body", err)
+	}
+}
+
+func (v *violations) addField(name string, err error) {
+	if len(v.fields) >= maxFieldErrorCount {
+		return
+	}
+	v.fields[name] = getFieldCode(err)
+	schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](err)
+	switch {
+	case !isSchemaError:
+	case fieldCodeByKeyword[schemaError.SchemaField] != "":
+		v.limits = append(v.limits, name+": "+schemaError.Reason)
+	case schemaError.SchemaField == "format" && schemaError.Schema.Format == "date":
+		v.limits = append(v.limits, fmt.Sprintf("%s: must be YYYY-MM-DD in the years %d to %d", name, dates.MinYear, dates.MaxYear))
 	}
 }
 

@@ -4,6 +4,7 @@ package apperror
 
 import (
 	"maps"
+	"strings"
 	"time"
 )
 
@@ -77,9 +78,11 @@ func Invalid(code, message string) *Error {
 	return &Error{Kind: KindInvalid, Code: code, Message: message}
 }
 
-// InvalidFields is the 422 of schema validation. fields maps each field to an error code.
-func InvalidFields(fields map[string]string) *Error {
-	return &Error{Kind: KindInvalid, Code: "validation_failed", Message: "request has invalid fields", Fields: fields}
+// InvalidFields is the 422 of schema validation. fields maps each field to an error code,
+// and limits adds the limits that they exceed to the message.
+func InvalidFields(fields map[string]string, limits ...string) *Error {
+	message := strings.Join(append([]string{"request has invalid fields"}, limits...), "; ")
+	return &Error{Kind: KindInvalid, Code: "validation_failed", Message: message, Fields: fields}
 }
 
 // TooManyAttempts is a 429.

@@ -2,6 +2,7 @@ package whistle
 
 import (
 	"context"
+	"fmt"
 	"strings"
 	"unicode/utf8"
 
@@ -70,7 +71,8 @@ func parseText(fieldName, value string) (string, error) {
 	case !utf8.ValidString(text):
 		return "", newFieldError(fieldName, "invalid")
 	case utf8.RuneCountInString(text) > maxTextLength:
-		return "", newFieldError(fieldName, "too_long")
+		return "", apperror.InvalidFields(map[string]string{fieldName: "too_long"},
+			fmt.Sprintf("%s: maximum string length is %d", fieldName, maxTextLength))
 	default:
 		return text, nil
 	}
