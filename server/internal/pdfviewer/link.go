@@ -10,6 +10,7 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
@@ -30,22 +31,24 @@ type linkClaims struct {
 
 // Viewer creates links to PDFs and serves their pages.
 type Viewer struct {
-	engine    *pdf.Engine
-	store     *files.Store
-	publicURL string
-	secret    []byte
-	parser    *jwt.Parser
-	logger    *slog.Logger
+	engine      *pdf.Engine
+	store       *files.Store
+	publicURL   string
+	secret      []byte
+	parser      *jwt.Parser
+	logger      *slog.Logger
+	loadedFiles *semaphore.Weighted
 }
 
 // NewViewer returns a Viewer for the PDFs in store.
 func NewViewer(engine *pdf.Engine, store *files.Store, settings config.Config, logger *slog.Logger, now func() time.Time) *Viewer {
 	return &Viewer{
-		engine:    engine,
-		store:     store,
-		publicURL: settings.PublicURL,
-		secret:    []byte(settings.TokenSecret),
-		logger:    logger,
+		engine:      engine,
+		store:       store,
+		publicURL:   settings.PublicURL,
+		secret:      []byte(settings.TokenSecret),
+		logger:      logger,
+		loadedFiles: semaphore.NewWeighted(maxLoadedFileCount),
 		parser: jwt.NewParser(
 			jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
 			jwt.WithExpirationRequired(),

@@ -15,7 +15,12 @@ import (
 	"staffnook/server/internal/webpage"
 )
 
-const requestTimeout = 45 * time.Second
+const (
+	requestTimeout = 45 * time.Second
+	writeTimeout   = 15 * time.Second
+	// Each request holds its whole PDF in memory, also while it waits for the engine.
+	maxLoadedFileCount = 8
+)
 
 var (
 	//go:embed viewer.html
@@ -59,11 +64,10 @@ func (v *Viewer) withContent(serve func(w http.ResponseWriter, r *http.Request, 
 		ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)
 		defer cancel()
 		locale := string(claims.Locale)
+		// A client that stops reading must not keep its file loaded. This fails only on a closed connection.
+		_ = http.NewResponseController(w).SetWriteDeadline(time.Now().Add(requestTimeout + writeTimeout))
 
-		content, err := v.store.Read(ctx, claims.CompanyID, claims.FileID)
-		if err == nil {
-			err = serve(w, r.WithContext(ctx), content, locale)
-		}
+		err := v.useFile(ctx, claims, func(content []byte) error { return serve(w, r.WithContext(ctx), content, locale) })
 		switch {
 		case errors.Is(err, apperror.ErrNotFound):
 			http.NotFound(w, r)
@@ -72,6 +76,19 @@ func (v *Viewer) withContent(serve func(w http.ResponseWriter, r *http.Request, 
 			v.renderMessage(w, http.StatusServiceUnavailable, locale, textByLocale[locale].Failed)
 		}
 	}
+}
+
+// useFile waits until fewer than maxLoadedFileCount files are in memory, and passes the link's file to use.
+func (v *Viewer) useFile(ctx context.Context, claims linkClaims, use func(content []byte) error) error {
+	if err := v.loadedFiles.Acquire(ctx, 1); err != nil {
+		return fmt.Errorf("wait to load PDF: %w", err)
+	}
+	defer v.loadedFiles.Release(1)
+	content, err := v.store.Read(ctx, claims.CompanyID, claims.FileID)
+	if err != nil {
+		return err
+	}
+	return use(content)
 }
 
 func (v *Viewer) serveViewer(w http.ResponseWriter, r *http.Request, content []byte, locale string) error {
