@@ -119,6 +119,17 @@ func TestWithdrawPayslip_HidesPayslipFromOwner(t *testing.T) {
 	team.Get(team.Employee, path+"/pdf-link").RequireError(http.StatusNotFound, "not_found")
 }
 
+func TestWithdrawPayslip_DeletesNotification(t *testing.T) {
+	team := createTeam(t)
+	id := team.CreatePayslip(team.Employee, apitest.Payslip{})
+	team.Exec(`INSERT INTO notifications (company_id, employee_id, kind, item_id, params, created_at)
+		VALUES ($1, $2, 'payslip_published', $3, '{}', now())`, team.Company.ID, team.Employee.ID, id)
+
+	team.Post(team.Admin, "/payslips/"+id.String()+"/withdraw", nil).RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, apitest.QueryValue[int](team.Server, `SELECT count(*) FROM notifications`))
+}
+
 func TestWithdrawPayslip_RecordsAuditEntry(t *testing.T) {
 	team := createTeam(t)
 	id := team.CreatePayslip(team.Employee, apitest.Payslip{})

@@ -12,6 +12,7 @@ import (
 	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
+	"staffnook/server/internal/notification"
 	"staffnook/server/internal/postgres"
 )
 
@@ -30,11 +31,14 @@ func (h *Handler) WithdrawPayslip(ctx context.Context, request api.WithdrawPaysl
 	return api.WithdrawPayslip204Response{}, nil
 }
 
-// Withdraw deletes a payslip, which releases its PDF, and writes the audit entry. It returns the owner's id.
+// Withdraw deletes a payslip, which releases its PDF, retracts its notification and writes the audit entry. It returns the owner's id.
 func Withdraw(ctx context.Context, queries *db.Queries, actor *access.Principal, payslipID uuid.UUID) (uuid.UUID, error) {
 	deleted, err := queries.DeletePayslip(ctx, db.DeletePayslipParams{ID: payslipID, CompanyID: actor.CompanyID})
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("delete payslip: %w", err)
+	}
+	if err := notification.Retract(ctx, queries, actor.CompanyID, payslipID); err != nil {
+		return uuid.Nil, err
 	}
 	return deleted.EmployeeID, audit.Record(ctx, queries, actor, audit.Entry{
 		Action:     "payslip.withdrawn",
