@@ -31,3 +31,25 @@ func TestHashCode_DistinguishesCodes(t *testing.T) {
 
 	assert.NotEqual(t, auth.HashCode(firstCode), auth.HashCode(secondCode))
 }
+
+// Case codes, PINs and link codes all pass through NormalizeCode.
+func FuzzNormalizeCode(f *testing.F) {
+	f.Add("7k3q d0mz")
+	f.Add("1234-5678 9012\u00a03456\x00\xff")
+	f.Fuzz(func(t *testing.T, input string) {
+		normalized := auth.NormalizeCode(input)
+
+		assert.Regexp(t, `^[\pL\p{Nd}]*$`, normalized)
+		assert.Equal(t, normalized, auth.NormalizeCode(normalized))
+	})
+}
+
+func FuzzHashCode(f *testing.F) {
+	f.Add("https://hr.example.com/link/invite")
+	f.Add("Open #this# link")
+	f.Fuzz(func(t *testing.T, link string) {
+		code := auth.GenerateCode()
+
+		assert.Equal(t, auth.HashCode(code), auth.HashCode(link+"#"+code))
+	})
+}

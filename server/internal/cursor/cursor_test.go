@@ -48,3 +48,24 @@ func TestDecode_RefusesMalformedCursor(t *testing.T) {
 		assert.ErrorIs(t, err, errInvalidCursor, encoded)
 	}
 }
+
+func FuzzDecode(f *testing.F) {
+	type key struct {
+		Name     string
+		Sequence int64
+	}
+	f.Add("eyJOYW1lIjoiQW5uIiwiU2VxdWVuY2UiOjd9")
+	f.Add("not base64")
+	f.Fuzz(func(t *testing.T, encoded string) {
+		expected, err := Decode(&encoded, key{})
+		if err != nil {
+			require.ErrorIs(t, err, errInvalidCursor)
+			return
+		}
+		_, nextCursor, err := SplitPage(make([]int, QueryLimit), func(int) key { return expected })
+		require.NoError(t, err)
+		actual, err := Decode(nextCursor, key{})
+		require.NoError(t, err)
+		require.Equal(t, expected, actual)
+	})
+}

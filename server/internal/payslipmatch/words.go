@@ -12,6 +12,8 @@ import (
 const (
 	maxNameWordCount   = 6
 	maxNumberWordCount = 3
+	// The longest address that SMTP can carry. Searching a longer run would take cubic time.
+	maxEmailBytes = 254
 )
 
 var (
@@ -80,7 +82,9 @@ func (d *Directory) findNumbers(words []string) []uuid.UUID {
 func (d *Directory) findEmails(text string) []uuid.UUID {
 	var ids []uuid.UUID
 	for _, run := range emailPattern.FindAllString(strings.ToLower(text), -1) {
-		ids = append(ids, d.findLongestEmail(run)...)
+		if len(run) <= maxEmailBytes {
+			ids = append(ids, d.findLongestEmail(run)...)
+		}
 	}
 	return ids
 }

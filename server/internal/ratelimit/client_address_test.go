@@ -11,6 +11,19 @@ import (
 	"staffnook/server/internal/ratelimit"
 )
 
+func resolveAddress(t *testing.T, trustedProxies []netip.Prefix, peer, forwardedFor string) string {
+	t.Helper()
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/", nil)
+	request.RemoteAddr = peer
+	request.Header.Set("X-Forwarded-For", forwardedFor)
+	var address string
+	handler := http.HandlerFunc(func(_ http.ResponseWriter, r *http.Request) {
+		address = ratelimit.GetClientAddress(r.Context())
+	})
+	ratelimit.WithClientAddress(trustedProxies, handler).ServeHTTP(httptest.NewRecorder(), request)
+	return address
+}
+
 func TestGetClientAddress(t *testing.T) {
 	trustedProxies := []netip.Prefix{netip.MustParsePrefix("10.0.0.0/8")}
 	testCases := []struct{ name, peer, forwardedFor, expected string }{
@@ -24,17 +37,19 @@ func TestGetClientAddress(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(testCase.name, func(t *testing.T) {
-			request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/", nil)
-			request.RemoteAddr = testCase.peer
-			request.Header.Set("X-Forwarded-For", testCase.forwardedFor)
-			var actual string
-			handler := http.HandlerFunc(func(_ http.ResponseWriter, r *http.Request) {
-				actual = ratelimit.GetClientAddress(r.Context())
-			})
-
-			ratelimit.WithClientAddress(trustedProxies, handler).ServeHTTP(httptest.NewRecorder(), request)
+			actual := resolveAddress(t, trustedProxies, testCase.peer, testCase.forwardedFor)
 
 			assert.Equal(t, testCase.expected, actual)
 		})
 	}
+}
+
+func FuzzGetClientAddress(f *testing.F) {
+	trustedProxies := []netip.Prefix{netip.MustParsePrefix("10.0.0.0/8")}
+	f.Add("10.0.0.2")
+	f.Add("[2001:db8::1%eth0]:80,, unknown")
+	f.Fuzz(func(t *testing.T, sentByClient string) {
+		assert.Equal(t, "198.51.100.7", resolveAddress(t, trustedProxies, "10.0.0.1:4000", sentByClient+", 198.51.100.7"))
+		assert.NotEqual(t, netip.Addr{}.String(), resolveAddress(t, trustedProxies, "10.0.0.1:4000", sentByClient))
+	})
 }

@@ -94,3 +94,14 @@ func TestParseWorkingDays(t *testing.T) {
 		assert.Equal(t, expected, parseWorkingDays(value), value)
 	}
 }
+
+func FuzzParseWorkingDays(f *testing.F) {
+	f.Add("Mon-Wed, Fri")
+	f.Add("1,1,1,0,0,0,0")
+	f.Fuzz(func(t *testing.T, value string) {
+		days := parseWorkingDays(value)
+
+		assert.Subset(t, []int32{0, 1, 2, 3, 4, 5, 6}, days)
+		assert.IsIncreasing(t, days)
+	})
+}
