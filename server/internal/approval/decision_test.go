@@ -160,3 +160,12 @@ func TestGetApproval_ListsOverlapsAmongEmployeesWithoutManagerInOneCompany(t *te
 		assert.Equal(t, expectedID, overlaps[0].ID)
 	}
 }
+
+func TestGetApproval_HidesNewTeamFromFormerManager(t *testing.T) {
+	team, id := arrangePendingLeave(t)
+	team.Approve(team.Manager, id).RequireStatus(http.StatusOK)
+	newColleague := team.CreateEmployee(team.Company, apitest.Employee{Manager: assignNewManager(team)})
+	team.CreateLeave(newColleague, apitest.Leave{})
+
+	assert.Empty(t, getApproval(team, team.Manager, id).Approval.Leave.Overlaps)
+}

@@ -9,11 +9,18 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/currency"
 	"staffnook/server/internal/dates"
+	"staffnook/server/internal/db"
+	"staffnook/server/internal/postgres"
 )
 
 // ValidateRegionalSettings refuses a timeZone that is not an IANA name, and a currencyCode that is not in ISO 4217.
-func ValidateRegionalSettings(timeZone, currencyCode string) error {
-	if !isValidTimeZone(timeZone) {
+// Queries also convert times, so a zone that only Go knows would make Home and the reminder job fail.
+func ValidateRegionalSettings(ctx context.Context, queries *db.Queries, timeZone, currencyCode string) error {
+	err := queries.CheckTimeZone(ctx, timeZone)
+	if err != nil && !postgres.IsInvalidParameter(err) {
+		return fmt.Errorf("check time zone: %w", err)
+	}
+	if err != nil || !isValidTimeZone(timeZone) {
 		return apperror.InvalidFields(map[string]string{"timeZone": "invalid"})
 	}
 	if !currency.IsValid(currencyCode) {

@@ -52,7 +52,7 @@ func (h *Handler) loadSettings(ctx context.Context) (api.CompanySettings, error)
 // UpdateCompanySettings replaces the settings, unless that would make a stored balance wrong.
 func (h *Handler) UpdateCompanySettings(ctx context.Context, request api.UpdateCompanySettingsRequestObject) (api.UpdateCompanySettingsResponseObject, error) {
 	principal, input := access.GetPrincipal(ctx), *request.Body
-	if err := ValidateRegionalSettings(input.TimeZone, input.CurrencyDefault); err != nil {
+	if err := ValidateRegionalSettings(ctx, h.queries, input.TimeZone, input.CurrencyDefault); err != nil {
 		return nil, err
 	}
 	err := postgres.RunInTransaction(ctx, h.pool, func(queries *db.Queries) error {

@@ -21,6 +21,11 @@ func IsConstraintViolation(err error, constraintName string) bool {
 	return ok && pgError.ConstraintName == constraintName
 }
 
+// IsInvalidParameter reports whether a built-in function refused its argument.
+func IsInvalidParameter(err error) bool {
+	return getErrorCode(err) == pgerrcode.InvalidParameterValue
+}
+
 // IsUnstorableValue reports whether PostgreSQL refused a value that passes schema validation,
 // such as a NUL byte or a number beyond its column's range.
 func IsUnstorableValue(err error) bool {

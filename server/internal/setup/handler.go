@@ -71,7 +71,7 @@ func (h *Handler) RequestCompanySetup(ctx context.Context, request api.RequestCo
 	if err := h.requireOpen(ctx, h.queries); err != nil {
 		return nil, err
 	}
-	input, err := normalizeInput(*request.Body)
+	input, err := h.normalizeInput(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -96,7 +96,7 @@ func (h *Handler) RequestCompanySetup(ctx context.Context, request api.RequestCo
 	return api.RequestCompanySetup202Response{}, nil
 }
 
-func normalizeInput(input api.CompanySetupInput) (api.CompanySetupInput, error) {
+func (h *Handler) normalizeInput(ctx context.Context, input api.CompanySetupInput) (api.CompanySetupInput, error) {
 	founder, err := employee.NormalizeInput(api.EmployeeInput{FullName: input.FullName, Email: input.Email})
 	if err != nil {
 		return input, err
@@ -109,7 +109,7 @@ func normalizeInput(input api.CompanySetupInput) (api.CompanySetupInput, error) 
 	if _, isKnown := holiday.FindRegion(input.RegionCode); !isKnown && input.RegionCode != "" {
 		return input, errUnknownRegion
 	}
-	return input, company.ValidateRegionalSettings(input.TimeZone, input.CurrencyDefault)
+	return input, company.ValidateRegionalSettings(ctx, h.queries, input.TimeZone, input.CurrencyDefault)
 }
 
 func (h *Handler) checkIsOpen(ctx context.Context, queries *db.Queries) (bool, error) {

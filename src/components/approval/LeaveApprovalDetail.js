@@ -58,18 +58,20 @@ export const LeaveApprovalDetail = ({ approval: { employee, createdAt, leave }, 
         text={request.note}
       />
       {!isPending && <LeaveTimeline request={request} today={today} />}
-      <ListSection title={t('leave.alsoAway')} dividerInset="tile">
-        {overlaps.map(overlap => (
-          <TeamLeaveRow key={overlap.id} leave={overlap} />
-        ))}
-        {overlaps.length === 0 && (
-          <View style={styles.block}>
-            <ApprovalFact icon="check-circle-outline" color="success">
-              {t('leave.noOverlap')}
-            </ApprovalFact>
-          </View>
-        )}
-      </ListSection>
+      {isPending && (
+        <ListSection title={t('leave.alsoAway')} dividerInset="tile">
+          {overlaps.map(overlap => (
+            <TeamLeaveRow key={overlap.id} leave={overlap} />
+          ))}
+          {overlaps.length === 0 && (
+            <View style={styles.block}>
+              <ApprovalFact icon="check-circle-outline" color="success">
+                {t('leave.noOverlap')}
+              </ApprovalFact>
+            </View>
+          )}
+        </ListSection>
+      )}
       <ListSection
         title={t('leave:balance.allowance', { year: formatLeaveYear(balance.yearStart) })}
       >
