@@ -49,6 +49,10 @@ func (c client) send(method, path string, body any) response {
 	if c.accessToken != "" {
 		request.Header.Set("Authorization", "Bearer "+c.accessToken)
 	}
+	return executeRequest(request)
+}
+
+func executeRequest(request *http.Request) response {
 	result, err := httpClient.Do(request)
 	if err != nil {
 		return response{}

@@ -25,6 +25,7 @@ import (
 const (
 	bucketName  = "staffnook"
 	s3AccessKey = "faults"
+	publicURL   = "https://hr.example.com"
 )
 
 // A deployment is every service, and the instances behind their load balancer.
@@ -42,10 +43,21 @@ type deployment struct {
 
 func startDeployment(t *testing.T) *deployment {
 	t.Helper()
+	d := startServices(t)
+	first, firstURL := d.startInstance("postgres")
+	second, secondURL := d.startInstance("postgres")
+	d.instances = []*process{first, second}
+	d.url = startLoadBalancer(t, firstURL, secondURL)
+	return d
+}
+
+// startServices builds the binary and returns a deployment without instances.
+func startServices(t *testing.T) *deployment {
+	t.Helper()
 	d := &deployment{t: t, binaryPath: filepath.Join(t.TempDir(), "staffnook")}
 	(&process{t: t}).runCommand("go", "build", "-o", d.binaryPath, "staffnook/server/cmd/staffnook")
 	d.settings = []string{
-		"PUBLIC_URL=https://hr.example.com",
+		"PUBLIC_URL=" + publicURL,
 		"TOKEN_SECRET=" + rand.Text() + rand.Text(),
 		"CASE_ENCRYPTION_KEYS=1:" + strings.Repeat("ab", 32),
 		"DRAIN_DELAY=1s",
@@ -54,11 +66,6 @@ func startDeployment(t *testing.T) *deployment {
 	d.startRedis()
 	d.startS3()
 	d.startSMTP()
-
-	first, firstURL := d.startInstance("postgres")
-	second, secondURL := d.startInstance("postgres")
-	d.instances = []*process{first, second}
-	d.url = startLoadBalancer(t, firstURL, secondURL)
 	return d
 }
 
