@@ -22,7 +22,7 @@ func (rt *router) logRequests(next http.Handler) http.HandlerFunc {
 		rt.logger.LogAttrs(r.Context(), slog.LevelInfo, "request",
 			slog.String("route", r.Pattern),
 			slog.Int("status", recorder.status),
-			slog.Float64("durationMs", float64(duration.Microseconds())/1000),
+			slog.Int64("durationMicros", duration.Microseconds()),
 		)
 	}
 }
