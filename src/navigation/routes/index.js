@@ -6,11 +6,11 @@ import { absenceRoutes } from './absenceRoutes';
 import { adminRoutes } from './adminRoutes';
 import { allowanceRoutes } from './allowanceRoutes';
 import { announcementRoutes } from './announcementRoutes';
-import { approvalsRoutes } from './approvalsRoutes';
+import { approvalRoutes } from './approvalRoutes';
 import { authLinkRoutes, authRoutes } from './authRoutes';
 import { directoryRoutes } from './directoryRoutes';
 import { documentRoutes } from './documentRoutes';
-import { expensesRoutes } from './expensesRoutes';
+import { expenseRoutes } from './expenseRoutes';
 import { homeRoutes } from './homeRoutes';
 import { importRoutes } from './importRoutes';
 import { leaveRoutes } from './leaveRoutes';
@@ -31,7 +31,7 @@ export const signedInRoutes = [
   ...notificationRoutes,
   ...leaveRoutes,
   ...absenceRoutes,
-  ...expensesRoutes,
+  ...expenseRoutes,
   ...whistleRoutes,
   ...onboardingRoutes,
   ...directoryRoutes,
@@ -39,7 +39,7 @@ export const signedInRoutes = [
   ...surveyRoutes,
   ...announcementRoutes,
   ...payslipRoutes,
-  ...approvalsRoutes,
+  ...approvalRoutes,
   ...adminRoutes,
   ...importRoutes,
   ...allowanceRoutes,

@@ -3,7 +3,7 @@ import { ClaimFormScreen } from '../../screens/employee/expense/ClaimFormScreen'
 import { ClaimScreen } from '../../screens/employee/expense/ClaimScreen';
 import { ExpensesScreen } from '../../screens/employee/expense/ExpensesScreen';
 
-export const expensesRoutes = [
+export const expenseRoutes = [
   { name: 'Expenses', getComponent: () => ExpensesScreen, path: 'expenses', module: 'expenses' },
   {
     name: 'ClaimForm',

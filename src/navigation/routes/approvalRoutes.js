@@ -2,7 +2,7 @@
 import { ApprovalScreen } from '../../screens/manager/ApprovalScreen';
 import { ApprovalsScreen } from '../../screens/manager/ApprovalsScreen';
 
-export const approvalsRoutes = [
+export const approvalRoutes = [
   {
     name: 'Approvals',
     getComponent: () => ApprovalsScreen,
