@@ -221,6 +221,7 @@ it("shows the previous question on Android's Back button", async () => {
   act(() => {
     latestListener();
   });
+  await flushUpdates();
 
   expect(screen.getByRole('radio', { name: 'Agree' })).toBeChecked();
 });
