@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 
 import {
   enterText,
+  flushUpdates,
   pressButton,
   pressControl,
   renderApp,
