@@ -15,12 +15,6 @@ import (
 	"staffnook/server/internal/dates"
 )
 
-func createTeam(t *testing.T) *apitest.Team {
-	t.Helper()
-	t.Parallel()
-	return apitest.NewServer(t).CreateTeam(apitest.Company{})
-}
-
 func getPayslip(team *apitest.Team, id uuid.UUID) api.Payslip {
 	return apitest.Decode[api.PayslipDetail](team.Get(team.Employee, "/payslips/"+id.String()), http.StatusOK).Payslip
 }
@@ -30,7 +24,7 @@ func listPayslips(team *apitest.Team, caller *apitest.Employee, query string) ap
 }
 
 func TestPayslip_IsReadableOnlyByOwnerAndHRAdmin(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := "/payslips/" + team.CreatePayslip(team.Employee, apitest.Payslip{}).String()
 
 	for _, url := range []string{path, path + "/pdf-link", "/payslips?employeeId=" + team.Employee.ID.String()} {
@@ -42,14 +36,14 @@ func TestPayslip_IsReadableOnlyByOwnerAndHRAdmin(t *testing.T) {
 }
 
 func TestListPayslips_OmitsColleaguesPayslips(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreatePayslip(team.Colleague, apitest.Payslip{})
 
 	assert.Empty(t, listPayslips(team, team.Employee, "").Items)
 }
 
 func TestListPayslips_ReturnsNothingToHRAdminOfAnotherCompany(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreatePayslip(team.Employee, apitest.Payslip{})
 	outsider := team.CreateTeam(apitest.Company{}).Admin
 
@@ -57,7 +51,7 @@ func TestListPayslips_ReturnsNothingToHRAdminOfAnotherCompany(t *testing.T) {
 }
 
 func TestListPayslips_CountsYearToDateAcrossPages(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	for weekIndex := range cursor.PageSize + 2 {
 		team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: dates.Format(dates.New(2026, time.January, 2+7*weekIndex))})
 	}
@@ -71,7 +65,7 @@ func TestListPayslips_CountsYearToDateAcrossPages(t *testing.T) {
 }
 
 func TestGetPayslip_SumsCalendarYearUpToItsPayDate(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	for _, payDate := range []string{"2026-12-31", "2027-01-29", "2027-03-31"} {
 		team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: payDate, GrossMinor: 1000, NetMinor: 800})
 	}
@@ -82,7 +76,7 @@ func TestGetPayslip_SumsCalendarYearUpToItsPayDate(t *testing.T) {
 }
 
 func TestGetPayslip_ComparesWithPreviousPayslipInSameCurrency(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: "2026-12-30", NetMinor: 800})
 	team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: "2027-01-15", Currency: "EUR"})
 	id := team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: "2027-01-29"})
@@ -91,7 +85,7 @@ func TestGetPayslip_ComparesWithPreviousPayslipInSameCurrency(t *testing.T) {
 }
 
 func TestGetPayslipPdfLink_LinksToOwnersPDF(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreatePayslip(team.Employee, apitest.Payslip{})
 
 	link := apitest.Decode[api.PdfLink](team.Get(team.Employee, "/payslips/"+id.String()+"/pdf-link"), http.StatusOK)
@@ -101,17 +95,17 @@ func TestGetPayslipPdfLink_LinksToOwnersPDF(t *testing.T) {
 }
 
 func TestGetHome_ReturnsLatestNetPay(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: "2027-02-26", NetMinor: 261540})
 	team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: "2027-01-29"})
 
-	home := apitest.Decode[api.Home](team.Get(team.Employee, "/home"), http.StatusOK)
+	home := team.GetHome(team.Employee)
 
 	assert.EqualValues(t, 261540, home.Summary.Payslips.NetMinor)
 }
 
 func TestWithdrawPayslip_HidesPayslipFromOwner(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	path := "/payslips/" + team.CreatePayslip(team.Employee, apitest.Payslip{}).String()
 
 	team.Post(team.Admin, path+"/withdraw", nil).RequireStatus(http.StatusNoContent)
@@ -120,7 +114,7 @@ func TestWithdrawPayslip_HidesPayslipFromOwner(t *testing.T) {
 }
 
 func TestWithdrawPayslip_DeletesNotification(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreatePayslip(team.Employee, apitest.Payslip{})
 	team.Exec(`INSERT INTO notifications (company_id, employee_id, kind, item_id, params, created_at)
 		VALUES ($1, $2, 'payslip_published', $3, '{}', now())`, team.Company.ID, team.Employee.ID, id)
@@ -131,7 +125,7 @@ func TestWithdrawPayslip_DeletesNotification(t *testing.T) {
 }
 
 func TestWithdrawPayslip_RecordsAuditEntry(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	id := team.CreatePayslip(team.Employee, apitest.Payslip{})
 
 	team.Post(team.Admin, "/payslips/"+id.String()+"/withdraw", nil).RequireStatus(http.StatusNoContent)
@@ -142,7 +136,7 @@ func TestWithdrawPayslip_RecordsAuditEntry(t *testing.T) {
 }
 
 func TestListPublishedPayslips_ReturnsNewestPayDateFirst(t *testing.T) {
-	team := createTeam(t)
+	team := apitest.NewTeam(t, apitest.Company{})
 	newerID := team.CreatePayslip(team.Employee, apitest.Payslip{PayDate: "2027-02-26"})
 	olderID := team.CreatePayslip(team.Colleague, apitest.Payslip{PayDate: "2027-01-29"})
 
