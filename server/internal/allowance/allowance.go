@@ -100,10 +100,10 @@ func (h *Handler) SetAllowance(ctx context.Context, request api.SetAllowanceRequ
 		}
 		return audit.Record(ctx, queries, principal, audit.Entry{Action: "allowance.changed", EmployeeID: &request.ID, Details: map[string]string{
 			"yearStart":            dates.Format(year.Start),
-			"previousEntitledDays": formatDays(previous.EntitledDays),
-			"entitledDays":         formatDays(body.EntitledDays),
-			"previousCarriedDays":  formatDays(previous.CarriedDays),
-			"carriedDays":          formatDays(body.CarriedDays),
+			"previousEntitledDays": leave.FormatDays(previous.EntitledDays),
+			"entitledDays":         leave.FormatDays(body.EntitledDays),
+			"previousCarriedDays":  leave.FormatDays(previous.CarriedDays),
+			"carriedDays":          leave.FormatDays(body.CarriedDays),
 		}})
 	})
 	if err != nil {

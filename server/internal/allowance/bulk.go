@@ -15,12 +15,12 @@ func (h *Handler) SetAllowancesInBulk(ctx context.Context, request api.SetAllowa
 	details := map[string]string{"rule": string(input.Rule)}
 	if input.Rule != api.BulkAllowanceRulePreviousYear {
 		if input.EntitledDays == nil {
-			return nil, apperror.InvalidFields(map[string]string{"entitledDays": "required"})
+			return nil, apperror.InvalidField("entitledDays", "required")
 		}
-		details["entitledDays"] = formatDays(*input.EntitledDays)
+		details["entitledDays"] = leave.FormatDays(*input.EntitledDays)
 	}
 	if input.Rule == api.BulkAllowanceRuleMatching && input.CurrentDays == nil {
-		return nil, apperror.InvalidFields(map[string]string{"currentDays": "required"})
+		return nil, apperror.InvalidField("currentDays", "required")
 	}
 
 	changes, err := h.runBulkChange(ctx, bulkChange{

@@ -23,7 +23,7 @@ func (h *Handler) CarryOverAllowances(ctx context.Context, request api.CarryOver
 
 	changes, err := h.runBulkChange(ctx, bulkChange{
 		year: year, isPreview: request.Params.Preview,
-		action: "allowance.carried_over", details: map[string]string{"limitDays": formatDays(limitDays)},
+		action: "allowance.carried_over", details: map[string]string{"limitDays": leave.FormatDays(limitDays)},
 		calculate: func(current yearAllowance, previous *yearAllowance) (int32, int32) {
 			// The year before a company's set-up looks unused only because nobody has entered it.
 			if previous == nil || (isFirstYear && !hasRecords(previous)) {

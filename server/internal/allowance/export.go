@@ -58,7 +58,7 @@ func (h *Handler) listBalanceRows(ctx context.Context, year leave.Year) ([][]str
 			allowance.EntitledHalfDays, allowance.CarriedHalfDays, allowance.TakenHalfDays,
 			allowance.BookedHalfDays, allowance.PendingHalfDays, allowance.RemainingHalfDays,
 		} {
-			row = append(row, formatDays(leave.ToDays(halfDays)))
+			row = append(row, leave.FormatDays(leave.ToDays(halfDays)))
 		}
 		rows = append(rows, row)
 	}
@@ -83,7 +83,7 @@ func (h *Handler) listLeaveRows(ctx context.Context, year leave.Year) ([][]strin
 		rows = append(rows, []string{
 			formatOptional(request.EmployeeNumber), request.FullName, request.Email, request.Type,
 			dates.Format(request.StartDate), lastDay, formatFlag(request.HalfStart), formatFlag(request.HalfEnd),
-			formatDays(leave.ToDays(request.HalfDays)), request.Status,
+			leave.FormatDays(leave.ToDays(request.HalfDays)), request.Status,
 		})
 	}
 	return rows, nil

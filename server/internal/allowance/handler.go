@@ -3,7 +3,6 @@
 package allowance
 
 import (
-	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -36,8 +35,4 @@ func resolveYear(principal *access.Principal, date *types.Date) leave.Year {
 		return leave.FindYear(principal.Today, principal.LeaveYearStartMonth)
 	}
 	return leave.FindYear(date.Time, principal.LeaveYearStartMonth)
-}
-
-func formatDays(days float64) string {
-	return strconv.FormatFloat(days, 'f', -1, 64)
 }

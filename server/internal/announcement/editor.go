@@ -98,9 +98,9 @@ func normalizeInput(input api.AnnouncementInput) (api.AnnouncementInput, error) 
 	input.Title, input.Body = strings.TrimSpace(input.Title), strings.TrimSpace(input.Body)
 	switch {
 	case input.Title == "":
-		return input, apperror.InvalidFields(map[string]string{"title": "required"})
+		return input, apperror.InvalidField("title", "required")
 	case input.Body == "":
-		return input, apperror.InvalidFields(map[string]string{"body": "required"})
+		return input, apperror.InvalidField("body", "required")
 	default:
 		return input, nil
 	}

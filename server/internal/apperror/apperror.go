@@ -85,6 +85,11 @@ func InvalidFields(fields map[string]string, limits ...string) *Error {
 	return &Error{Kind: KindInvalid, Code: "validation_failed", Message: message, Fields: fields}
 }
 
+// InvalidField is InvalidFields for one field.
+func InvalidField(field, code string) *Error {
+	return InvalidFields(map[string]string{field: code})
+}
+
 // TooManyAttempts is a 429.
 func TooManyAttempts(retryAfter time.Duration) *Error {
 	return &Error{Kind: KindTooManyAttempts, Code: "too_many_attempts", Message: "attempt limit reached", RetryAfter: retryAfter}

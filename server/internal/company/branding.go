@@ -22,7 +22,7 @@ import (
 // A new logo gets a new id, so a response never becomes stale.
 const logoCacheControl = "public, max-age=31536000, immutable"
 
-var errNameRequired = apperror.InvalidFields(map[string]string{"name": "required"})
+var errNameRequired = apperror.InvalidField("name", "required")
 
 // GetBranding returns the brand of the caller's company.
 func (h *Handler) GetBranding(ctx context.Context, _ api.GetBrandingRequestObject) (api.GetBrandingResponseObject, error) {

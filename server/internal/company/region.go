@@ -21,10 +21,10 @@ func ValidateRegionalSettings(ctx context.Context, queries *db.Queries, timeZone
 		return fmt.Errorf("check time zone: %w", err)
 	}
 	if err != nil || !isValidTimeZone(timeZone) {
-		return apperror.InvalidFields(map[string]string{"timeZone": "invalid"})
+		return apperror.InvalidField("timeZone", "invalid")
 	}
 	if !currency.IsValid(currencyCode) {
-		return apperror.InvalidFields(map[string]string{"currencyDefault": "invalid"})
+		return apperror.InvalidField("currencyDefault", "invalid")
 	}
 	return nil
 }

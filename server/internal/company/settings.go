@@ -145,12 +145,8 @@ func listSettingsEntries(previous db.Company, input api.CompanySettingsInput) []
 	addIfChanged("company.leave_year_changed", "previousMonth", "month",
 		strconv.Itoa(int(previous.LeaveYearStartMonth)), strconv.Itoa(int(input.LeaveYearStartMonth)))
 	addIfChanged("company.default_allowance_changed", "previousDays", "days",
-		formatDays(leave.ToDays(previous.DefaultEntitledHalfDays)), formatDays(input.DefaultEntitledDays))
+		leave.FormatDays(leave.ToDays(previous.DefaultEntitledHalfDays)), leave.FormatDays(input.DefaultEntitledDays))
 	addIfChanged("company.carry_over_limit_changed", "previousDays", "days",
-		formatDays(leave.ToDays(previous.CarryOverLimitHalfDays)), formatDays(input.CarryOverLimitDays))
+		leave.FormatDays(leave.ToDays(previous.CarryOverLimitHalfDays)), leave.FormatDays(input.CarryOverLimitDays))
 	return entries
-}
-
-func formatDays(days float64) string {
-	return strconv.FormatFloat(days, 'f', -1, 64)
 }

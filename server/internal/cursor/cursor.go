@@ -17,7 +17,7 @@ const (
 	QueryLimit = PageSize + 1
 )
 
-var errInvalidCursor = apperror.InvalidFields(map[string]string{"cursor": "invalid"})
+var errInvalidCursor = apperror.InvalidField("cursor", "invalid")
 
 // Decode returns the key in encoded, or firstPageKey if the request has no cursor.
 // firstPageKey sorts before every row, so one index condition serves all pages.

@@ -18,7 +18,7 @@ import (
 
 const contactTopic = "contact"
 
-var errNameRequired = apperror.InvalidFields(map[string]string{"name": "required"})
+var errNameRequired = apperror.InvalidField("name", "required")
 
 // GetMyContact returns the caller's contact details.
 func (h *Handler) GetMyContact(ctx context.Context, _ api.GetMyContactRequestObject) (api.GetMyContactResponseObject, error) {

@@ -20,7 +20,7 @@ import (
 const maxDocumentCount = 200
 
 var (
-	errTitleRequired    = apperror.InvalidFields(map[string]string{"title": "required"})
+	errTitleRequired    = apperror.InvalidField("title", "required")
 	errTitleTaken       = apperror.Invalid("document_title_taken", "another document has this title").WithField("title")
 	errTooManyDocuments = apperror.Invalid("too_many_documents", "company has the maximum number of documents").
 				WithParam("maxCount", strconv.Itoa(maxDocumentCount))

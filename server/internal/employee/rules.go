@@ -18,7 +18,7 @@ import (
 )
 
 var (
-	errNameRequired        = apperror.InvalidFields(map[string]string{"fullName": "required"})
+	errNameRequired        = apperror.InvalidField("fullName", "required")
 	errInvalidEmail        = apperror.Invalid("invalid_email", "email is not an email address").WithField("email")
 	errEmailTaken          = apperror.Invalid("email_taken", "email belongs to another employee").WithField("email")
 	errEmployeeNumberTaken = apperror.Invalid("employee_number_taken", "employeeNumber belongs to another employee").WithField("employeeNumber")

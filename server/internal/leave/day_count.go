@@ -2,6 +2,7 @@ package leave
 
 import (
 	"slices"
+	"strconv"
 	"time"
 
 	"staffnook/server/internal/apperror"
@@ -78,4 +79,9 @@ func ToDays(halfDays int32) float64 {
 // ToHalfDays is the inverse of ToDays. days must be a multiple of 0.5.
 func ToHalfDays(days float64) int32 {
 	return int32(days * 2)
+}
+
+// FormatDays writes days without trailing zeros, such as "25" or "2.5".
+func FormatDays(days float64) string {
+	return strconv.FormatFloat(days, 'f', -1, 64)
 }

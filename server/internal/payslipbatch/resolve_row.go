@@ -14,7 +14,7 @@ import (
 
 var (
 	errSumMismatch     = apperror.Invalid("sum_mismatch", "netMinor is not grossMinor minus deductionsMinor").WithField("netMinor")
-	errInvalidEmployee = apperror.InvalidFields(map[string]string{"employeeId": "invalid"})
+	errInvalidEmployee = apperror.InvalidField("employeeId", "invalid")
 )
 
 // CreatePayslipRow adds figures that HR typed.
@@ -102,7 +102,7 @@ func checkFigures(ctx context.Context, queries *db.Queries, batch db.PayslipBatc
 	case fromAPIDates(figures.Dates).isReversed():
 		return errPeriodReversed
 	case !currency.IsValid(figures.Currency):
-		return apperror.InvalidFields(map[string]string{"currency": "invalid"})
+		return apperror.InvalidField("currency", "invalid")
 	case figures.GrossMinor-figures.DeductionsMinor != figures.NetMinor:
 		return errSumMismatch
 	}

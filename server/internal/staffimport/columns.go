@@ -12,7 +12,7 @@ import (
 
 const maxShownValueLength = 80
 
-var errInvalidMapping = apperror.InvalidFields(map[string]string{"mapping": "invalid"})
+var errInvalidMapping = apperror.InvalidField("mapping", "invalid")
 
 // "Title" is not a job title: several payroll products export Mr or Ms under it.
 var fields = []table.Field{

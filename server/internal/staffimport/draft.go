@@ -122,7 +122,7 @@ func (h *Handler) ListStaffImportRows(ctx context.Context, request api.ListStaff
 	offset := 0
 	if request.Params.Cursor != nil {
 		if offset, err = strconv.Atoi(*request.Params.Cursor); err != nil || offset < 0 {
-			return nil, apperror.InvalidFields(map[string]string{"cursor": "invalid"})
+			return nil, apperror.InvalidField("cursor", "invalid")
 		}
 	}
 	p, err := buildPlan(ctx, h.queries, d)

@@ -110,7 +110,7 @@ func (p *plan) formatValue(subject *person, days allowance, field api.StaffField
 }
 
 func formatHalfDays(halfDays int32) string {
-	return strconv.FormatFloat(leave.ToDays(halfDays), 'f', -1, 64)
+	return leave.FormatDays(leave.ToDays(halfDays))
 }
 
 func formatWorkingDays(days []int32) string {

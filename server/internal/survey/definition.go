@@ -39,7 +39,7 @@ func parseDefinition(input api.SurveyInput, location *time.Location, now time.Ti
 	}
 	switch {
 	case result.title == "":
-		return definition{}, newFieldError("title", "required")
+		return definition{}, apperror.InvalidField("title", "required")
 	case result.closesAt.Before(result.opensAt):
 		return definition{}, errClosesBeforeOpening
 	case input.IsDraft:
@@ -68,12 +68,12 @@ func normalizeQuestions(inputs []api.SurveyQuestion) ([]api.SurveyQuestion, erro
 	for index, question := range inputs {
 		path := fmt.Sprintf("questions.%d.", index)
 		if isUsedByID[question.ID] {
-			return nil, newFieldError(path+"id", "invalid")
+			return nil, apperror.InvalidField(path+"id", "invalid")
 		}
 		isUsedByID[question.ID] = true
 		question.Text = strings.TrimSpace(question.Text)
 		if question.Text == "" {
-			return nil, newFieldError(path+"text", "required")
+			return nil, apperror.InvalidField(path+"text", "required")
 		}
 		var err error
 		if question.Options, err = normalizeOptions(question, path+"options"); err != nil {
@@ -89,13 +89,13 @@ func normalizeOptions(question api.SurveyQuestion, path string) ([]string, error
 		return nil, nil
 	}
 	if len(question.Options) < minOptionCount {
-		return nil, newFieldError(path, "too_few")
+		return nil, apperror.InvalidField(path, "too_few")
 	}
 	var options []string
 	for index, option := range question.Options {
 		option = strings.TrimSpace(option)
 		if option == "" || slices.Contains(options, option) {
-			return nil, newFieldError(fmt.Sprintf("%s.%d", path, index), "invalid")
+			return nil, apperror.InvalidField(fmt.Sprintf("%s.%d", path, index), "invalid")
 		}
 		options = append(options, option)
 	}
@@ -104,8 +104,4 @@ func normalizeOptions(question api.SurveyQuestion, path string) ([]string, error
 
 func getStartOfDay(date time.Time, location *time.Location) time.Time {
 	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
-}
-
-func newFieldError(field, code string) error {
-	return apperror.InvalidFields(map[string]string{field: code})
 }

@@ -66,7 +66,7 @@ func (h *Handler) ListManagedSurveys(ctx context.Context, request api.ListManage
 		return nil, err
 	}
 	if !api.SurveyStatus(key.Status).Valid() {
-		return nil, apperror.InvalidFields(map[string]string{"cursor": "invalid"})
+		return nil, apperror.InvalidField("cursor", "invalid")
 	}
 	rows, err := h.queries.ListManagedSurveys(ctx, db.ListManagedSurveysParams{
 		CompanyID:    principal.CompanyID,

@@ -24,7 +24,7 @@ func (h *Handler) CreateUploadSession(ctx context.Context, request api.CreateUpl
 	admin := access.GetPrincipal(ctx)
 	purpose, ok := h.purposesByName[request.Body.Purpose]
 	if !ok {
-		return nil, apperror.InvalidFields(map[string]string{"purpose": "invalid"})
+		return nil, apperror.InvalidField("purpose", "invalid")
 	}
 	if !purpose.isAllowedFor(admin) {
 		return nil, apperror.ErrModuleDisabled

@@ -35,7 +35,7 @@ type report struct {
 func parseReport(ctx context.Context, form files.Form) (report, error) {
 	parsed := report{category: api.CaseCategory(form.Fields["category"])}
 	if !parsed.category.Valid() {
-		return report{}, newFieldError("category", "invalid")
+		return report{}, apperror.InvalidField("category", "invalid")
 	}
 	var err error
 	if parsed.description, err = parseText("description", form.Fields["description"]); err != nil {
@@ -44,7 +44,7 @@ func parseReport(ctx context.Context, form files.Form) (report, error) {
 	for idText := range strings.SplitSeq(form.Fields["recipientIds"], ",") {
 		recipientID, err := uuid.Parse(idText)
 		if err != nil {
-			return report{}, newFieldError("recipientIds", "invalid")
+			return report{}, apperror.InvalidField("recipientIds", "invalid")
 		}
 		parsed.recipientIDs = append(parsed.recipientIDs, recipientID)
 	}
@@ -67,17 +67,13 @@ func parseText(fieldName, value string) (string, error) {
 	text := strings.TrimSpace(strings.ReplaceAll(value, "\r\n", "\n"))
 	switch {
 	case text == "":
-		return "", newFieldError(fieldName, "required")
+		return "", apperror.InvalidField(fieldName, "required")
 	case !utf8.ValidString(text):
-		return "", newFieldError(fieldName, "invalid")
+		return "", apperror.InvalidField(fieldName, "invalid")
 	case utf8.RuneCountInString(text) > maxTextLength:
 		return "", apperror.InvalidFields(map[string]string{fieldName: "too_long"},
 			fmt.Sprintf("%s: maximum string length is %d", fieldName, maxTextLength))
 	default:
 		return text, nil
 	}
-}
-
-func newFieldError(fieldName, code string) error {
-	return apperror.InvalidFields(map[string]string{fieldName: code})
 }
