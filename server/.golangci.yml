@@ -48,7 +48,7 @@ linters:
               }
         infrastructure:
           files:
-            - '**/internal/{access,apperror,audit,config,csvexport,cursor,dates,events,files,images,jobs,mail,postgres,spec,storage}/**'
+            - '**/internal/{access,apperror,audit,color,config,csvexport,cursor,dates,encryption,events,files,images,jobs,mail,postgres,spec,storage}/**'
             - '!$test'
           list-mode: lax
           deny:
@@ -57,9 +57,11 @@ linters:
             - staffnook/server/internal/access
             - staffnook/server/internal/api$
             - staffnook/server/internal/apperror
+            - staffnook/server/internal/color
             - staffnook/server/internal/config
             - staffnook/server/internal/dates
             - staffnook/server/internal/db
+            - staffnook/server/internal/encryption
             - staffnook/server/internal/images
             - staffnook/server/internal/jobs
             - staffnook/server/internal/postgres

@@ -20,15 +20,16 @@ func getRemainingDays(team *apitest.Team) float64 {
 	return team.GetBalance(team.Employee, "2027-03-01").RemainingDays
 }
 
-func reviewSickness(team *apitest.Team, sickness api.Absence, isRefunded bool, days float64) *apitest.Response {
-	return team.Post(team.Admin, buildPath(sickness)+"/review", api.SicknessReview{IsRefunded: isRefunded, Days: days})
+// reviewSickness decides on the refund of two days.
+func reviewSickness(team *apitest.Team, sickness api.Absence, isRefunded bool) *apitest.Response {
+	return team.Post(team.Admin, buildPath(sickness)+"/review", api.SicknessReview{IsRefunded: isRefunded, Days: 2})
 }
 
 // createRefund books four days and refunds two of them, which leaves 18. It returns the holiday's path.
 func createRefund(team *apitest.Team) (string, api.Absence) {
 	holidayID := team.CreateApprovedLeave(team.Employee, holidayWeek)
 	sickness := team.CreateAbsence(team.Employee, twoSickDays)
-	reviewSickness(team, sickness, true, 2).RequireStatus(http.StatusOK)
+	reviewSickness(team, sickness, true).RequireStatus(http.StatusOK)
 	return "/leave-requests/" + holidayID.String(), sickness
 }
 
@@ -70,7 +71,7 @@ func TestReview_RefundsOnceWhenSentConcurrently(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateApprovedLeave(team.Employee, holidayWeek)
 	sickness := team.CreateAbsence(team.Employee, twoSickDays)
-	send := func() *apitest.Response { return reviewSickness(team, sickness, true, 2) }
+	send := func() *apitest.Response { return reviewSickness(team, sickness, true) }
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, apitest.SendConcurrently(send, send))
 	assert.InDelta(t, 18, getRemainingDays(team), 0)
@@ -80,7 +81,7 @@ func TestReview_KeepsBalanceWhenNotRefunded(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateApprovedLeave(team.Employee, holidayWeek)
 
-	reviewSickness(team, team.CreateAbsence(team.Employee, twoSickDays), false, 2).RequireStatus(http.StatusOK)
+	reviewSickness(team, team.CreateAbsence(team.Employee, twoSickDays), false).RequireStatus(http.StatusOK)
 
 	assert.InDelta(t, 16, getRemainingDays(team), 0)
 	assert.Empty(t, listAbsences(team, team.Admin, "review"))
@@ -89,7 +90,7 @@ func TestReview_KeepsBalanceWhenNotRefunded(t *testing.T) {
 func TestReview_RefusesOwnSickness(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 
-	reviewSickness(team, team.CreateAbsence(team.Admin, twoSickDays), true, 2).RequireError(http.StatusForbidden, "access_denied")
+	reviewSickness(team, team.CreateAbsence(team.Admin, twoSickDays), true).RequireError(http.StatusForbidden, "access_denied")
 }
 
 func TestRefund_SurvivesRecount(t *testing.T) {
