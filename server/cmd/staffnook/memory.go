@@ -7,7 +7,7 @@ import (
 	"staffnook/server/internal/config"
 )
 
-// defaultGCPercent keeps about 8 MiB less under load than Go's 100, for about 5% fewer requests a second.
+// defaultGCPercent keeps about 8 MiB less under load than Go's 100, for 5 to 10% fewer requests a second.
 const defaultGCPercent = 50
 
 // reduceMemoryUse applies the server's defaults to the Go runtime. GOGC overrides defaultGCPercent.
