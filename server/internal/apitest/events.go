@@ -82,10 +82,13 @@ func (s *Subscription) ReadTopics() []string {
 	return topics
 }
 
-// ReadCloseCode waits for the server to close the websocket.
+// ReadCloseCode waits for the server to close the websocket, and skips the events before that.
 func (s *Subscription) ReadCloseCode() int {
 	s.server.t.Helper()
-	_, _, err := s.socket.ReadMessage()
+	var err error
+	for err == nil {
+		_, _, err = s.socket.ReadMessage()
+	}
 	var closeError *websocket.CloseError
 	require.ErrorAs(s.server.t, err, &closeError)
 	return closeError.Code
