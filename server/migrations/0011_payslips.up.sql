@@ -12,7 +12,7 @@ CREATE TABLE payslips (
     net_minor        bigint NOT NULL CHECK (net_minor = gross_minor - deductions_minor),
     currency         text NOT NULL,
     file_id          uuid NOT NULL UNIQUE,
-    FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id),
     FOREIGN KEY (company_id, file_id) REFERENCES files (company_id, id)
 );
 CREATE INDEX payslips_employee_idx ON payslips (employee_id, pay_date, sequence);

@@ -137,6 +137,14 @@ func TestDeleteEmployee_Returns409ForActiveEmployee(t *testing.T) {
 	team.Send(team.Admin, http.MethodDelete, formatPath(team.Employee.ID), nil).RequireError(http.StatusConflict, "not_invited")
 }
 
+func TestDeleteEmployee_Returns409WhenPayslipIsPublished(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	team.CreatePayslip(team.Employee, apitest.Payslip{})
+	team.Exec(`UPDATE employees SET status = 'invited' WHERE id = $1`, team.Employee.ID)
+
+	team.Send(team.Admin, http.MethodDelete, formatPath(team.Employee.ID), nil).RequireError(http.StatusConflict, "employee_has_records")
+}
+
 func TestDeleteEmployee_Returns409WhenLeaveIsRecorded(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	team.CreateLeave(team.Employee, apitest.Leave{})
