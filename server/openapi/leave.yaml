@@ -23,7 +23,7 @@ paths:
       description: >-
         Refuses with 422 `end_before_start`, `invalid_half_day`, `crosses_leave_year`
         (`params.boundaryDate` is the first day of the next leave year), `no_working_days`,
-        `outside_employment`, `leave_overlap` or `insufficient_allowance`.
+        `outside_employment`, `leave_overlap`, `insufficient_allowance` or `days_carried_over`.
       x-roles: [employee, manager, hr_admin]
       x-module: leave
       requestBody:

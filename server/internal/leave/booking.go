@@ -21,6 +21,7 @@ import (
 var (
 	ErrOutsideEmployment     = apperror.Invalid("outside_employment", "startDate or endDate is outside the employment")
 	ErrOverlap               = apperror.Invalid("leave_overlap", "dates overlap a pending or approved request")
+	errDaysCarriedOver       = apperror.Invalid("days_carried_over", "request needs days that were carried into the next leave year")
 	errInsufficientAllowance = apperror.Invalid("insufficient_allowance", "request exceeds the remaining allowance")
 )
 
@@ -151,14 +152,17 @@ func IsWithinEmployment(period Period, employee db.Employee) bool {
 }
 
 func checkAllowance(ctx context.Context, queries *db.Queries, employee LockedEmployee, year Year) error {
-	remainingHalfDays, err := queries.GetRemainingHalfDays(ctx, db.GetRemainingHalfDaysParams{
+	balance, err := queries.GetRemainingHalfDays(ctx, db.GetRemainingHalfDaysParams{
 		CompanyID: employee.CompanyID, EmployeeID: employee.ID, YearStart: year.Start,
 	})
 	if err != nil {
 		return fmt.Errorf("get remaining half days: %w", err)
 	}
-	if remainingHalfDays < 0 {
+	if balance.RemainingHalfDays < 0 {
 		return errInsufficientAllowance
+	}
+	if balance.RemainingHalfDays < balance.CarriedForwardHalfDays {
+		return errDaysCarriedOver
 	}
 	return nil
 }

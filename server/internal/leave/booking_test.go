@@ -134,6 +134,16 @@ func TestCreateLeaveRequest_StoresNothingWhenAllowanceExceeded(t *testing.T) {
 	assert.Empty(t, listLeave(team, "").Items)
 }
 
+func TestCreateLeaveRequest_RefusesOnlyDaysCarriedIntoNextYear(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 6})
+	setAllowance(team, "2027-01-01", 20, 5)
+	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2026-12-07"})
+
+	response := postLeave(team, apitest.Leave{StartDate: "2026-12-08"})
+
+	response.RequireError(http.StatusUnprocessableEntity, "days_carried_over")
+}
+
 func TestCreateLeaveRequest_SpendsCarriedDays(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	setAllowance(team, "2027-01-01", 2, 3)

@@ -19,7 +19,10 @@ INSERT INTO leave_requests (
 RETURNING *;
 
 -- name: GetRemainingHalfDays :one
-SELECT b.remaining_half_days::integer
+SELECT b.remaining_half_days::integer AS remaining_half_days,
+       coalesce((SELECT a.carried_half_days FROM leave_allowances a
+                 WHERE a.employee_id = @employee_id::uuid AND a.year_start = (sqlc.arg(year_start)::date + interval '1 year')::date),
+                0)::integer AS carried_forward_half_days
 FROM leave_balance(@company_id::uuid, @employee_id::uuid, @year_start::date, @year_start::date) b;
 
 -- name: GetLeaveRequestByClientID :one
