@@ -4,7 +4,7 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 CREATE TYPE leave_status AS ENUM ('pending', 'approved', 'rejected', 'cancelled');
 
--- A leave year without a row has the company's default_entitled_half_days, scaled to the working week.
+-- A leave year without a row has the company's default_entitled_half_days.
 CREATE TABLE leave_allowances (
     id                 uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     company_id         uuid NOT NULL,
@@ -70,12 +70,6 @@ RETURNS date LANGUAGE sql IMMUTABLE AS $$
         start_month, 1)
 $$;
 
--- Equals leave.ScaleToWorkingWeek.
-CREATE FUNCTION scale_to_working_week(full_time_half_days integer, working_days integer[])
-RETURNS integer LANGUAGE sql IMMUTABLE AS $$
-    SELECT (full_time_half_days * least(cardinality(working_days), 5) + 4) / 5
-$$;
-
 -- The only definition of the balance. It returns one row, and the planner inlines it.
 CREATE FUNCTION leave_balance(company_id uuid, employee_id uuid, year_start date, today date)
 RETURNS TABLE (
@@ -89,9 +83,7 @@ RETURNS TABLE (
     SELECT allowance.entitled, allowance.carried, used.taken, used.booked, used.pending,
            allowance.entitled + allowance.carried - used.taken - used.booked - used.pending
     FROM (
-        SELECT coalesce(a.entitled_half_days, scale_to_working_week(
-                   c.default_entitled_half_days,
-                   (SELECT e.working_days FROM employees e WHERE e.id = leave_balance.employee_id))) AS entitled,
+        SELECT coalesce(a.entitled_half_days, c.default_entitled_half_days) AS entitled,
                coalesce(a.carried_half_days, 0) AS carried
         FROM companies c
         LEFT JOIN leave_allowances a

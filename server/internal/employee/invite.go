@@ -96,7 +96,7 @@ func createAllowance(ctx context.Context, queries *db.Queries, company db.Compan
 		halfDays = leave.ToHalfDays(*input.EntitledDays)
 	}
 	// An employee without a row of their own follows later changes of the default.
-	if halfDays == leave.ScaleToWorkingWeek(company.DefaultEntitledHalfDays, int32(len(input.WorkingDays))) {
+	if halfDays == company.DefaultEntitledHalfDays {
 		return nil
 	}
 	err := queries.CreateJoinerAllowance(ctx, db.CreateJoinerAllowanceParams{

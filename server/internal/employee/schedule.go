@@ -28,11 +28,6 @@ func (h *Handler) UpdateSchedule(ctx context.Context, request api.UpdateSchedule
 		if employee.Status == db.EmployeeStatusLeft {
 			return errEmployeeLeft
 		}
-		if len(request.Body.WorkingDays) != len(employee.WorkingDays) {
-			if err := StoreCurrentAllowances(ctx, queries, request.ID); err != nil {
-				return err
-			}
-		}
 		err = queries.SetEmployeeSchedule(ctx, db.SetEmployeeScheduleParams{
 			CompanyID:         principal.CompanyID,
 			ID:                request.ID,
@@ -53,29 +48,6 @@ func (h *Handler) UpdateSchedule(ctx context.Context, request api.UpdateSchedule
 		leave.PublishCompanyChange(ctx, h.publisher, principal.CompanyID)
 	}
 	return api.UpdateSchedule200JSONResponse(recount), err
-}
-
-// StoreCurrentAllowances stores the default allowance of the current and earlier leave years. Call it
-// before changing working days, so that the new working week scales the default of later years only.
-func StoreCurrentAllowances(ctx context.Context, queries *db.Queries, employeeIDs ...uuid.UUID) error {
-	if len(employeeIDs) == 0 {
-		return nil
-	}
-	principal := access.GetPrincipal(ctx)
-	company, err := queries.GetCompany(ctx, principal.CompanyID)
-	if err != nil {
-		return fmt.Errorf("get company: %w", err)
-	}
-	err = queries.StoreDefaultAllowances(ctx, db.StoreDefaultAllowancesParams{
-		CompanyID:        company.ID,
-		EmployeeIds:      employeeIDs,
-		EntitledHalfDays: company.DefaultEntitledHalfDays,
-		EffectiveDate:    leave.FindYear(principal.Today, principal.LeaveYearStartMonth).AddYears(1).Start,
-	})
-	if err != nil {
-		return fmt.Errorf("store default allowances: %w", err)
-	}
-	return nil
 }
 
 // SuggestAllowance returns the default allowance, pro rata for a joiner's start date and working week.

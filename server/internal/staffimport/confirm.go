@@ -70,15 +70,12 @@ func writeImport(ctx context.Context, queries *db.Queries, grouped results) erro
 	for index, write := range writes {
 		people[index] = write.planned
 		// An employee without a row of their own follows later changes of the default.
-		if write.plannedAllowance != write.storedAllowance || (write.stored != nil && write.hasChanged(api.StaffFieldWorkingDays)) {
+		if write.plannedAllowance != write.storedAllowance {
 			allowances.EmployeeIds = append(allowances.EmployeeIds, write.planned.ID)
 			allowances.YearStarts = append(allowances.YearStarts, write.allowanceYearStart)
 			allowances.EntitledHalfDays = append(allowances.EntitledHalfDays, write.plannedAllowance.entitledHalfDays)
 			allowances.CarriedHalfDays = append(allowances.CarriedHalfDays, write.plannedAllowance.carriedHalfDays)
 		}
-	}
-	if err := employee.StoreCurrentAllowances(ctx, queries, listEmployeeIDs(grouped.filterChanged(api.StaffFieldWorkingDays))...); err != nil {
-		return err
 	}
 	if err := prepareLargeImport(ctx, queries, grouped[api.StaffImportOutcomeAdded]); err != nil {
 		return err
@@ -148,9 +145,6 @@ func (h *Handler) previewRecount(ctx context.Context, grouped results) (recount 
 	}
 	err = postgres.RunOrPreview(ctx, h.pool, true, func(queries *db.Queries) error {
 		if _, err := employee.LockOrganization(ctx, queries, access.GetPrincipal(ctx).CompanyID); err != nil {
-			return err
-		}
-		if err := employee.StoreCurrentAllowances(ctx, queries, listEmployeeIDs(rescheduled)...); err != nil {
 			return err
 		}
 		if err := upsertPeople(ctx, queries, people); err != nil {

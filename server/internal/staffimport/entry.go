@@ -235,7 +235,7 @@ func (r *rowReader) readDate(e *entry, field api.StaffField) (time.Time, bool) {
 func (r *rowReader) readAllowance(e *entry) {
 	year, suggestedHalfDays := employee.SuggestHalfDays(r.staff.company, e.planned.StartDate, int32(len(e.planned.WorkingDays)), r.admin.Today)
 	e.allowanceYearStart = year.Start
-	e.storedAllowance = r.staff.getAllowance(allowanceKey{e.planned.ID, year.Start}, cmp.Or(e.stored, &e.planned).WorkingDays)
+	e.storedAllowance = r.staff.getAllowance(allowanceKey{e.planned.ID, year.Start})
 	e.plannedAllowance = e.storedAllowance
 	if e.stored == nil {
 		e.plannedAllowance.entitledHalfDays = suggestedHalfDays

@@ -111,9 +111,9 @@ func (s *staff) addEmployee(employee db.Employee) {
 	s.peopleByEmail[stored.Email] = stored
 }
 
-func (s *staff) getAllowance(key allowanceKey, workingDays []int32) allowance {
+func (s *staff) getAllowance(key allowanceKey) allowance {
 	if stored, ok := s.allowances[key]; ok {
 		return stored
 	}
-	return allowance{entitledHalfDays: leave.ScaleToWorkingWeek(s.company.DefaultEntitledHalfDays, int32(len(workingDays)))}
+	return allowance{entitledHalfDays: s.company.DefaultEntitledHalfDays}
 }

@@ -39,10 +39,10 @@ SET time_zone = @time_zone, currency_default = @currency_default, leave_year_sta
 WHERE id = @id;
 
 -- name: StoreDefaultAllowances :exec
--- Writes each employee's share of entitled_half_days into each leave year that ends before effective_date and has no row,
--- from the company's first year or the employee's first request. A null employee_ids selects everyone.
+-- Writes entitled_half_days into each leave year that ends before effective_date and has no row,
+-- from the company's first year or the employee's first request.
 INSERT INTO leave_allowances (company_id, employee_id, year_start, entitled_half_days)
-SELECT c.id, e.id, years.year_start::date, scale_to_working_week(@entitled_half_days::integer, e.working_days)
+SELECT c.id, e.id, years.year_start::date, @entitled_half_days::integer
 FROM companies c
 JOIN employees e ON e.company_id = c.id
 CROSS JOIN LATERAL generate_series(
@@ -52,22 +52,21 @@ CROSS JOIN LATERAL generate_series(
     ), c.leave_year_start_month)::timestamp,
     least(sqlc.arg(effective_date)::date - 1, e.end_date)::timestamp,
     interval '1 year') AS years (year_start)
-WHERE c.id = @company_id AND (@employee_ids::uuid[] IS NULL OR e.id = ANY (@employee_ids::uuid[]))
+WHERE c.id = @company_id
 ON CONFLICT (employee_id, year_start) DO NOTHING;
 
 -- name: CountEmployeesOverDefault :one
 -- The employees who are on the default allowance from effective_date and have booked more than it.
 SELECT count(DISTINCT booked.employee_id)
 FROM (
-    SELECT r.employee_id, leave_year_start(r.start_date, @start_month::integer) AS year_start, e.working_days,
-           sum(r.half_days) AS half_days
+    SELECT r.employee_id, leave_year_start(r.start_date, @start_month::integer) AS year_start, sum(r.half_days) AS half_days
     FROM employees e
     JOIN leave_requests r ON r.employee_id = e.id
     WHERE e.company_id = @company_id AND e.status <> 'left' AND r.status IN ('pending', 'approved')
       AND r.end_date >= @effective_date::date
-    GROUP BY 1, 2, 3
+    GROUP BY 1, 2
 ) booked
-WHERE booked.half_days > scale_to_working_week(@default_half_days::integer, booked.working_days)
+WHERE booked.half_days > @default_half_days::integer
   AND NOT EXISTS (SELECT FROM leave_allowances a WHERE a.employee_id = booked.employee_id AND a.year_start = booked.year_start);
 
 -- name: CheckTimeZone :exec
