@@ -1,5 +1,5 @@
 import { expect, getButton, getDate, test } from './support';
-import { createLeaveTeam, selectDates } from './support/leave';
+import { createLeaveTeam, selectDates, sendLeaveRequest } from './support/leave';
 
 const createTeamWithRequest = () =>
   createLeaveTeam(
@@ -27,7 +27,7 @@ test('a booked holiday shows as approved after the manager approves it', async (
   const { maya, daniel } = await createLeaveTeam();
   const employeePage = await openApp(maya, { link: '/open/holidays/new' });
   await selectDates(employeePage, [getDate('mon+1'), getDate('tue+1')]);
-  await getButton(employeePage, 'Send request').click();
+  await sendLeaveRequest(employeePage);
   await expect(getButton(employeePage, /2 days/)).toContainText('Pending');
 
   const managerPage = await openApp(daniel, { link: '/open/approvals' });

@@ -12,7 +12,7 @@ import {
   waitForMail,
 } from './support';
 import { choosePassword, setUpCompany } from './support/admin';
-import { selectDates } from './support/leave';
+import { selectDates, sendLeaveRequest } from './support/leave';
 import { buildCsvFile, buildPeople } from './support/staffFile';
 
 const openImport = async openApp => {
@@ -49,7 +49,7 @@ test('takes a company from nothing to an imported employee’s first holiday', a
   );
   await getButton(page, 'New request').click();
   await selectDates(page, [getDate('thu+1')]);
-  await getButton(page, 'Send request').click();
+  await sendLeaveRequest(page);
 
   await expect(getButton(page, /1 day/)).toContainText('Pending');
 });

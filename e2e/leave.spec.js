@@ -1,6 +1,6 @@
 import { getMonth } from '../src/rules/dates';
 import { createApiClient, expect, getButton, getDate, test } from './support';
-import { createLeaveTeam, getBalance, selectDates } from './support/leave';
+import { createLeaveTeam, getBalance, selectDates, sendLeaveRequest } from './support/leave';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -14,7 +14,7 @@ test('acceptance check 1: leave counting', async ({ openApp }) => {
 
   await selectDates(page, [getDate('mon+1'), getDate('fri+1')]);
   await expect(page.getByText('4 working days')).toBeVisible();
-  await getButton(page, 'Send request').click();
+  await sendLeaveRequest(page);
 
   await expect(getBalance(page)).toHaveAccessibleName('16 days left');
   await expect(getButton(page, /4 days/)).toContainText('Pending');
@@ -55,7 +55,7 @@ test('booking from Home takes 5 taps', async ({ openApp }) => {
   await getButton(page, 'New request').click();
   await page.getByTestId(`day-${month}-27`).click();
   await page.getByTestId(`day-${month}-28`).click();
-  await getButton(page, 'Send request').click();
+  await sendLeaveRequest(page);
 
   await expect(getButton(page, /2 days/)).toContainText('Pending');
 });
@@ -70,7 +70,7 @@ test('7 June booked in Toronto is stored and shown as 7 June in Auckland', async
   });
 
   await selectDates(toronto, [date]);
-  await getButton(toronto, 'Send request').click();
+  await sendLeaveRequest(toronto);
   await expect(getButton(toronto, /7 June/)).toContainText('Pending');
 
   const auckland = await openApp(maya, {

@@ -7,7 +7,7 @@ import {
   setOffline,
   test,
 } from './support';
-import { createLeaveTeam, selectDates } from './support/leave';
+import { createLeaveTeam, selectDates, sendLeaveRequest } from './support/leave';
 
 const openHolidays = async (openApp, employee) => {
   const page = await openApp(employee);
@@ -21,7 +21,7 @@ const openHolidays = async (openApp, employee) => {
 const requestDay = async (page, date) => {
   await getButton(page, 'New request').click();
   await selectDates(page, [getDate(date)]);
-  await getButton(page, 'Send request').click();
+  await sendLeaveRequest(page);
 };
 
 test('acceptance check 6: offline queue', async ({ openApp }) => {

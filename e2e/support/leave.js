@@ -25,3 +25,9 @@ export const selectDates = async (page, dates) => {
 };
 
 export const getBalance = page => page.getByLabel(/days? left$/);
+
+/** Waits for the form to close, because its days and suggestions have names like the list's rows. */
+export const sendLeaveRequest = async page => {
+  await getButton(page, 'Send request').click();
+  await getButton(page, 'Send request').waitFor({ state: 'hidden' });
+};
