@@ -14,11 +14,10 @@ import (
 	"syscall"
 	"testing"
 
-	"github.com/aws/aws-sdk-go-v2/aws"
-	"github.com/aws/aws-sdk-go-v2/credentials"
-	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/stretchr/testify/require"
 
+	"staffnook/server/internal/apitest"
+	"staffnook/server/internal/config"
 	"staffnook/server/internal/fakes"
 )
 
@@ -147,11 +146,7 @@ func (d *deployment) startRedis() {
 func (d *deployment) startS3() {
 	port, secretKey := findFreePort(d.t), rand.Text()
 	endpoint := "http://127.0.0.1:" + port
-	client := s3.New(s3.Options{
-		Region:       "us-east-1",
-		BaseEndpoint: aws.String(endpoint),
-		Credentials:  credentials.NewStaticCredentialsProvider(s3AccessKey, secretKey, ""),
-	})
+	store := config.S3{Endpoint: endpoint, Region: "us-east-1", Bucket: bucketName, AccessKeyID: s3AccessKey, SecretAccessKey: secretKey}
 	d.s3 = &process{
 		t:         d.t,
 		directory: d.t.TempDir(),
@@ -161,14 +156,7 @@ func (d *deployment) startS3() {
 			"-volume.port=" + findFreePort(d.t), "-filer.port=" + findFreePort(d.t),
 		},
 		environment: []string{"AWS_ACCESS_KEY_ID=" + s3AccessKey, "AWS_SECRET_ACCESS_KEY=" + secretKey},
-		// SeaweedFS answers several seconds before it can store an object.
-		isReady: func() bool {
-			_, _ = client.CreateBucket(d.t.Context(), &s3.CreateBucketInput{Bucket: aws.String(bucketName)}) // Fails once it exists.
-			_, err := client.PutObject(d.t.Context(), &s3.PutObjectInput{
-				Bucket: aws.String(bucketName), Key: aws.String("probe"), Body: strings.NewReader(rand.Text() + rand.Text()),
-			})
-			return err == nil
-		},
+		isReady:     func() bool { return apitest.PrepareBucket(d.t.Context(), store) == nil },
 	}
 	d.s3.start()
 	d.settings = append(d.settings,

@@ -12,8 +12,6 @@ import (
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	signer "github.com/aws/aws-sdk-go-v2/aws/signer/v4"
-	"github.com/aws/aws-sdk-go-v2/credentials"
-	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -39,15 +37,7 @@ func createPayslipLink(t *testing.T) (*apitest.Team, string) {
 	// SeaweedFS gives each bucket its own volumes, of which it has few.
 	settings["S3_BUCKET"] = "staffnook-test"
 	team := apitest.NewServer(t, settings).CreateTeam(apitest.Company{})
-	store := team.Settings.S3
-	client := s3.New(s3.Options{
-		Region: store.Region, BaseEndpoint: &store.Endpoint, UsePathStyle: true,
-		Credentials: credentials.NewStaticCredentialsProvider(store.AccessKeyID, store.SecretAccessKey, ""),
-	})
-	if _, err := client.HeadBucket(t.Context(), &s3.HeadBucketInput{Bucket: &store.Bucket}); err != nil {
-		_, err = client.CreateBucket(t.Context(), &s3.CreateBucketInput{Bucket: &store.Bucket})
-		require.NoError(t, err)
-	}
+	require.NoError(t, apitest.PrepareBucket(t.Context(), team.Settings.S3))
 	payslipID := team.CreatePayslip(team.Employee, apitest.Payslip{})
 	return team, apitest.Decode[api.PdfLink](team.Get(team.Employee, "/payslips/"+payslipID.String()+"/pdf-link"), http.StatusOK).URL
 }
