@@ -15,7 +15,7 @@ defineScreenshots('absence', async ({ openAs, capture, t }) => {
 
   await pressButton(page, t('absence:sickness.report.submit'));
   await page.getByText(t('absence:sickness.report.done')).click();
-  await getButton(page, new RegExp(t('absence:status.sick'))).click();
+  await getButton(page, new RegExp(`${t('absence:status.sick')}$`)).click();
   await getButton(page, t('absence:withdraw.report.action')).waitFor();
   await capture(page, 'absence-detail');
 
