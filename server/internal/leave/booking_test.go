@@ -46,9 +46,9 @@ func listLeave(team *apitest.Team, query string) api.LeaveRequestList {
 	return apitest.Decode[api.LeaveRequestList](team.Get(team.Employee, "/leave-requests"+query), http.StatusOK)
 }
 
-func setAllowance(team *apitest.Team, yearStart string, entitledDays, carriedDays int) {
+func setCurrentAllowance(team *apitest.Team, entitledDays, carriedDays int) {
 	team.Exec(`INSERT INTO leave_allowances (company_id, employee_id, year_start, entitled_half_days, carried_half_days)
-		VALUES ($1, $2, $3, $4, $5)`, team.Company.ID, team.Employee.ID, yearStart, 2*entitledDays, 2*carriedDays)
+		VALUES ($1, $2, $3, $4, $5)`, team.Company.ID, team.Employee.ID, "2027-01-01", 2*entitledDays, 2*carriedDays)
 }
 
 func TestCreateLeaveRequest_DeductsWorkingDaysWithoutPublicHoliday(t *testing.T) {
@@ -136,7 +136,7 @@ func TestCreateLeaveRequest_StoresNothingWhenAllowanceExceeded(t *testing.T) {
 
 func TestCreateLeaveRequest_RefusesOnlyDaysCarriedIntoNextYear(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 6})
-	setAllowance(team, "2027-01-01", 20, 5)
+	setCurrentAllowance(team, 20, 5)
 	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2026-12-07"})
 
 	response := postLeave(team, apitest.Leave{StartDate: "2026-12-08"})
@@ -146,7 +146,7 @@ func TestCreateLeaveRequest_RefusesOnlyDaysCarriedIntoNextYear(t *testing.T) {
 
 func TestCreateLeaveRequest_SpendsCarriedDays(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
-	setAllowance(team, "2027-01-01", 2, 3)
+	setCurrentAllowance(team, 2, 3)
 
 	team.CreateLeave(team.Employee, weekInJune)
 
@@ -155,7 +155,7 @@ func TestCreateLeaveRequest_SpendsCarriedDays(t *testing.T) {
 
 func TestCreateLeaveRequest_ChargesNextYearWhenThisYearIsSpent(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{DefaultEntitledDays: 20})
-	setAllowance(team, "2027-01-01", 0, 0)
+	setCurrentAllowance(team, 0, 0)
 
 	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2028-06-05", EndDate: "2028-06-09"})
 

@@ -15,7 +15,7 @@ import (
 
 func TestListLeaveRequests_SplitsBalanceByStatus(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
-	setAllowance(team, "2027-01-01", 25, 3)
+	setCurrentAllowance(team, 25, 3)
 	team.CreateApprovedLeave(team.Employee, apitest.Leave{StartDate: "2027-03-01", EndDate: "2027-03-02"})
 	team.CreateApprovedLeave(team.Employee, weekInJune)
 	team.CreateLeave(team.Employee, apitest.Leave{StartDate: "2027-07-05", HalfEnd: true})
