@@ -1,6 +1,7 @@
 import {
   createApiClient,
   createTeam,
+  dropFirstPostResponse,
   expect,
   fillField,
   getButton,
@@ -116,20 +117,11 @@ test('a claim photographed offline reaches the manager once, live', async ({ ope
   await openLink(page, '/open/expenses');
   await expect(getButton(page, /Taxi to Harrogate/)).toContainText('Waiting to send');
 
-  // The first POST commits and its response is lost, so the outbox has to replay it.
-  let postCount = 0;
-  await page.route('**/api/expenses', async route => {
-    const isPost = route.request().method() === 'POST';
-    if (isPost && ++postCount === 1) {
-      await route.fetch();
-      return route.abort();
-    }
-    return route.fallback();
-  });
+  const counter = await dropFirstPostResponse(page, '/expenses');
   await setOffline(page, false);
 
   await expect(getButton(managerPage, /Maya Okafor/)).toContainText('Receipt attached');
-  await expect.poll(() => postCount).toBe(2);
+  await expect.poll(() => counter.postCount).toBe(2);
   await expect(getButton(page, /Taxi to Harrogate/)).toContainText('Submitted');
   expect(await listClaims(maya)).toHaveLength(1);
 });

@@ -5,6 +5,13 @@ export { createApiClient } from './api';
 export { buildEmployee, buildTeam, createCompany, createTeam, demoSeed, getDate } from './company';
 export { test } from './fixtures';
 export { waitForMail } from './mail';
-export { failRequests, openLink, relaunchApp, setOffline, stallRequests } from './phone';
+export {
+  dropFirstPostResponse,
+  failRequests,
+  openLink,
+  relaunchApp,
+  setOffline,
+  stallRequests,
+} from './phone';
 export { defineScreenshots } from './screenshots';
 export { chooseUploadFiles, openUploadPage } from './uploadPage';

@@ -52,3 +52,16 @@ export const stallRequests = (page, path) => routeApi(page, path, () => {});
 /** Answers requests to an API path with an error until `page.unrouteAll()`. */
 export const failRequests = (page, path, status = 500, code = 'internal') =>
   routeApi(page, path, route => route.fulfill({ status, json: { code, message: code } }));
+
+/** Lets the first POST to an API path commit and drops its response. Returns a live `postCount`. */
+export const dropFirstPostResponse = async (page, path) => {
+  const counter = { postCount: 0 };
+  await routeApi(page, path, async route => {
+    if (route.request().method() === 'POST' && ++counter.postCount === 1) {
+      await route.fetch();
+      return route.abort();
+    }
+    return route.fallback();
+  });
+  return counter;
+};
