@@ -72,6 +72,9 @@ linters:
             - { pkg: staffnook/server/dev, desc: the release builds without server/dev }
             - { pkg: staffnook/server/internal/apitest, desc: test code stays out of the release }
             - { pkg: staffnook/server/internal/fakes, desc: fakes stay out of the release }
+            # Their reflection stops the linker from dropping unused methods, which costs 9 MiB of memory.
+            - { pkg: html/template, desc: use gomponents }
+            - { pkg: text/template, desc: use gomponents or package strings }
     exhaustive:
       default-signifies-exhaustive: true
     gocognit:

@@ -2,8 +2,10 @@ package applink
 
 import (
 	_ "embed"
-	"html/template"
 	"net/http"
+
+	g "maragu.dev/gomponents"
+	"maragu.dev/gomponents/html"
 
 	"staffnook/server/internal/webpage"
 )
@@ -11,20 +13,17 @@ import (
 const appScheme = "staffnook"
 
 var (
-	//go:embed landing.html
-	landingBody string
 	//go:embed landing.css
 	landingStyle string
 	//go:embed landing.js
 	landingScript string
 
-	landingPage = webpage.MustParse(webpage.Source{Body: landingBody, Style: landingStyle, Script: landingScript})
+	landingPage = webpage.Page{Style: landingStyle, Script: landingScript}
 )
 
 type landingData struct {
 	Text    landingText
 	Heading string
-	AppURL  template.URL
 	HasCode bool
 }
 
@@ -43,11 +42,27 @@ func (h *Handler) serveScreenLanding(w http.ResponseWriter, r *http.Request) {
 }
 
 func (h *Handler) renderLanding(w http.ResponseWriter, r *http.Request, data landingData) {
-	// html/template refuses custom schemes unless the value is a template.URL; it still escapes it.
-	data.AppURL = template.URL(appScheme + ":/" + r.URL.RequestURI()) //nolint:gosec // The scheme is constant.
-	view := webpage.View{Locale: webpage.SelectLocale(r), Title: data.Heading, Data: data}
+	view := webpage.View{Locale: webpage.SelectLocale(r), Title: data.Heading, Body: buildLanding(data, appScheme+":/"+r.URL.RequestURI())}
 	if err := landingPage.Render(w, http.StatusOK, view); err != nil {
 		h.logger.ErrorContext(r.Context(), "landing page failed", "error", err)
 		w.WriteHeader(http.StatusInternalServerError)
+	}
+}
+
+func buildLanding(data landingData, appURL string) g.Node {
+	text := data.Text
+	return g.Group{
+		html.Section(html.Class("card"),
+			html.Div(html.Class("text"), html.H1(g.Text(data.Heading)), html.P(g.Text(text.Introduction))),
+			g.If(data.HasCode, html.P(html.ID("missing-code"), html.Class("error"), html.Role("alert"), webpage.Hidden, g.Text(text.MissingCode))),
+			html.A(html.ID("open-app"), html.Class("button"), html.Href(appURL), g.Text(text.OpenApp)),
+		),
+		g.If(data.HasCode, html.Section(html.ID("code-section"), html.Class("card"), webpage.Hidden,
+			html.Div(html.Class("text"), html.H2(g.Text(text.CodeHeading)), html.P(g.Text(text.CodeHint))),
+			html.Code(html.ID("code")),
+			html.Button(html.ID("copy-code"), html.Class("button secondary"), html.Type("button"),
+				html.Aria("live", "polite"), html.Data("copied-label", text.Copied), g.Text(text.CopyCode)),
+		)),
+		html.P(html.Class("caption"), g.Text(text.InstallHint)),
 	}
 }

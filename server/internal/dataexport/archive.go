@@ -5,26 +5,21 @@ import (
 	"context"
 	"embed"
 	"fmt"
-	"html/template"
 	"io"
 	"io/fs"
 	"strings"
 
+	g "maragu.dev/gomponents"
+	"maragu.dev/gomponents/html"
+
 	"staffnook/server/internal/access"
-	"staffnook/server/internal/dates"
 )
 
-var (
-	// Each file NN_name.sql is one section of the page. Its query takes the company id as $1 and the employee
-	// id as $2, and its column names are keys in text.json. sqlc is not used because it cannot stream rows.
-	//
-	//go:embed sections/*.sql
-	sectionFiles embed.FS
-
-	//go:embed page.html
-	pageSource   string
-	pageTemplate = template.Must(template.New("page").Parse(pageSource))
-)
+// Each file NN_name.sql is one section of the page. Its query takes the company id as $1 and the employee
+// id as $2, and its column names are keys in text.json. sqlc is not used because it cannot stream rows.
+//
+//go:embed sections/*.sql
+var sectionFiles embed.FS
 
 // writeArchive writes the page and then its attachments, holding one row or one copy buffer at a time.
 func (h *Handler) writeArchive(ctx context.Context, principal *access.Principal, destination io.Writer) error {
@@ -51,10 +46,11 @@ func (h *Handler) writeArchive(ctx context.Context, principal *access.Principal,
 }
 
 func (h *Handler) writePage(ctx context.Context, principal *access.Principal, formatter *recordFormatter, page io.Writer) error {
-	header := map[string]any{"Locale": principal.Locale, "Text": formatter.text.Page, "Date": dates.Format(principal.Today)}
-	if err := pageTemplate.ExecuteTemplate(page, "header", header); err != nil {
-		return err
-	}
+	sections := g.NodeFunc(func(body io.Writer) error { return h.writeSections(ctx, principal, formatter, body) })
+	return buildPage(principal, formatter.text, sections).Render(page)
+}
+
+func (h *Handler) writeSections(ctx context.Context, principal *access.Principal, formatter *recordFormatter, page io.Writer) error {
 	sections, err := fs.ReadDir(sectionFiles, "sections")
 	if err != nil {
 		return err
@@ -73,7 +69,7 @@ func (h *Handler) writeSection(ctx context.Context, principal *access.Principal,
 		return err
 	}
 	_, name, _ := strings.Cut(strings.TrimSuffix(fileName, ".sql"), "_")
-	if err := pageTemplate.ExecuteTemplate(page, "heading", formatter.text.Sections[name]); err != nil {
+	if err := html.H2(g.Text(formatter.text.Sections[name])).Render(page); err != nil {
 		return err
 	}
 	rows, err := h.pool.Query(ctx, string(query), principal.CompanyID, principal.EmployeeID)
@@ -86,12 +82,12 @@ func (h *Handler) writeSection(ctx context.Context, principal *access.Principal,
 		if err != nil {
 			return err
 		}
-		if err := pageTemplate.ExecuteTemplate(page, "record", record); err != nil {
+		if err := buildRecord(record).Render(page); err != nil {
 			return err
 		}
 	}
 	if rows.Err() == nil && rows.CommandTag().RowsAffected() == 0 {
-		return pageTemplate.ExecuteTemplate(page, "empty", formatter.text.Page["empty"])
+		return html.P(g.Text(formatter.text.Page["empty"])).Render(page)
 	}
 	return rows.Err()
 }

@@ -1,13 +1,9 @@
 package mail
 
 import (
-	_ "embed"
-	htmltemplate "html/template"
-	texttemplate "text/template"
+	"strings"
 
 	"github.com/google/uuid"
-
-	"staffnook/server/internal/color"
 )
 
 const (
@@ -16,16 +12,6 @@ const (
 
 	defaultBrandName    = "Staffnook"
 	defaultPrimaryColor = "#4F46E5"
-)
-
-var (
-	//go:embed layout.html
-	htmlLayoutSource string
-	//go:embed layout.txt
-	textLayoutSource string
-
-	htmlLayout = htmltemplate.Must(htmltemplate.New("layout.html").Parse(htmlLayoutSource))
-	textLayout = texttemplate.Must(texttemplate.New("layout.txt").Parse(textLayoutSource))
 )
 
 type layoutLabels struct {
@@ -56,7 +42,16 @@ func selectLabels(locale string) layoutLabels {
 	return englishLabels
 }
 
-// OnPrimaryColor returns black or white, whichever has the higher WCAG contrast on PrimaryColor.
-func (d layoutData) OnPrimaryColor() (string, error) {
-	return color.SelectTextColor(d.PrimaryColor)
+func formatTextBody(data layoutData) string {
+	blocks := append([]string{data.Heading}, data.Paragraphs...)
+	if data.ActionPath != "" {
+		blocks = append(blocks, data.ActionLabel+":\n"+data.PublicURL+data.ActionPath)
+	}
+	if data.Code != "" {
+		blocks = append(blocks, data.Labels.CodeHint+"\n"+data.Code)
+	}
+	if data.Footnote != "" {
+		blocks = append(blocks, data.Footnote)
+	}
+	return strings.Join(append(blocks, data.BrandName+" · "+data.Labels.Footer), "\n\n") + "\n"
 }

@@ -82,12 +82,12 @@ func (s *smtpSender) buildMessage(address string, data layoutData) (*gomail.Msg,
 	message.ToMailAddress(&netmail.Address{Address: address})
 	message.Subject(collapseWhitespace(data.Subject))
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
-	if err := message.SetBodyTextTemplate(textLayout, data); err != nil {
-		return nil, fmt.Errorf("render text body: %w", err)
-	}
-	if err := message.AddAlternativeHTMLTemplate(htmlLayout, data); err != nil {
+	htmlBody, err := formatHTMLBody(data)
+	if err != nil {
 		return nil, fmt.Errorf("render HTML body: %w", err)
 	}
+	message.SetBodyString(gomail.TypeTextPlain, formatTextBody(data))
+	message.AddAlternativeString(gomail.TypeTextHTML, htmlBody)
 	return message, nil
 }
 

@@ -2,16 +2,13 @@ package pdfviewer
 
 import (
 	"context"
-	_ "embed"
 	"errors"
 	"fmt"
-	"math"
 	"net/http"
 	"strconv"
 	"time"
 
 	"staffnook/server/internal/apperror"
-	"staffnook/server/internal/pdf"
 	"staffnook/server/internal/webpage"
 )
 
@@ -21,30 +18,6 @@ const (
 	// Each request holds its whole PDF in memory, also while it waits for the engine.
 	maxLoadedFileCount = 8
 )
-
-var (
-	//go:embed viewer.html
-	viewerBody string
-	//go:embed viewer.css
-	viewerStyle string
-	//go:embed viewer.js
-	viewerScript string
-
-	viewerPage  = webpage.MustParse(webpage.Source{Body: viewerBody, Style: viewerStyle, Script: viewerScript})
-	messagePage = webpage.MustParse(webpage.Source{Body: `<section class="card"><h1>{{.Heading}}</h1><p>{{.Hint}}</p></section>`})
-)
-
-type viewerData struct {
-	Text  viewerText
-	Pages []pageData
-}
-
-type pageData struct {
-	Label         string
-	ImagePath     string
-	Width, Height int
-	Text          string
-}
 
 // RegisterRoutes adds the viewer page and its images.
 func (v *Viewer) RegisterRoutes(register func(pattern string, handler http.Handler)) {
@@ -97,8 +70,8 @@ func (v *Viewer) serveViewer(w http.ResponseWriter, r *http.Request, content []b
 		return err
 	}
 	text := textByLocale[locale]
-	data := viewerData{Text: text, Pages: buildPageData(document, r.PathValue("token"), text)}
-	return viewerPage.Render(w, http.StatusOK, webpage.View{Locale: locale, Title: text.Title, Data: data})
+	body := buildViewer(document, r.PathValue("token"), text)
+	return viewerPage.Render(w, http.StatusOK, webpage.View{Locale: locale, Title: text.Title, Body: body})
 }
 
 func (v *Viewer) servePageImage(w http.ResponseWriter, r *http.Request, content []byte, _ string) error {
@@ -117,23 +90,9 @@ func (v *Viewer) servePageImage(w http.ResponseWriter, r *http.Request, content 
 }
 
 func (v *Viewer) renderMessage(w http.ResponseWriter, status int, locale string, content message) {
-	if err := messagePage.Render(w, status, webpage.View{Locale: locale, Title: content.Heading, Data: content}); err != nil {
+	view := webpage.View{Locale: locale, Title: content.Heading, Body: buildMessage(content)}
+	if err := new(webpage.Page).Render(w, status, view); err != nil {
 		v.logger.Error("PDF message page failed", "error", err)
 		w.WriteHeader(http.StatusInternalServerError)
 	}
-}
-
-func buildPageData(document pdf.Document, token string, text viewerText) []pageData {
-	pages := make([]pageData, len(document.Pages))
-	for index, page := range document.Pages {
-		pages[index] = pageData{
-			Label: fmt.Sprintf(text.PageLabelFormat, index+1, len(pages)),
-			// A relative path also works behind a proxy that adds a prefix.
-			ImagePath: fmt.Sprintf("%s/%d", token, index+1),
-			Width:     int(math.Round(page.Width)),
-			Height:    int(math.Round(page.Height)),
-			Text:      page.Text,
-		}
-	}
-	return pages
 }

@@ -1,7 +1,6 @@
 package uploadpage
 
 import (
-	_ "embed"
 	"encoding/json"
 	"errors"
 	"maps"
@@ -14,20 +13,9 @@ import (
 	"staffnook/server/internal/webpage"
 )
 
-var (
-	//go:embed page.html
-	pageBody string
-	//go:embed page.css
-	pageStyle string
-	//go:embed page.js
-	pageScript string
-
-	page = webpage.MustParse(webpage.Source{Body: pageBody, Style: pageStyle, Script: pageScript})
-)
-
 type pageData struct {
-	// Status is an api.UploadSessionStatus, or empty if the session could not be read.
-	Status     string
+	// Status is empty if the session could not be read.
+	Status     api.UploadSessionStatus
 	Text       map[string]string
 	Heading    string
 	Hint       string
@@ -52,7 +40,7 @@ func (h *Handler) servePage(w http.ResponseWriter, r *http.Request) {
 	link, err := h.loadLink(r.Context(), r.PathValue("id"))
 	switch {
 	case postgres.IsNoRows(err):
-		data.Status = string(api.UploadSessionStatusExpired)
+		data.Status = api.UploadSessionStatusExpired
 	case err != nil:
 		h.deps.Logger.ErrorContext(r.Context(), "upload page failed", "error", err)
 		httpStatus = http.StatusServiceUnavailable
@@ -65,14 +53,14 @@ func (h *Handler) servePage(w http.ResponseWriter, r *http.Request) {
 			data = describePurpose(link.purpose, link.admin.Locale)
 			data.FileCount = link.session.FileCount
 		}
-		data.Status = string(link.status)
+		data.Status = link.status
 	}
 
 	data.Text = make(map[string]string, len(pageTexts))
 	for key, text := range pageTexts {
 		data.Text[key] = text.Translate(api.Locale(view.Locale))
 	}
-	view.Title, view.Data = pageTitle.Translate(api.Locale(view.Locale)), data
+	view.Title, view.Body = pageTitle.Translate(api.Locale(view.Locale)), buildPage(data)
 	if err := page.Render(w, httpStatus, view); err != nil {
 		h.deps.Logger.ErrorContext(r.Context(), "upload page failed", "error", err)
 		w.WriteHeader(http.StatusInternalServerError)

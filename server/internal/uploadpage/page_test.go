@@ -46,7 +46,7 @@ func TestPage_ShowsCompanyBrandInAdminsLanguage(t *testing.T) {
 func TestPage_ShowsUnknownLinkAsExpired(t *testing.T) {
 	team, _ := openStaffPage(t)
 
-	assert.Regexp(t, `<section id="expired" class="card notice" >`, readPage(team, "/upload-page/unknown"))
+	assert.Regexp(t, `<section id="expired" class="card notice">`, readPage(team, "/upload-page/unknown"))
 }
 
 func TestUpload_CompletesSingleFileSessionAndTellsApp(t *testing.T) {

@@ -18,7 +18,7 @@ var (
 	pageTitle         = Text{"Upload", "Hochladen"}
 )
 
-// pageTexts are the labels of page.html.
+// pageTexts are the labels of markup.go.
 var pageTexts = map[string]Text{
 	"chooseFile":     {"Choose a file", "Datei auswählen"},
 	"chooseFiles":    {"Choose files", "Dateien auswählen"},

@@ -3,37 +3,19 @@
 package webpage
 
 import (
-	"bytes"
 	"crypto/sha256"
-	_ "embed"
 	"encoding/base64"
 	"fmt"
-	"html/template"
 	"net/http"
 	"strings"
 
 	"golang.org/x/text/language"
+	g "maragu.dev/gomponents"
 
 	"staffnook/server/internal/color"
 )
 
-var (
-	//go:embed layout.html
-	layoutTemplate string
-	//go:embed layout.css
-	layoutStyle string
-
-	languageMatcher = language.NewMatcher([]language.Tag{language.English, language.German})
-)
-
-// Source is what one page adds to the layout.
-type Source struct {
-	// Body is an html/template that receives View.Data.
-	Body string
-	// Style and Script are inlined, and are the only ones that the policy allows.
-	Style  string
-	Script string
-}
+var languageMatcher = language.NewMatcher([]language.Tag{language.English, language.German})
 
 // View holds the values of one response.
 type View struct {
@@ -41,7 +23,7 @@ type View struct {
 	Title  string
 	// Brand replaces Staffnook's name, mark and colour, if it is set.
 	Brand *Brand
-	Data  any
+	Body  g.Node
 }
 
 // Brand is a company's branding.
@@ -61,55 +43,37 @@ func (b *Brand) buildStyle() (string, error) {
 	return ":root{--primary:" + b.PrimaryColor + ";--on-primary:" + textColor + ";--primary-text:var(--text)}", err
 }
 
-// Page is a parsed Source.
+// Page is what one page adds to the layout. Both are inlined, and are the only ones that the policy allows.
 type Page struct {
-	template *template.Template
-	style    template.CSS
-	script   template.JS
-	policy   string
+	Style  string
+	Script string
 }
 
-// MustParse returns the Page for source, and panics if its Body is malformed.
-func MustParse(source Source) *Page {
-	layout := template.Must(template.New("layout").Parse(layoutTemplate))
-	template.Must(layout.New("body").Parse(source.Body))
-	style := layoutStyle + source.Style
-	return &Page{
-		template: layout,
-		style:    template.CSS(style),        //nolint:gosec // Embedded at build time.
-		script:   template.JS(source.Script), //nolint:gosec // Embedded at build time.
-		policy: strings.Join([]string{
-			"default-src 'none'",
-			"script-src " + formatHashSource(source.Script),
-			"img-src 'self' data:",
-			"connect-src 'self'",
-			"form-action 'self'",
-			"frame-ancestors 'self'",
-			"base-uri 'none'",
-		}, "; "),
-	}
-}
-
-// Render writes the page with the given status. It writes nothing if the template fails.
-func (p *Page) Render(w http.ResponseWriter, status int, view View) error {
+// Render writes the page with the given status. It writes nothing if it returns an error.
+func (p Page) Render(w http.ResponseWriter, status int, view View) error {
 	brandStyle, err := view.Brand.buildStyle()
 	if err != nil {
 		return fmt.Errorf("render page %q: %w", view.Title, err)
 	}
-	style := p.style + template.CSS(brandStyle) //nolint:gosec // Built from two hexadecimal colours.
-	var document bytes.Buffer
-	if err := p.template.Execute(&document, map[string]any{"View": view, "Style": style, "Script": p.script}); err != nil {
-		return fmt.Errorf("render page %q: %w", view.Title, err)
-	}
+	style := layoutStyle + p.Style + brandStyle
 	header := w.Header()
 	header.Set("Content-Type", "text/html; charset=utf-8")
-	header.Set("Content-Security-Policy", "style-src "+formatHashSource(string(style))+"; "+p.policy)
+	header.Set("Content-Security-Policy", strings.Join([]string{
+		"style-src " + formatHashSource(style),
+		"default-src 'none'",
+		"script-src " + formatHashSource(p.Script),
+		"img-src 'self' data:",
+		"connect-src 'self'",
+		"form-action 'self'",
+		"frame-ancestors 'self'",
+		"base-uri 'none'",
+	}, "; "))
 	header.Set("Cache-Control", "no-store")
 	header.Set("Referrer-Policy", "no-referrer")
 	header.Set("X-Content-Type-Options", "nosniff")
 	w.WriteHeader(status)
-	// A write fails only when the client has disconnected.
-	_, _ = document.WriteTo(w)
+	// This fails only when the client has disconnected.
+	_ = buildLayout(view, style, p.Script).Render(w)
 	return nil
 }
 
