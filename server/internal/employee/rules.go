@@ -106,7 +106,7 @@ func prepareManager(ctx context.Context, queries *db.Queries, managerID uuid.UUI
 	if err != nil {
 		return fmt.Errorf("promote manager: %w", err)
 	}
-	return audit.Record(ctx, queries, principal, buildRoleEntry(manager, db.EmployeeRoleManager))
+	return audit.Record(ctx, queries, principal, BuildRoleEntry(manager.ID, manager.Role, db.EmployeeRoleManager))
 }
 
 // isBelow reports whether employeeID is ancestorID or reports to them at any depth.
@@ -145,11 +145,12 @@ func recordAction(ctx context.Context, queries *db.Queries, action string, emplo
 	return audit.Record(ctx, queries, access.GetPrincipal(ctx), audit.Entry{Action: action, EmployeeID: &employeeID})
 }
 
-func buildRoleEntry(employee db.Employee, role db.EmployeeRole) audit.Entry {
+// BuildRoleEntry returns the audit entry of a change of role.
+func BuildRoleEntry(employeeID uuid.UUID, previousRole, role db.EmployeeRole) audit.Entry {
 	return audit.Entry{
 		Action:     "employee.role_changed",
-		EmployeeID: &employee.ID,
-		Details:    map[string]string{"previousRole": string(employee.Role), "role": string(role)},
+		EmployeeID: &employeeID,
+		Details:    map[string]string{"previousRole": string(previousRole), "role": string(role)},
 	}
 }
 

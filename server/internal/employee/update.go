@@ -116,7 +116,7 @@ func prepareNewManager(ctx context.Context, queries *db.Queries, employeeID, man
 func listUpdateEntries(stored db.Employee, input api.EmployeeInput) []audit.Entry {
 	var entries []audit.Entry
 	if role := db.EmployeeRole(input.Role); role != stored.Role {
-		entries = append(entries, buildRoleEntry(stored, role))
+		entries = append(entries, BuildRoleEntry(stored.ID, stored.Role, role))
 	}
 	if !isEqual(input.ManagerID, stored.ManagerID) {
 		entries = append(entries, buildManagerEntry(stored.ID, input.ManagerID))

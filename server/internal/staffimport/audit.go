@@ -7,6 +7,7 @@ import (
 	"staffnook/server/internal/audit"
 	"staffnook/server/internal/dates"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/employee"
 )
 
 // listAuditEntries returns the entries that editing each stored employee by hand would have made, and
@@ -15,7 +16,7 @@ func listAuditEntries(grouped results) []audit.Entry {
 	var entries []audit.Entry
 	for _, added := range grouped[api.StaffImportOutcomeAdded] {
 		if added.planned.Role == db.EmployeeRoleHrAdmin {
-			entries = append(entries, buildRoleEntry(added, db.EmployeeRoleEmployee))
+			entries = append(entries, employee.BuildRoleEntry(added.planned.ID, db.EmployeeRoleEmployee, added.planned.Role))
 		}
 	}
 	for _, change := range grouped[api.StaffImportOutcomeChanged] {
@@ -31,7 +32,7 @@ func listChangeEntries(change result) []audit.Entry {
 	var entries []audit.Entry
 	employeeID := &change.planned.ID
 	if change.hasChanged(api.StaffFieldRole) {
-		entries = append(entries, buildRoleEntry(change, change.stored.Role))
+		entries = append(entries, employee.BuildRoleEntry(change.planned.ID, change.stored.Role, change.planned.Role))
 	}
 	if change.hasChanged(api.StaffFieldManager) {
 		entries = append(entries, audit.Entry{Action: "employee.manager_changed", EmployeeID: employeeID, RecordID: change.planned.ManagerID})
@@ -52,10 +53,4 @@ func listChangeEntries(change result) []audit.Entry {
 		}})
 	}
 	return entries
-}
-
-func buildRoleEntry(change result, previousRole db.EmployeeRole) audit.Entry {
-	return audit.Entry{Action: "employee.role_changed", EmployeeID: &change.planned.ID, Details: map[string]string{
-		"previousRole": string(previousRole), "role": string(change.planned.Role),
-	}}
 }

@@ -16,32 +16,28 @@ var errInvalidMapping = apperror.InvalidField("mapping", "invalid")
 
 // "Title" is not a job title: several payroll products export Mr or Ms under it.
 var fields = []table.Field{
-	defineField(api.StaffFieldEmail, "work email", "work email address", "business email", "company email", "email (work)", "dienstliche e-mail",
+	table.DefineField(api.StaffFieldEmail, "work email", "work email address", "business email", "company email", "email (work)", "dienstliche e-mail",
 		"geschäftliche e-mail", "email", "email address", "employee email", "e-mail-adresse", "mail"),
-	defineField(api.StaffFieldFirstName, "first name", "forename", "given name", "legal first name", "vorname"),
-	defineField(api.StaffFieldLastName, "last name", "surname", "family name", "legal last name", "nachname", "familienname"),
-	defineField(api.StaffFieldLastAndFirstName, "last name, first name", "surname, forename", "nachname, vorname", "name, vorname"),
-	defineField(api.StaffFieldFullName, "full name", "employee name", "vollständiger name", "name", "display name"),
-	defineField(api.StaffFieldEmployeeNumber, "employee number", "employee #", "employee no", "employee id", "staff number", "staff id",
+	table.DefineField(api.StaffFieldFirstName, "first name", "forename", "given name", "legal first name", "vorname"),
+	table.DefineField(api.StaffFieldLastName, "last name", "surname", "family name", "legal last name", "nachname", "familienname"),
+	table.DefineField(api.StaffFieldLastAndFirstName, "last name, first name", "surname, forename", "nachname, vorname", "name, vorname"),
+	table.DefineField(api.StaffFieldFullName, "full name", "employee name", "vollständiger name", "name", "display name"),
+	table.DefineField(api.StaffFieldEmployeeNumber, "employee number", "employee #", "employee no", "employee id", "staff number", "staff id",
 		"payroll number", "works id", "works number", "personalnummer", "personal-nr", "pers-nr", "unique id", "id"),
-	defineField(api.StaffFieldJobTitle, "job title", "position", "job", "stellenbezeichnung", "berufsbezeichnung", "funktion"),
-	defineField(api.StaffFieldRole, "role", "rolle", "access level"),
-	defineField(api.StaffFieldManager, "manager email", "manager's email", "line manager email", "supervisor email", "e-mail der führungskraft",
+	table.DefineField(api.StaffFieldJobTitle, "job title", "position", "job", "stellenbezeichnung", "berufsbezeichnung", "funktion"),
+	table.DefineField(api.StaffFieldRole, "role", "rolle", "access level"),
+	table.DefineField(api.StaffFieldManager, "manager email", "manager's email", "line manager email", "supervisor email", "e-mail der führungskraft",
 		"manager", "line manager", "reports to", "reporting to", "supervisor", "führungskraft", "vorgesetzter", "vorgesetzte"),
-	defineField(api.StaffFieldStartDate, "start date", "hire date", "date of hire", "employment start date", "date joined", "joining date",
+	table.DefineField(api.StaffFieldStartDate, "start date", "hire date", "date of hire", "employment start date", "date joined", "joining date",
 		"eintrittsdatum", "eintritt", "startdatum"),
-	defineField(api.StaffFieldEntitledDays, "allowance", "allowance (days)", "holiday allowance", "leave allowance", "annual leave", "entitled days",
+	table.DefineField(api.StaffFieldEntitledDays, "allowance", "allowance (days)", "holiday allowance", "leave allowance", "annual leave", "entitled days",
 		"entitlement", "holiday entitlement", "absence entitlement", "vacation days", "urlaubsanspruch", "urlaubstage"),
-	defineField(api.StaffFieldCarriedDays, "carried over", "carry over", "carried days", "übertrag", "resturlaub vorjahr"),
-	defineField(api.StaffFieldWorkingDays, "working days", "work days", "arbeitstage"),
-	defineField(api.StaffFieldHolidayCalendar, "holiday calendar", "public holiday calendar", "feiertagskalender"),
-	defineField(api.StaffFieldLocale, "language", "locale", "sprache"),
-	defineField(api.StaffFieldStatus, "status", "is active", "active", "aktiv"),
-	defineField(api.StaffFieldEndDate, "termination date", "end date", "leaving date", "austrittsdatum", "austritt"),
-}
-
-func defineField(field api.StaffField, headerNames ...string) table.Field {
-	return table.Field{Key: string(field), HeaderNames: headerNames}
+	table.DefineField(api.StaffFieldCarriedDays, "carried over", "carry over", "carried days", "übertrag", "resturlaub vorjahr"),
+	table.DefineField(api.StaffFieldWorkingDays, "working days", "work days", "arbeitstage"),
+	table.DefineField(api.StaffFieldHolidayCalendar, "holiday calendar", "public holiday calendar", "feiertagskalender"),
+	table.DefineField(api.StaffFieldLocale, "language", "locale", "sprache"),
+	table.DefineField(api.StaffFieldStatus, "status", "is active", "active", "aktiv"),
+	table.DefineField(api.StaffFieldEndDate, "termination date", "end date", "leaving date", "austrittsdatum", "austritt"),
 }
 
 // columnMapping gives the column index of each mapped field.

@@ -16,6 +16,11 @@ type Field struct {
 	HeaderNames []string
 }
 
+// DefineField returns the Field whose Key is a feature's own string constant.
+func DefineField[Key ~string](key Key, headerNames ...string) Field {
+	return Field{Key: string(key), HeaderNames: headerNames}
+}
+
 // Mapping gives the column index of each mapped Field.Key.
 type Mapping map[string]int
 
