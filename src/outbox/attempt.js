@@ -15,7 +15,16 @@ const toStoredError = error =>
  * `{ status: 'sent', result }`, `{ status: 'refused', error }`, `{ status: 'waiting' }` (retry
  * with back-off) and `{ status: 'paused' }` (retry after the next sign-in).
  */
-export const createItemAttempt = ({ api, kinds, store, files, onProgress, onSent, onError }) => {
+export const createItemAttempt = ({
+  api,
+  kinds,
+  store,
+  files,
+  deletePhoto,
+  onProgress,
+  onSent,
+  onError,
+}) => {
   /** Resolves to false, and changes nothing, if the item was edited or discarded meanwhile. */
   const settleItem = async (item, update) => {
     const isUnchanged = current => current?.revision === item.revision;
@@ -30,9 +39,7 @@ export const createItemAttempt = ({ api, kinds, store, files, onProgress, onSent
     if (!(await settleItem(item, () => undefined))) {
       return { status: 'waiting' };
     }
-    if (item.photoName) {
-      await files.deleteDocument(item.photoName).catch(onError);
-    }
+    await deletePhoto(item);
     return { status: 'sent', result };
   };
 

@@ -43,14 +43,21 @@ export const createOutbox = ({ employeeId, platform, isOnline, onError, ...attem
     progressListeners.forEach(listener => listener());
   };
 
-  const attemptItem = createItemAttempt({ ...attemptOptions, store, files, onProgress, onError });
-  const sender = createSender({ store, attemptItem, isOnline });
-
   const deletePhoto = async item => {
     if (item?.photoName) {
       await files.deleteDocument(item.photoName).catch(onError);
     }
   };
+
+  const attemptItem = createItemAttempt({
+    ...attemptOptions,
+    store,
+    files,
+    deletePhoto,
+    onProgress,
+    onError,
+  });
+  const sender = createSender({ store, attemptItem, isOnline });
 
   const discardItem = async id => deletePhoto(await store.updateRecord(id, () => undefined));
 

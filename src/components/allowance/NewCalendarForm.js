@@ -6,10 +6,10 @@ import { useForm } from '../../hooks/useForm';
 import { useCreateCalendar } from '../../hooks/useHolidayCalendars';
 import { newCalendarSchema, NO_COUNTRY } from '../../rules/allowanceForms';
 import { FormPickerField } from '../common';
+import { toRegionOption } from '../company/toRegionOption';
 import { FormRowInput, ListSection, PageScrollView } from '../ui';
 import { SaveFooter } from './SaveFooter';
 
-const toOption = ({ code, name }) => ({ value: code, label: name });
 const findByCode = (entries, code) => entries.find(entry => entry.code === code);
 
 export const NewCalendarForm = ({ countries, onCreated }) => {
@@ -51,14 +51,17 @@ export const NewCalendarForm = ({ countries, onCreated }) => {
           <FormPickerField
             name="countryCode"
             label={t('country')}
-            options={[...countries.map(toOption), { value: NO_COUNTRY, label: t('noCountry') }]}
+            options={[
+              ...countries.map(toRegionOption),
+              { value: NO_COUNTRY, label: t('noCountry') },
+            ]}
             onChange={selectCountry}
           />
           {regions.length > 1 && (
             <FormPickerField
               name="regionCode"
               label={t('region')}
-              options={regions.map(toOption)}
+              options={regions.map(toRegionOption)}
               onChange={code => selectRegion(countryCode, findByCode(regions, code))}
             />
           )}

@@ -6,10 +6,9 @@ import { PickerField } from '../common';
 import { ListSection, useFormField } from '../ui';
 import { FormTimeZoneField } from './FormTimeZoneField';
 import { CurrencyField } from './policyFields';
+import { toRegionOption } from './toRegionOption';
 
 const OTHER_COUNTRY_CODE = 'other';
-
-const toOption = ({ code, name }) => ({ value: code, label: name });
 
 export const CountryFields = ({ countries }) => {
   const { t } = useTranslation('setup');
@@ -44,7 +43,7 @@ export const CountryFields = ({ countries }) => {
       <PickerField
         label={t('form.country')}
         options={[
-          ...countries.map(toOption),
+          ...countries.map(toRegionOption),
           { value: OTHER_COUNTRY_CODE, label: t('form.otherCountry') },
         ]}
         value={values.countryCode}
@@ -54,7 +53,7 @@ export const CountryFields = ({ countries }) => {
       {regions.length > 1 && (
         <PickerField
           label={t('form.region')}
-          options={regions.map(toOption)}
+          options={regions.map(toRegionOption)}
           value={values.regionCode}
           onChange={selectRegion}
         />
