@@ -21,4 +21,4 @@ export const absenceRoutes = [
   },
   { name: 'NewAbsence', getComponent: () => NewAbsenceScreen, path: 'absences/new', isForm: true },
   { name: 'Absence', getComponent: () => AbsenceScreen, path: 'absences/:id' },
-].map(route => ({ ...route, module: 'sickness' }));
+].map(route => ({ ...route, module: 'sickness', isPrivate: true }));

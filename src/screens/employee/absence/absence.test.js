@@ -153,3 +153,12 @@ it.each([
     { isRefunded, days: 1.5 },
   ]);
 });
+
+it.each(['Absences', 'Absence', 'SicknessForm'])('hides %s from the app switcher', async name => {
+  const { platform } = await renderAbsenceRoute(name, {
+    'GET /absences': buildList(),
+    'GET /absences/absence-1': buildDetail(),
+  });
+
+  expect(platform.controls.state.isScreenSecure).toBe(true);
+});
