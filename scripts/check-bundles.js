@@ -7,6 +7,8 @@ const PROJECT_ROOT = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
 const FORBIDDEN_DIRECTORIES = ['dev', 'src/testing'];
 const MAX_ANDROID_BYTES = 4_300_000;
+// With inline requires, a route's getComponent calls require and does not read a variable.
+const EAGER_SCREEN_PATTERN = /getComponent: \(\) => _?(\w+Screen)\b/;
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -45,6 +47,7 @@ const buildBundle = platform => {
   return {
     platform,
     byteCount: fs.statSync(bytecodePath).size,
+    code: fs.readFileSync(bundlePath, 'utf8'),
     sources: JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8')).sources,
   };
 };
@@ -54,10 +57,14 @@ const isForbiddenSource = source =>
     path.resolve(PROJECT_ROOT, source).startsWith(path.join(PROJECT_ROOT, directory, path.sep)),
   );
 
-const findProblems = ({ platform, byteCount, sources }) => {
+const findProblems = ({ platform, byteCount, code, sources }) => {
   const problems = sources
     .filter(isForbiddenSource)
     .map(source => `${platform} bundle includes ${source}`);
+  const eagerScreen = EAGER_SCREEN_PATTERN.exec(code)?.[1];
+  if (eagerScreen) {
+    problems.push(`${platform} bundle loads ${eagerScreen} at launch`);
+  }
   if (platform === 'android' && byteCount >= MAX_ANDROID_BYTES) {
     problems.push(
       `android bytecode is ${formatMegabytes(byteCount)}; it must be under ${formatMegabytes(MAX_ANDROID_BYTES)}`,

@@ -3,6 +3,7 @@ const { findProblems } = require('./check-bundles');
 const buildBundle = overrides => ({
   platform: 'android',
   byteCount: 4_299_999,
+  code: 'getComponent: () => _$$_REQUIRE(_dependencyMap[0]).LeaveScreen,',
   sources: ['src/App.js'],
   ...overrides,
 });
@@ -28,4 +29,12 @@ it.each(['dev/seed.json', 'src/testing/createFakePlatform.js'])(
 
 it('accepts a directory named dev inside a library', () => {
   expect(findProblems(buildBundle({ sources: ['node_modules/library/dev/index.js'] }))).toEqual([]);
+});
+
+it('refuses a bundle whose routes require their screens at launch', () => {
+  const code = 'getComponent: () => _LeaveScreen.LeaveScreen,';
+
+  expect(findProblems(buildBundle({ code }))).toEqual([
+    'android bundle loads LeaveScreen at launch',
+  ]);
 });
