@@ -34,11 +34,15 @@ export const useZoom = () => {
   const toggleZoom = () => updateZoom({ scale: zoom.scale > 1 ? 1 : TOGGLED_SCALE });
 
   const gesture = useSimultaneousGestures(
-    usePinchGesture({ onUpdate: event => updateZoom({ scale: zoom.scale * event.scaleChange }) }),
+    usePinchGesture({
+      testID: 'photo-pinch',
+      onUpdate: event => updateZoom({ scale: zoom.scale * event.scaleChange }),
+    }),
     usePanGesture({
+      testID: 'photo-pan',
       onUpdate: event => updateZoom({ x: zoom.x + event.changeX, y: zoom.y + event.changeY }),
     }),
-    useTapGesture({ numberOfTaps: 2, onActivate: toggleZoom }),
+    useTapGesture({ testID: 'photo-double-tap', numberOfTaps: 2, onActivate: toggleZoom }),
   );
 
   const transform = [...animatedOffset.getTranslateTransform(), { scale: animatedScale }];
