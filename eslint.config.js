@@ -91,7 +91,7 @@ module.exports = [
     },
   },
   {
-    files: ['src/testing/**'],
+    files: ['src/testing/**', 'dev/fake-api/testServer.js'],
     languageOptions: { globals: declareGlobals(['jest', 'expect', 'beforeEach', 'afterEach']) },
   },
   {

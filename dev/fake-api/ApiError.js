@@ -6,3 +6,11 @@ export class ApiError extends Error {
     this.body = { code, message: this.message, ...details };
   }
 }
+
+/** Returns `record`, or refuses the request with 404 if it is undefined. */
+export const requireFound = record => {
+  if (!record) {
+    throw new ApiError(404, 'not_found');
+  }
+  return record;
+};

@@ -6,7 +6,7 @@ import { createAllowanceRouter } from './routes/allowances';
 import { createAnnouncementRouter } from './routes/announcements';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
-import { createCompanyRouter } from './routes/company';
+import { createCompanyRouter, createLogoRouter } from './routes/company';
 import { createDirectoryRouter } from './routes/directory';
 import { createDocumentRouter } from './routes/documents';
 import { createExpenseRouter } from './routes/expenses';
@@ -26,6 +26,7 @@ import { createSwitchRouter } from './switches';
 
 const PUBLIC_ROUTERS = [
   createAuthRouter,
+  createLogoRouter,
   createPdfViewerRouter,
   createReporterRouter,
   createSetupRouter,
@@ -62,7 +63,7 @@ const sendError = (error, request, response, next) =>
 
 export const createApp = state =>
   express()
-    .get('/healthz', (request, response) => response.status(204).end())
+    .get(['/healthz', '/readyz'], (request, response) => response.status(204).end())
     .use(express.json({ limit: '1mb' }))
     .use(createSwitchRouter())
     .use(PUBLIC_ROUTERS.map(createRouter => createRouter(state)))

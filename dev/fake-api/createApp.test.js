@@ -1,18 +1,14 @@
-// startTestServer validates each response against openapi.yaml.
 import { randomUUID } from 'node:crypto';
-import { startTestServer } from './testServer';
+import { READ_PATHS, setUpTestServer } from './testServer';
 
-let server;
+const server = setUpTestServer();
 let sendAsMaya;
 let sendAsDaniel;
 
 beforeEach(async () => {
-  server = await startTestServer();
   sendAsMaya = await server.signIn('maya.okafor');
   sendAsDaniel = await server.signIn('daniel.reid');
 });
-
-afterEach(() => server.close());
 
 const bookLeave = (startDate, endDate, clientId = randomUUID()) =>
   sendAsMaya('POST', '/leave-requests', { clientId, startDate, endDate });
@@ -64,6 +60,18 @@ describe('reads', () => {
 
   it('refuses approvals to an employee', async () => {
     expect((await sendAsMaya('GET', '/approvals')).status).toBe(403);
+  });
+
+  it('implements every read of openapi.yaml', async () => {
+    const credentials = server.getCredentials('chloe.whitmore');
+    const { accessToken } = (await server.send('POST', '/auth/login', credentials)).body;
+    const headers = { Authorization: `Bearer ${accessToken}` };
+
+    const responses = await Promise.all(
+      READ_PATHS.map(path => fetch(server.url + path.replace(/{\w+}/g, randomUUID()), { headers })),
+    );
+
+    expect(READ_PATHS.filter((path, index) => responses[index].status === 501)).toEqual([]);
   });
 
   it('answers an unimplemented route with 501', async () => {

@@ -1,15 +1,9 @@
 // Lookups and access rules that several routers share.
-import { ApiError } from './ApiError';
+import { ApiError, requireFound } from './ApiError';
 
 export const findEmployee = (state, id) => state.employees.find(employee => employee.id === id);
 
-export const requireEmployee = (state, id) => {
-  const employee = findEmployee(state, id);
-  if (!employee) {
-    throw new ApiError(404, 'not_found');
-  }
-  return employee;
-};
+export const requireEmployee = (state, id) => requireFound(findEmployee(state, id));
 
 export const toEmployeeRef = employee =>
   employee && { id: employee.id, fullName: employee.fullName };

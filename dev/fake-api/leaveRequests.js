@@ -4,7 +4,7 @@ import { addDays } from '../../src/rules/dates';
 import { countLeaveDays, getLeaveYearStart, isCountedDate } from '../../src/rules/leaveDays';
 import { usesAllowance } from '../../src/rules/leaveStatus';
 import { resolveDate } from '../demo/dates';
-import { ApiError } from './ApiError';
+import { requireFound } from './ApiError';
 import { findEmployee, isColleague, toEmployeeRef } from './employees';
 
 const DEFAULT_NOTICE_DAYS = 21;
@@ -72,10 +72,7 @@ export const listOwnRequests = (state, employee) =>
   listRequests(state, other => other === employee);
 
 export const findLeaveRequest = (state, id) => {
-  const request = state.leaveRequests.find(candidate => candidate.id === id);
-  if (!request) {
-    throw new ApiError(404, 'not_found');
-  }
+  const request = requireFound(state.leaveRequests.find(candidate => candidate.id === id));
   return { request, requester: findEmployee(state, request.employeeId) };
 };
 

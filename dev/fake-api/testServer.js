@@ -14,6 +14,8 @@ const NOW = new Date('2027-01-11T09:41:00Z');
 const spec = parseYaml(fs.readFileSync(path.join(__dirname, '../../server/openapi.yaml'), 'utf8'));
 const ajv = addFormats(new Ajv({ strict: false, allErrors: true }));
 
+export const READ_PATHS = Object.keys(spec.paths).filter(template => spec.paths[template].get);
+
 const findOperation = (method, pathname) =>
   Object.entries(spec.paths).find(
     ([template, operations]) =>
@@ -37,8 +39,7 @@ const checkResponse = (method, pathname, status, body) => {
   }
 };
 
-/** Starts a server on the demo company as of Monday 11 January 2027. */
-export const startTestServer = async () => {
+const startTestServer = async () => {
   const mails = [];
   const state = createState(seed, { now: NOW, sendMail: text => mails.push(text) });
   const server = createApp(state).listen(0, '127.0.0.1');
@@ -69,6 +70,7 @@ export const startTestServer = async () => {
   };
 
   return {
+    url: `http://127.0.0.1:${server.address().port}`,
     send,
     getCredentials,
     getLatestCode: () => mails.at(-1).split(' ').at(-1),
@@ -76,4 +78,14 @@ export const startTestServer = async () => {
       createClient((await send('POST', '/auth/login', getCredentials(key))).body.accessToken),
     close: () => server.close().closeAllConnections(),
   };
+};
+
+/** Gives each test of the calling file a new server, on the demo company as of Monday 11 January 2027. */
+export const setUpTestServer = () => {
+  const server = {};
+  beforeEach(async () => {
+    Object.assign(server, await startTestServer());
+  });
+  afterEach(() => server.close());
+  return server;
 };

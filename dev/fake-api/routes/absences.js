@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { listDates } from '../../../src/rules/dates';
 import { isCountedDate } from '../../../src/rules/leaveDays';
 import { resolveDate } from '../../demo/dates';
-import { ApiError } from '../ApiError';
+import { requireFound } from '../ApiError';
 import { canDecideFor, toEmployeeRef } from '../employees';
 
 export const seedAbsences = (state, entries = []) =>
@@ -49,12 +49,11 @@ export const createAbsenceRouter = state =>
       response.json({ items: listAbsences(state, employee, query.scope), today: state.today }),
     )
     .get('/absences/:id', ({ employee, params }, response) => {
-      const absence = ['mine', 'team']
-        .flatMap(scope => listAbsences(state, employee, scope))
-        .find(({ id }) => id === params.id);
-      if (!absence) {
-        throw new ApiError(404, 'not_found');
-      }
+      const absence = requireFound(
+        ['mine', 'team']
+          .flatMap(scope => listAbsences(state, employee, scope))
+          .find(({ id }) => id === params.id),
+      );
       response.json({
         absence,
         canEdit: false,

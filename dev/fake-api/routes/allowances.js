@@ -1,6 +1,7 @@
 // Read-only allowances and public holidays. The one calendar has the company's id.
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
+import { ApiError } from '../ApiError';
 import { requireEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { getBalance, isWithin, listOwnRequests } from '../leaveRequests';
 import { buildPlanner } from './leave';
@@ -52,8 +53,11 @@ export const createAllowanceRouter = state => {
         }),
       )
       .get('/holiday-calendars', (request, response) => response.json({ items: [calendar] }))
-      .get(`/holiday-calendars/${calendar.id}`, (request, response) =>
-        response.json({ calendar, holidays, today }),
-      )
+      .get('/holiday-calendars/:id', ({ params }, response) => {
+        if (params.id !== calendar.id) {
+          throw new ApiError(404, 'not_found');
+        }
+        response.json({ calendar, holidays, today });
+      })
   );
 };

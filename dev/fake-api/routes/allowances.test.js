@@ -1,13 +1,6 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 it.each([
   ['/allowances', ''],

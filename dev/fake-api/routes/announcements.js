@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { resolveDate } from '../../demo/dates';
-import { ApiError } from '../ApiError';
+import { requireFound } from '../ApiError';
 import { toEmployeeRef } from '../employees';
 
 export const seedAnnouncements = ({ employees, today }, entries = []) =>
@@ -35,13 +35,8 @@ export const summarizeAnnouncements = (state, employee) => {
 };
 
 export const createAnnouncementRouter = state => {
-  const findAnnouncement = id => {
-    const announcement = state.announcements.find(candidate => candidate.id === id);
-    if (!announcement) {
-      throw new ApiError(404, 'not_found');
-    }
-    return announcement;
-  };
+  const findAnnouncement = id =>
+    requireFound(state.announcements.find(candidate => candidate.id === id));
 
   return Router()
     .get('/announcements', ({ employee }, response) =>

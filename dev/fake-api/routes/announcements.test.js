@@ -1,13 +1,6 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
-
-beforeEach(async () => {
-  server = await startTestServer();
-});
-
-afterEach(() => server.close());
+const server = setUpTestServer();
 
 it('marks an announcement as read', async () => {
   const send = await server.signIn('maya.okafor');

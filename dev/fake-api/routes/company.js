@@ -2,7 +2,7 @@
 import { Router } from 'express';
 import { isHexColor } from '../../../src/rules/color';
 import { addDays } from '../../../src/rules/dates';
-import { ApiError } from '../ApiError';
+import { ApiError, requireFound } from '../ApiError';
 import { requireEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { getBalance, getYearStart } from '../leaveRequests';
 import { sendLinkCode } from './auth';
@@ -66,6 +66,14 @@ const listEmployees = (state, { status = 'all', search = '' }) => {
     },
   };
 };
+
+// Mail and web pages load the logo without a token.
+export const createLogoRouter = state =>
+  Router().get('/logos/:id', async ({ params }, response) => {
+    const isCurrentLogo = params.id === state.company.logoId;
+    const image = await fetch(requireFound(isCurrentLogo && state.imageUrls.get(params.id)));
+    response.type(image.headers.get('Content-Type')).send(Buffer.from(await image.arrayBuffer()));
+  });
 
 export const createCompanyRouter = state =>
   Router()

@@ -1,17 +1,13 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
 const BRANDING = { name: 'Sunhaven', primaryColor: '#FFD45C', accentColor: '#1E3A6E' };
 
-let server;
+const server = setUpTestServer();
 let sendAsAdmin;
 
 beforeEach(async () => {
-  server = await startTestServer();
   sendAsAdmin = await server.signIn('chloe.whitmore');
 });
-
-afterEach(() => server.close());
 
 it.each(['/company/branding', '/company/settings', '/time-zones', '/audit-entries'])(
   'answers %s in the declared shape',
@@ -36,4 +32,13 @@ it('refuses branding from an employee', async () => {
   const sendAsMaya = await server.signIn('maya.okafor');
 
   expect((await sendAsMaya('PUT', '/company/branding', BRANDING)).status).toBe(403);
+});
+
+it('serves the saved logo without a token', async () => {
+  const form = new FormData();
+  form.append('file', new Blob(['logo bytes'], { type: 'image/png' }), 'logo.png');
+  const { id } = (await sendAsAdmin('POST', '/uploads?purpose=logo', form)).body;
+  const { body } = await sendAsAdmin('PUT', '/company/branding', { ...BRANDING, logoId: id });
+
+  expect(await (await fetch(server.url + body.logoUrl)).text()).toBe('logo bytes');
 });

@@ -1,7 +1,7 @@
 // The directory and the seed's contact details, read-only and in one page.
 import { Router } from 'express';
 import { filterColleagues } from '../../../src/rules/directory';
-import { ApiError } from '../ApiError';
+import { requireFound } from '../ApiError';
 import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { isWithin } from '../leaveRequests';
 
@@ -30,13 +30,7 @@ const listColleagues = (state, isSelected = () => true) =>
     .sort((first, second) => first.fullName.localeCompare(second.fullName))
     .map(employee => toColleague(state, employee));
 
-const getEmployee = (state, employeeId) => {
-  const employee = findEmployee(state, employeeId);
-  if (!employee) {
-    throw new ApiError(404, 'not_found');
-  }
-  return employee;
-};
+const getEmployee = (state, employeeId) => requireFound(findEmployee(state, employeeId));
 
 export const createDirectoryRouter = state =>
   Router()

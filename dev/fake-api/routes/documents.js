@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { isAwaitingAcknowledgement } from '../../../src/rules/documents';
 import { resolveDate } from '../../demo/dates';
-import { ApiError } from '../ApiError';
+import { requireFound } from '../ApiError';
 import { requireHrAdmin, toEmployeeRef } from '../employees';
 import { createPdfLink } from './pdf';
 
@@ -30,13 +30,8 @@ export const summarizeDocuments = (state, employee) => ({
   pendingCount: listDocuments(state, employee).filter(isAwaitingAcknowledgement).length,
 });
 
-const findDocument = (state, id) => {
-  const document = state.documents.find(candidate => candidate.id === id);
-  if (!document) {
-    throw new ApiError(404, 'not_found');
-  }
-  return document;
-};
+const findDocument = (state, id) =>
+  requireFound(state.documents.find(candidate => candidate.id === id));
 
 export const createDocumentRouter = state =>
   Router()

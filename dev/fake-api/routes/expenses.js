@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { raw, Router } from 'express';
 import { isReceiptRequired } from '../../../src/rules/claimForm';
-import { ApiError } from '../ApiError';
+import { ApiError, requireFound } from '../ApiError';
 import { canDecideFor, findEmployee, toEmployeeRef } from '../employees';
 import { listClaims, storeImage, sumAmounts, toClaimResponse } from '../expenseClaims';
 
@@ -24,10 +24,7 @@ const requireStatus = (claim, statuses) => {
 
 export const createExpenseRouter = state => {
   const findClaim = ({ employee, params, method }) => {
-    const claim = state.expenseClaims.find(({ id }) => id === params.id);
-    if (!claim) {
-      throw new ApiError(404, 'not_found');
-    }
+    const claim = requireFound(state.expenseClaims.find(({ id }) => id === params.id));
     const owner = findEmployee(state, claim.employeeId);
     const mayRead = method === 'GET' && claim.status !== 'draft' && canDecideFor(employee, owner);
     if (owner !== employee && !mayRead) {
@@ -120,10 +117,7 @@ export const createExpenseRouter = state => {
       response.json(toClaimResponse(state, Object.assign(claim, { status: 'draft' })));
     })
     .get('/expenses/:id/receipt-link', (request, response) => {
-      const url = state.imageUrls.get(findClaim(request).receiptId);
-      if (!url) {
-        throw new ApiError(404, 'not_found');
-      }
+      const url = requireFound(state.imageUrls.get(findClaim(request).receiptId));
       response.json({ url, expiresAt: new Date(Date.now() + LINK_LIFETIME_MS).toISOString() });
     })
     .get('/expense-payments', ({ employee }, response) => {

@@ -1,16 +1,12 @@
-// startTestServer validates each response against openapi.yaml.
 import { randomUUID } from 'node:crypto';
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
+const server = setUpTestServer();
 let sendAsMaya;
 
 beforeEach(async () => {
-  server = await startTestServer();
   sendAsMaya = await server.signIn('maya.okafor');
 });
-
-afterEach(() => server.close());
 
 const submitClaim = overrides =>
   sendAsMaya('POST', '/expenses', {

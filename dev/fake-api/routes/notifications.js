@@ -1,7 +1,7 @@
 // An inbox of the seeded announcements, and the mail settings. No action adds a notification.
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
-import { ApiError } from '../ApiError';
+import { requireFound } from '../ApiError';
 
 /** Returns each employee's `{ items, mutedCategories }` by their id. */
 export const seedInboxes = ({ employees, announcements }) =>
@@ -37,10 +37,9 @@ export const createNotificationRouter = state => {
       response.status(204).end();
     })
     .post('/notifications/:id/read', (request, response) => {
-      const notification = getInbox(request).items.find(({ id }) => id === request.params.id);
-      if (!notification) {
-        throw new ApiError(404, 'not_found');
-      }
+      const notification = requireFound(
+        getInbox(request).items.find(({ id }) => id === request.params.id),
+      );
       notification.isUnread = false;
       response.status(204).end();
     })

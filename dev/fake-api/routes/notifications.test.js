@@ -1,15 +1,11 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
+const server = setUpTestServer();
 let send;
 
 beforeEach(async () => {
-  server = await startTestServer();
   send = await server.signIn('maya.okafor');
 });
-
-afterEach(() => server.close());
 
 it('marks a notification as read', async () => {
   const { id } = (await send('GET', '/notifications')).body.items.find(item => item.isUnread);

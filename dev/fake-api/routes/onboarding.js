@@ -1,16 +1,19 @@
-// The seed's onboarding templates and checklists, read-only and without their files.
+// The seed's onboarding templates and checklists, read-only and without photos.
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { addDays } from '../../../src/rules/dates';
 import { resolveDate } from '../../demo/dates';
-import { ApiError } from '../ApiError';
-import { requireHrAdmin, toEmployeeRef } from '../employees';
+import { ApiError, requireFound } from '../ApiError';
+import { requireEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
+import { createPdfLink } from './pdf';
+
+const getPdfName = pdf => pdf && `${pdf.title}.pdf`;
 
 const seedTask = (
   state,
   employee,
   joiner,
-  { title, type, offsetDays, description = '', fields = [] },
+  { title, type, offsetDays, description = '', fields = [], pdf },
 ) => {
   const done = joiner.done?.find(entry => entry.title === title);
   const completedAt = done && `${resolveDate(done.date, state.today)}T09:00:00Z`;
@@ -25,6 +28,7 @@ const seedTask = (
     employee: toEmployeeRef(employee),
     today: state.today,
     description,
+    documentName: getPdfName(pdf),
     fields,
     answers: done?.answers ?? [],
     photos: [],
@@ -36,7 +40,10 @@ export const seedOnboarding = (state, entries = []) => ({
     id: randomUUID(),
     name,
     revision: 1,
-    tasks: tasks.map(task => ({ ...task, pdf: undefined })),
+    tasks: tasks.map(({ pdf, ...task }) => ({
+      ...task,
+      document: pdf && { id: randomUUID(), name: getPdfName(pdf) },
+    })),
   })),
   details: entries.flatMap(({ tasks, joiners = [] }) =>
     joiners.flatMap(joiner => {
@@ -73,27 +80,30 @@ const toProgress = (state, employee) => ({
   ).length,
 });
 
-const findRecord = (records, isMatch) => {
-  const record = records.find(isMatch);
-  if (!record) {
-    throw new ApiError(404, 'not_found');
-  }
-  return record;
-};
-
 export const createOnboardingRouter = state => {
   const { templates, details } = state.onboarding;
+
+  const findTemplate = ({ params }) => requireFound(templates.find(({ id }) => id === params.id));
+
+  const findReadableDetail = ({ employee, params }) => {
+    const detail = requireFound(details.find(({ task }) => task.id === params.id));
+    if (detail.employee.id !== employee.id && employee.role !== 'hr_admin') {
+      throw new ApiError(403, 'access_denied');
+    }
+    return detail;
+  };
+
+  const createDocumentLink = (request, documentName) =>
+    createPdfLink(state, request, requireFound(documentName));
+
   return Router()
     .get('/onboarding-tasks', ({ employee }, response) =>
       response.json(toChecklist(state, employee)),
     )
-    .get('/onboarding-tasks/:id', ({ employee, params }, response) => {
-      const detail = findRecord(details, ({ task }) => task.id === params.id);
-      if (detail.employee.id !== employee.id && employee.role !== 'hr_admin') {
-        throw new ApiError(403, 'access_denied');
-      }
-      response.json(detail);
-    })
+    .get('/onboarding-tasks/:id', (request, response) => response.json(findReadableDetail(request)))
+    .get('/onboarding-tasks/:id/pdf-link', (request, response) =>
+      response.json(createDocumentLink(request, findReadableDetail(request).documentName)),
+    )
     .get('/onboarding-checklists', requireHrAdmin, ({ query }, response) => {
       const items = state.employees
         .map(employee => toProgress(state, employee))
@@ -104,19 +114,18 @@ export const createOnboardingRouter = state => {
       response.json({ items, today: state.today });
     })
     .get('/onboarding-checklists/:id', requireHrAdmin, ({ params }, response) =>
-      response.json(
-        toChecklist(
-          state,
-          findRecord(state.employees, ({ id }) => id === params.id),
-        ),
-      ),
+      response.json(toChecklist(state, requireEmployee(state, params.id))),
     )
     .get('/onboarding-templates', requireHrAdmin, (request, response) =>
       response.json({
         items: templates.map(({ id, name, tasks }) => ({ id, name, taskCount: tasks.length })),
       }),
     )
-    .get('/onboarding-templates/:id', requireHrAdmin, ({ params }, response) =>
-      response.json(findRecord(templates, ({ id }) => id === params.id)),
-    );
+    .get('/onboarding-templates/:id', requireHrAdmin, (request, response) =>
+      response.json(findTemplate(request)),
+    )
+    .get('/onboarding-templates/:id/pdf-link', requireHrAdmin, (request, response) => {
+      const task = findTemplate(request).tasks[request.query.taskIndex];
+      response.json(createDocumentLink(request, task?.document?.name));
+    });
 };

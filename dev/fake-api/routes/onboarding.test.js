@@ -1,13 +1,6 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
-
-beforeEach(async () => {
-  server = await startTestServer();
-});
-
-afterEach(() => server.close());
+const server = setUpTestServer();
 
 it.each([
   ['/onboarding-templates', item => item.id],
@@ -26,4 +19,25 @@ it('refuses a task to the owner’s manager', async () => {
   const { body } = await sendAsMaya('GET', '/onboarding-tasks');
 
   expect((await sendAsDaniel('GET', `/onboarding-tasks/${body.items[0].id}`)).status).toBe(403);
+});
+
+it('links a task to a page with the name of its PDF', async () => {
+  const send = await server.signIn('maya.okafor');
+  const { items } = (await send('GET', '/onboarding-tasks')).body;
+  const { id } = items.find(({ title }) => title === 'Read the welcome guide');
+
+  const { body } = await send('GET', `/onboarding-tasks/${id}/pdf-link`);
+
+  expect(await (await fetch(body.viewerUrl)).text()).toBe('Welcome guide.pdf');
+});
+
+it('links the task of a template to a page with the name of its PDF', async () => {
+  const send = await server.signIn('chloe.whitmore');
+  const [{ id }] = (await send('GET', '/onboarding-templates')).body.items;
+  const { tasks } = (await send('GET', `/onboarding-templates/${id}`)).body;
+  const taskIndex = tasks.findIndex(({ title }) => title === 'Read the welcome guide');
+
+  const { body } = await send('GET', `/onboarding-templates/${id}/pdf-link?taskIndex=${taskIndex}`);
+
+  expect(await (await fetch(body.viewerUrl)).text()).toBe('Welcome guide.pdf');
 });

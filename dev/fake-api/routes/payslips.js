@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { addDays, getMonth, getMonthStart } from '../../../src/rules/dates';
 import { getMonthPayDates } from '../../../src/rules/payslipForms';
-import { ApiError } from '../ApiError';
+import { ApiError, requireFound } from '../ApiError';
 import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { createPdfLink } from './pdf';
 
@@ -56,10 +56,7 @@ const authorizeReader = (reader, ownerId) => {
 };
 
 const findReadablePayslip = (state, { employee, params }) => {
-  const payslip = state.payslips.find(({ id }) => id === params.id);
-  if (!payslip) {
-    throw new ApiError(404, 'not_found');
-  }
+  const payslip = requireFound(state.payslips.find(({ id }) => id === params.id));
   authorizeReader(employee, payslip.employeeId);
   return listHistory(state, payslip.employeeId).find(({ id }) => id === params.id);
 };

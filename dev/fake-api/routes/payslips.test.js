@@ -1,10 +1,6 @@
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
-beforeEach(async () => {
-  server = await startTestServer();
-});
-afterEach(() => server.close());
+const server = setUpTestServer();
 
 const getLatestPayslip = async () => {
   const send = await server.signIn('maya.okafor');

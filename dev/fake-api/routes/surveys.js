@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { listValues, MIN_ANONYMOUS_RESPONSES } from '../../../src/rules/surveys';
 import { resolveDate } from '../../demo/dates';
-import { ApiError } from '../ApiError';
+import { ApiError, requireFound } from '../ApiError';
 import { requireHrAdmin } from '../employees';
 
 const PREVIEW_TEXT_COUNT = 3;
@@ -83,13 +83,7 @@ const addAnswer = (question, { values = [], text }) => {
 };
 
 export const createSurveyRouter = state => {
-  const findSurvey = id => {
-    const survey = state.surveys.find(candidate => candidate.id === id);
-    if (!survey) {
-      throw new ApiError(404, 'not_found');
-    }
-    return survey;
-  };
+  const findSurvey = id => requireFound(state.surveys.find(candidate => candidate.id === id));
   const findQuestion = (survey, id) => survey.questions.find(item => item.definition.id === id);
 
   return Router()

@@ -1,15 +1,11 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
-let server;
+const server = setUpTestServer();
 let sendAsAdmin;
 
 beforeEach(async () => {
-  server = await startTestServer();
   sendAsAdmin = await server.signIn('chloe.whitmore');
 });
-
-afterEach(() => server.close());
 
 const createSurvey = async () => {
   const { body } = await sendAsAdmin('POST', '/surveys', {

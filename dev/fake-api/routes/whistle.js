@@ -3,7 +3,7 @@ import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { Router } from 'express';
 import { CASE_STATUSES } from '../../../src/rules/whistle';
-import { ApiError } from '../ApiError';
+import { ApiError, requireFound } from '../ApiError';
 import {
   buildEntry,
   listMessages,
@@ -89,13 +89,8 @@ export const createReporterRouter = state => {
 };
 
 export const createCaseRouter = state => {
-  const findCase = ({ employee, params }) => {
-    const record = listOwnCases(state, employee).find(({ id }) => id === params.id);
-    if (!record) {
-      throw new ApiError(404, 'not_found');
-    }
-    return record;
-  };
+  const findCase = ({ employee, params }) =>
+    requireFound(listOwnCases(state, employee).find(({ id }) => id === params.id));
 
   const toListItem = record => ({
     id: record.id,

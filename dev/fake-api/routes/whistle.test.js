@@ -1,15 +1,8 @@
-// startTestServer validates each response against openapi.yaml.
-import { startTestServer } from '../testServer';
+import { setUpTestServer } from '../testServer';
 
 const DEMO_CREDENTIALS = { caseCode: 'R3WN8HCP', pin: '4829163705542718' };
 
-let server;
-
-beforeEach(async () => {
-  server = await startTestServer();
-});
-
-afterEach(() => server.close());
+const server = setUpTestServer();
 
 it('shows HR’s reply to the sender of an anonymous report', async () => {
   const sendAsChloe = await server.signIn('chloe.whitmore');
