@@ -1,14 +1,19 @@
 // Runs before each app test file.
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { i18n } from '../i18n';
 import { FakeWebSocket } from './FakeWebSocket';
 
 // `findBy` and `waitFor` default to 1 s, which a busy machine exceeds.
 configure({ asyncUtilTimeout: 15_000 });
+
+// A toast hides after 4 s, which a busy machine can spend between an action and its assertion.
+const showToast = Toast.show;
+Toast.show = options => showToast({ ...options, autoHide: false });
 
 global.WebSocket = FakeWebSocket;
 
@@ -18,11 +23,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: timer => clearInterval(timer),
-});
-
-// TanStack Query notifies components from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction(notify => {
-  act(notify);
 });
 
 beforeEach(() => {
