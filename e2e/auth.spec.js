@@ -46,8 +46,7 @@ const submitNewPassword = async page => {
   await pressButton(page, 'Set password');
 };
 
-const expectHome = (page, firstName = 'Maya') =>
-  expect(page.getByText(new RegExp(`^Good \\w+, ${firstName}$`))).toBeVisible();
+const expectHome = page => expect(page.getByText(/^Good \w+, Maya$/)).toBeVisible();
 
 test('signs in with a password and stays signed in after a relaunch', async ({ openApp }) => {
   const maya = await createMaya();
@@ -102,7 +101,7 @@ test('sets the first password from an invite link', async ({ openApp }) => {
 
   await submitNewPassword(page);
 
-  await expectHome(page, 'Ben');
+  await expect(page.getByRole('heading', { name: 'Onboarding' })).toBeVisible();
 });
 
 test('sets the first password with a pasted invite code', async ({ openApp }) => {
@@ -114,7 +113,7 @@ test('sets the first password with a pasted invite code', async ({ openApp }) =>
   await fillField(page, 'Code from the email', getLinkCode(link));
   await submitNewPassword(page);
 
-  await expectHome(page, 'Ben');
+  await expect(page.getByRole('heading', { name: 'Onboarding' })).toBeVisible();
 });
 
 test('replaces a forgotten password', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 // The staff import, from the upload page to an invited employee's first holiday.
+import { addDays, getMonth, getWeekStart } from '../src/rules/dates';
 import {
   chooseUploadFiles,
   createApiClient,
@@ -11,9 +12,12 @@ import {
   test,
   waitForMail,
 } from './support';
-import { choosePassword, setUpCompany } from './support/admin';
+import { acceptInvite, setUpCompany } from './support/admin';
 import { selectDates, sendLeaveRequest } from './support/leave';
 import { buildCsvFile, buildPeople } from './support/staffFile';
+
+// Of this month, so it is in the current leave year, and never a bank holiday.
+const getSecondWednesday = () => addDays(getWeekStart(`${getMonth(getDate(0))}-12`), 2);
 
 const openImport = async openApp => {
   const admin = (await createCompany()).employees['chloe.whitmore'];
@@ -42,13 +46,14 @@ test('takes a company from nothing to an imported employee’s first holiday', a
 
   const { links } = await waitForMail(people[0].email, /Harbour Books/);
   const page = await openApp(null, { link: links[0] });
-  await choosePassword(page, 'a first passphrase');
+  await acceptInvite(page);
+  await pressButton(page, 'Back to Home');
   await getButton(page, /^Holidays/).click();
   await expect(page.getByLabel(/days? left$/).filter({ visible: true })).toHaveAccessibleName(
     '27.5 days left',
   );
   await getButton(page, 'New request').click();
-  await selectDates(page, [getDate('thu+1')]);
+  await selectDates(page, [getSecondWednesday()]);
   await sendLeaveRequest(page);
 
   await expect(getButton(page, /1 day/)).toContainText('Pending');

@@ -9,7 +9,7 @@ import {
   test,
   waitForMail,
 } from './support';
-import { choosePassword, setUpCompany } from './support/admin';
+import { acceptInvite, setUpCompany } from './support/admin';
 
 test('gives a new company the time zone and currency of its country', async ({ openApp }) => {
   const founder = await setUpCompany(await openApp(null));
@@ -35,7 +35,7 @@ test('takes a new company from its checklist to a first employee', async ({ open
   await expect(page.getByRole('button', { name: /Ben Adeyemi.*Invited/ })).toBeVisible();
 
   const { links } = await waitForMail(email, /Harbour Books/);
-  await choosePassword(await openApp(null, { link: links[0] }), 'a first passphrase');
+  await acceptInvite(await openApp(null, { link: links[0] }));
 
   await openLink(page, '/');
   await expect(page.getByText('2 of 4 steps done')).toBeVisible();

@@ -11,6 +11,12 @@ export const choosePickerOption = async (page, label, optionLabel, doneLabel = '
   await pressButton(page, doneLabel);
 };
 
+/** Completes the screen that an invite or set-up link opens. */
+const choosePassword = async (page, password) => {
+  await page.locator('input[autocomplete="new-password"]').fill(password);
+  await page.keyboard.press('Enter');
+};
+
 /** Creates a British company from Sign-in, and leaves `page` on its founder's Home. */
 export const setUpCompany = async page => {
   const founder = { email: `founder@${randomUUID()}.example`, password: 'a founding passphrase' };
@@ -24,12 +30,12 @@ export const setUpCompany = async page => {
   const { links } = await waitForMail(founder.email, /set up/);
   await openLink(page, links[0]);
   await choosePassword(page, founder.password);
+  await page.getByRole('button', { name: 'Profile' }).waitFor();
   return founder;
 };
 
-/** Completes the screen that an invite or set-up link opens. */
-export const choosePassword = async (page, password) => {
-  await page.locator('input[autocomplete="new-password"]').fill(password);
-  await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Profile' }).waitFor();
+/** Sets the password from an invite's link, and leaves `page` on Onboarding. */
+export const acceptInvite = async page => {
+  await choosePassword(page, 'a first passphrase');
+  await page.getByRole('heading', { name: 'Onboarding' }).waitFor();
 };

@@ -1,4 +1,4 @@
-// Opens Onboarding above Home, once, when an employee who has tasks has just accepted their invite.
+// Opens Onboarding above Home, once, when an employee has just accepted their invite.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
@@ -11,7 +11,7 @@ export const useOnboardingRedirect = home => {
   useEffect(() => {
     if (home && isPendingRef.current) {
       isPendingRef.current = false;
-      if (home.badges.onboarding > 0) {
+      if (home.modules.includes('onboarding')) {
         navigation.navigate('Onboarding');
       }
     }

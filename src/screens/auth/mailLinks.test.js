@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  buildHome,
   buildTokens,
   EMPLOYEE_ID,
   enterText,
@@ -21,6 +22,11 @@ const launchFromLink = (name, routes, isSignedIn = false) =>
 
 const waitUntilSignedInAs = (platform, employeeId) =>
   waitFor(() => expect(platform.controls.state.crashEmployeeId).toBe(employeeId));
+
+const submitPassword = async password => {
+  await enterText('New password', password);
+  await pressButton('Set password');
+};
 
 describe('sign-in link', () => {
   it('signs in with one request', async () => {
@@ -78,11 +84,6 @@ describe.each([
   ['invite', /ask HR for a new invite/],
   ['reset-password', /Ask for a new one with/],
 ])('%s link', (name, expectedHint) => {
-  const submitPassword = async password => {
-    await enterText('New password', password);
-    await pressButton('Set password');
-  };
-
   it('sets the password with the code of the link', async () => {
     const { platform, server } = await launchFromLink(name, {
       'POST /auth/set-password': buildTokens(),
@@ -112,6 +113,35 @@ describe.each([
     await submitPassword('a new password');
 
     expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
+  });
+});
+
+describe('the screen after Set password', () => {
+  const setPasswordFromLink = async (name, modules) => {
+    await launchFromLink(name, {
+      'POST /auth/set-password': buildTokens(),
+      'GET /home': buildHome({ modules }),
+      'GET /onboarding-tasks': { items: [] },
+    });
+    await submitPassword('a new password');
+  };
+
+  it('is Onboarding for an invitee, even without tasks', async () => {
+    await setPasswordFromLink('invite', ['onboarding']);
+
+    expect(await screen.findByRole('heading', { name: 'Onboarding' })).toBeOnTheScreen();
+  });
+
+  it('is Home for an invitee while Onboarding is off', async () => {
+    await setPasswordFromLink('invite', ['leave']);
+
+    expect(await screen.findByRole('heading', { name: /^Good / })).toBeOnTheScreen();
+  });
+
+  it('is Home after a password reset', async () => {
+    await setPasswordFromLink('reset-password', ['onboarding']);
+
+    expect(await screen.findByRole('heading', { name: /^Good / })).toBeOnTheScreen();
   });
 });
 
