@@ -4,8 +4,10 @@ import { pickPhoto } from './support/photos';
 test('a colleague sees a new phone number and photo without reloading', async ({ openApp }) => {
   const { employees } = await createCompany();
   const managerPage = await openApp(employees['daniel.reid'], { link: '/open/directory' });
+  const otherRow = managerPage.getByRole('button', { name: /Chloe Whitmore/ });
+  await otherRow.waitFor();
   await managerPage.getByRole('searchbox').fill('oka');
-  await expect(managerPage.getByRole('button', { name: /Chloe Whitmore/ })).toBeHidden();
+  await expect(otherRow).toBeHidden();
   await managerPage.getByRole('button', { name: /Maya Okafor/ }).click();
 
   const page = await openApp(employees['maya.okafor'], { link: '/open/profile' });

@@ -10,11 +10,13 @@ import {
 } from './support';
 import { createLeaveTeam, selectDates, sendLeaveRequest } from './support/leave';
 
+/** Resolves once the phone has stored the planner, which the form needs offline. */
 const openHolidays = async (openApp, employee) => {
   const page = await openApp(employee);
-  const plannerResponse = page.waitForResponse('**/leave-planner');
   await getButton(page, /^Holidays/).click();
-  await plannerResponse;
+  await page.waitForFunction(() =>
+    localStorage.getItem('app.storage.queryCache')?.includes('colleaguesAway'),
+  );
   await expect(page.getByLabel(/days left$/)).toBeVisible();
   return page;
 };
@@ -40,9 +42,6 @@ test('acceptance check 6: offline queue', async ({ openApp }) => {
 test('the list and the leave preview work offline after a restart', async ({ openApp }) => {
   const { maya } = await createLeaveTeam();
   const page = await openHolidays(openApp, maya);
-  await page.waitForFunction(() =>
-    localStorage.getItem('app.storage.queryCache')?.includes('colleaguesAway'),
-  );
   await setOffline(page, true);
 
   await relaunchApp(page);
@@ -78,11 +77,6 @@ test("a manager's decision appears on the employee's open screen", async ({ open
   ];
   const { maya, daniel } = await createLeaveTeam({}, { leaveRequests });
   const page = await openApp(maya);
-  const socketPromise = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await relaunchApp(page);
-  await socketPromise;
   await getButton(page, /^Holidays/).click();
   await expect(getButton(page, /3 days/)).toContainText('Pending');
   const manager = await createApiClient(daniel);

@@ -1,6 +1,6 @@
 // Playwright's `test` with the openApp fixture.
 import { test as baseTest, expect } from '@playwright/test';
-import { buildStorageState, openLink } from './phone';
+import { buildStorageState, openLink, waitForLiveUpdates } from './phone';
 
 export const test = baseTest.extend({
   /**
@@ -18,10 +18,13 @@ export const test = baseTest.extend({
       contexts.push(context);
       context.on('weberror', webError => pageErrors.push(webError.error().stack));
       const page = await context.newPage();
-      await openLink(page, link);
+      await Promise.all([employee && waitForLiveUpdates(page), openLink(page, link)]);
       return page;
     });
 
+    // A route handler that is still in flight fails when its context closes.
+    const pages = contexts.flatMap(context => context.pages());
+    await Promise.all(pages.map(page => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
   },

@@ -3,22 +3,26 @@ import { addMonths, getMonth } from '../../src/rules/dates';
 import { getButton } from './actions';
 import { buildTeam, createTeam, getDate } from './company';
 
+const PREVIOUS_MONTH_PATTERN = /^(Previous month|Vorheriger Monat)$/;
 const NEXT_MONTH_PATTERN = /^(Next month|Nächster Monat)$/;
 
 /** Creates Maya's team. The leave year starts this month, so no test crosses its boundary. */
 export const createLeaveTeam = (mayaOverrides, seed) =>
   createTeam({
-    company: { leaveYearStartMonth: Number(getDate(0).slice(5, 7)) },
     employees: buildTeam({ entitledDays: 20, ...mayaOverrides }),
     ...seed,
+    company: { leaveYearStartMonth: Number(getDate(0).slice(5, 7)), ...seed?.company },
   });
 
-/** Taps `dates` in ascending order on a calendar that shows the current month. */
+/** Taps `dates` on a calendar that shows the current month. */
 export const selectDates = async (page, dates) => {
   let month = getMonth(getDate(0));
   for (const date of dates) {
     for (; month < getMonth(date); month = addMonths(month, 1)) {
       await getButton(page, NEXT_MONTH_PATTERN).click();
+    }
+    for (; month > getMonth(date); month = addMonths(month, -1)) {
+      await getButton(page, PREVIOUS_MONTH_PATTERN).click();
     }
     await page.getByTestId(`day-${date}`).click();
   }

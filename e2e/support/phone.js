@@ -28,6 +28,10 @@ export const openLink = async (page, link) => {
   await page.goto(pathname + search + hash);
 };
 
+/** Resolves once the app's next websocket is ready. An earlier change would reach no screen live. */
+export const waitForLiveUpdates = page =>
+  new Promise(resolve => page.on('websocket', socket => socket.once('framereceived', resolve)));
+
 export const relaunchApp = page => openLink(page, '/');
 
 const abortRequest = route => route.abort('internetdisconnected');
