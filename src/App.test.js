@@ -46,7 +46,8 @@ it('requests Home once at a relaunch, although the cached copy is recent', async
 });
 
 it('keeps the pay summary of Home out of storage', async () => {
-  const stores = await storeHome(buildHome({ summary: { payslips: { netMinor: 987654321 } } }));
+  const payslips = { netMinor: 987654321, currency: 'GBP', payDate: '2026-12-31' };
+  const stores = await storeHome(buildHome({ summary: { payslips } }));
 
   expect([...stores.storage.values()].join()).not.toContain('987654321');
 });
