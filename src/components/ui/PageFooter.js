@@ -4,12 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
+import { useFooterLayoutHandler } from './footerHeight';
 
 export const PageFooter = ({ hint, children }) => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const handleLayout = useFooterLayoutHandler();
   return (
     <View
+      onLayout={handleLayout}
       style={[
         styles.footer,
         {

@@ -1,6 +1,5 @@
 // Where toasts appear. The app mounts one, and each Modal its own.
 import { useEffect } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { heights, spacing } from '../../theme';
@@ -8,8 +7,8 @@ import { forgetToast, restoreToast } from './displayToast';
 import { ToastMessage } from './ToastMessage';
 import { useReducedMotion } from './useReducedMotion';
 
-// Clears a pinned footer, so that a toast never covers the screen's main action.
-const FOOTER_CLEARANCE = heights.button + spacing.xxl;
+// A toast clears a page's footer by itself; in a Modal it also has to clear a sheet's buttons.
+const NESTED_OFFSET = heights.button + spacing.xxl;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
@@ -19,7 +18,6 @@ const renderToast = ({ type, text1, isVisible, hide }) =>
 const TOAST_RENDERERS = { success: renderToast, danger: renderToast, info: renderToast };
 
 export const ToastHost = ({ isNested = false }) => {
-  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   // A save often shows a toast and closes its sheet at once; the next host takes the toast over.
   // The app's host unmounts with the session, whose toast must not reach the next one.
@@ -29,7 +27,7 @@ export const ToastHost = ({ isNested = false }) => {
       config={TOAST_RENDERERS}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       position="bottom"
-      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      bottomOffset={isNested ? NESTED_OFFSET : spacing.md}
     />
   );
 };

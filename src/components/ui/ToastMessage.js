@@ -1,10 +1,12 @@
-// One toast. It is dark in both themes, so its icon takes the dark palette's tone.
+// One toast, above the footer. It is dark in both themes, so its icon takes the dark palette's tone.
 import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing, useAppTheme } from '../../theme';
 import { darkPalette } from '../../theme/palettes';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { useFooterHeight } from './footerHeight';
 
 const ICONS = {
   success: 'check-circle-outline',
@@ -14,11 +16,13 @@ const ICONS = {
 
 export const ToastMessage = ({ tone, message, onPress }) => {
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const marginBottom = Math.max(useFooterHeight(), insets.bottom);
   return (
     <Pressable
       role="alert"
       onPress={onPress}
-      style={[styles.toast, { backgroundColor: colors.toast }]}
+      style={[styles.toast, { marginBottom, backgroundColor: colors.toast }]}
     >
       <AppIcon name={ICONS[tone]} color={darkPalette.tones[tone].text} />
       <AppText variant="rowTitle" color="onToast" style={styles.message}>

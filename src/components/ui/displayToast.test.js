@@ -6,6 +6,7 @@ import { renderInApp } from '../../testing';
 import { AppButton } from './AppButton';
 import { ConfirmSheet } from './ConfirmSheet';
 import { displayToast } from './displayToast';
+import { PageFooter } from './PageFooter';
 
 const SavingSheet = () => {
   const [isVisible, setIsVisible] = useState(false);
@@ -35,6 +36,15 @@ it('announces its message', async () => {
     'Holiday approved',
     { queue: true },
   );
+});
+
+it('appears above the footer of the screen', async () => {
+  await renderInApp(<PageFooter hint="Footer" />);
+  fireEvent(screen.getByText('Footer'), 'layout', { nativeEvent: { layout: { height: 160 } } });
+
+  act(() => displayToast('Saved'));
+
+  expect(screen.getByRole('alert', { name: 'Saved' })).toHaveStyle({ marginBottom: 160 });
 });
 
 it('stays visible after the sheet that showed it closes', async () => {
