@@ -16,6 +16,13 @@ html {
 * {
   scrollbar-width: none;
 }
+/* A phone's multiline input grows with its text, and a one-line input ends in an ellipsis. */
+textarea {
+  field-sizing: content;
+}
+input {
+  text-overflow: ellipsis;
+}
 input:focus,
 textarea:focus,
 select:focus,

@@ -56,6 +56,13 @@ export const ChooseFiles = ({ purpose, subjectId, title, footnote, onUploaded })
 
   return (
     <View style={styles.stack}>
+      {error && <InlineMessage tone="danger" message={translateError(error)} />}
+      {mailLink.isSuccess && (
+        <InlineMessage
+          tone={isExpired ? 'warning' : 'success'}
+          message={t(isExpired ? 'errors.upload_closed' : 'mailed')}
+        />
+      )}
       <ListSection title={title} footnote={footnote} dividerInset="tile">
         <OptionRow
           name="here"
@@ -65,13 +72,6 @@ export const ChooseFiles = ({ purpose, subjectId, title, footnote, onUploaded })
         />
         <OptionRow name="mail" icon="laptop" isPending={mailLink.isPending} onPress={handleMail} />
       </ListSection>
-      {error && <InlineMessage tone="danger" message={translateError(error)} />}
-      {mailLink.isSuccess && (
-        <InlineMessage
-          tone={isExpired ? 'warning' : 'success'}
-          message={t(isExpired ? 'errors.upload_closed' : 'mailed')}
-        />
-      )}
     </View>
   );
 };

@@ -29,7 +29,7 @@ export const DateField = ({
   return (
     <>
       <SelectRow
-        icon="calendar-outline"
+        icon="calendar-blank-outline"
         value={value && formatDate(value, formatName)}
         placeholder={t('fields.choose')}
         onPress={() => setIsOpen(true)}

@@ -27,6 +27,7 @@ export const RefusedItemNotices = ({ modules }) => {
         message={translateError(item.error)}
         action={{
           label: t('review'),
+          hasChevron: true,
           onPress: () => navigation.navigate(editRoute, { outboxId: item.id }),
         }}
       />

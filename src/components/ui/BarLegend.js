@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useIsNarrow } from './useIsNarrow';
 import { useSeriesColor } from './useSeriesColor';
 
 export const BarLegend = ({ items }) => {
   const resolveColor = useSeriesColor();
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, !isNarrow && styles.spread]}>
       {items.map(({ label, value, color }) => (
         <View key={label} accessible style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: resolveColor(color) }]} />
@@ -26,10 +28,10 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  spread: { justifyContent: 'space-between' },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 8, height: 8, marginRight: 2, borderRadius: 2 },
 });

@@ -1,29 +1,29 @@
-// Lays buttons side by side at equal widths, and stacks them when large text needs the room.
-import { Children, cloneElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+// Lays buttons side by side at equal widths, and stacks them when a label needs more than its share.
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-const MINIMUM_BUTTON_WIDTH = 130;
-
 export const ButtonRow = ({ children }) => {
-  const { fontScale } = useWindowDimensions();
+  const buttons = Children.toArray(children);
   return (
     <View style={styles.row}>
-      {Children.toArray(children).map(button => (
-        <View
-          key={button.key}
-          style={[styles.cell, { flexBasis: MINIMUM_BUTTON_WIDTH * fontScale }]}
-        >
-          {cloneElement(button, { style: [styles.cell, button.props.style] })}
+      {buttons.map(button => (
+        <View key={button.key} style={[styles.cell, { minWidth: `${100 / buttons.length}%` }]}>
+          {button}
         </View>
       ))}
     </View>
   );
 };
 
+// The cells' padding is the column gap, so that their widths can add up to 100%.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Also on each button, so that it is as tall as a neighbour whose label wraps.
-  cell: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
+  },
+  cell: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -15,7 +15,7 @@ export const CheckboxRow = ({ label, hint, value, onChange, error, ...itemProps 
       <AppIcon
         name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
         size={24}
-        color={value ? 'bar' : 'caption'}
+        color={value ? 'primaryText' : 'caption'}
       />
     }
     hasChevron={false}

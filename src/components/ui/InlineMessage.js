@@ -6,6 +6,7 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { TextLink } from './TextLink';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsNarrow } from './useIsNarrow';
 
 const ICONS = {
   success: 'check-circle-outline',
@@ -26,20 +27,23 @@ export const InlineMessage = ({
   style,
 }) => {
   const { background, text } = useAppTheme().tones[tone];
+  const isNarrow = useIsNarrow();
   useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>
       {icon && <AppIcon name={icon} size={18} color={text} />}
-      <AppText
-        role={isAnnounced ? 'alert' : undefined}
-        variant="secondary"
-        color={text}
-        style={styles.message}
-      >
-        {Boolean(title) && <AppText variant="label" color={text}>{`${title} `}</AppText>}
-        {message}
-      </AppText>
-      {action && <TextLink color={text} {...action} />}
+      <View style={isNarrow ? styles.column : styles.row}>
+        <AppText
+          role={isAnnounced ? 'alert' : undefined}
+          variant="secondary"
+          color={text}
+          style={isNarrow ? styles.columnMessage : styles.rowMessage}
+        >
+          {Boolean(title) && <AppText variant="label" color={text}>{`${title} `}</AppText>}
+          {message}
+        </AppText>
+        {action && <TextLink color={text} {...action} />}
+      </View>
     </View>
   );
 };
@@ -52,5 +56,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.input,
   },
-  message: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  column: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  rowMessage: { flex: 1 },
+  columnMessage: { alignSelf: 'stretch' },
 });

@@ -1,21 +1,27 @@
 // A list row. `subtitle` and `trailing` take text or an element; `children` go under the row.
+// `figure` is an amount or a count that goes with `trailing`.
+// A `subtitle` that is an array becomes a PhraseLine.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { heights, spacing } from '../../theme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { PhraseLine } from './PhraseLine';
 import { PressableArea } from './PressableArea';
+import { useIsNarrow } from './useIsNarrow';
 
 const MIN_TEXT_WIDTH = 104;
 
-const renderSecondary = content =>
-  typeof content === 'string' ? (
-    <AppText variant="secondary" color="textSecondary">
-      {content}
-    </AppText>
-  ) : (
-    content
-  );
+const renderSecondary = content => {
+  if (typeof content === 'string') {
+    return (
+      <AppText variant="secondary" color="textSecondary">
+        {content}
+      </AppText>
+    );
+  }
+  return Array.isArray(content) ? <PhraseLine phrases={content} /> : content;
+};
 
 export const ListItem = ({
   title,
@@ -23,6 +29,7 @@ export const ListItem = ({
   subtitle,
   icon,
   leading,
+  figure,
   trailing,
   onPress,
   hasChevron = Boolean(onPress),
@@ -30,6 +37,7 @@ export const ListItem = ({
   ...pressableProps
 }) => {
   const { fontScale } = useWindowDimensions();
+  const isFigureBelow = useIsNarrow() && Boolean(figure);
   return (
     <PressableArea onPress={onPress} {...pressableProps}>
       <View style={[styles.row, Boolean(subtitle) && styles.twoLineRow]}>
@@ -45,7 +53,16 @@ export const ListItem = ({
             </AppText>
             {renderSecondary(subtitle || null)}
           </View>
-          {Boolean(trailing) && <View style={styles.trailing}>{renderSecondary(trailing)}</View>}
+          {Boolean(figure || trailing) && (
+            <View style={isFigureBelow ? styles.figureRow : styles.trailing}>
+              {Boolean(figure) && (
+                <AppText variant="bodyStrong" isTabular>
+                  {figure}
+                </AppText>
+              )}
+              {renderSecondary(trailing || null)}
+            </View>
+          )}
         </View>
         {hasChevron && (
           <AppIcon name="chevron-right" size={20} color="caption" style={styles.chevron} />
@@ -77,6 +94,13 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+  figureRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   chevron: { marginLeft: -spacing.xs, marginRight: -6 },
   below: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   belowLeading: { paddingLeft: 68 },

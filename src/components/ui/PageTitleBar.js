@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   side: { width: heights.touchTarget },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 2 },
 });

@@ -24,7 +24,7 @@ export const RadioRows = ({ label, options, value, onChange, error, hint }) => (
             leading={
               <AppIcon
                 name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                color={isSelected ? 'bar' : 'caption'}
+                color={isSelected ? 'primaryText' : 'caption'}
               />
             }
             hasChevron={false}

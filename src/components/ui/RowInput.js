@@ -1,16 +1,27 @@
 // A text input as a row of a ListSection: a small label, the text, and its error.
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, heights, spacing } from '../../theme';
+import { heights, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
 import { ThemedTextInput } from './ThemedTextInput';
 import { useFocusState } from './useFocusState';
 
+// The input extends this far over its label, so that the whole row is its touch target.
+const LABEL_OVERLAP = 27;
+
 export const RowInput = ({ label, error, hint, ...inputProps }) => {
   const [isFocused, focusProps] = useFocusState(inputProps);
   return (
     <View style={styles.row}>
+      <AppText
+        aria-hidden
+        variant="caption"
+        color={isFocused ? 'primaryText' : 'caption'}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
       <ThemedTextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -20,36 +31,20 @@ export const RowInput = ({ label, error, hint, ...inputProps }) => {
         {...focusProps}
       />
       <FieldMessage error={error} hint={hint} style={styles.message} />
-      <View aria-hidden style={styles.label}>
-        <AppText
-          variant="caption"
-          color={isFocused ? 'primaryText' : 'caption'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {label}
-        </AppText>
-      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg },
-  // The input extends under its label, so that the whole row is its touch target.
+  label: { paddingTop: 11 },
   input: {
     minHeight: heights.row,
     maxHeight: 200,
-    paddingTop: 31,
+    marginTop: -LABEL_OVERLAP,
+    paddingTop: LABEL_OVERLAP + spacing.xs,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',
-  },
-  label: {
-    position: 'absolute',
-    top: 11,
-    left: spacing.lg,
-    right: spacing.lg,
-    pointerEvents: 'none',
   },
   message: { marginTop: -spacing.xs, paddingBottom: spacing.md },
 });

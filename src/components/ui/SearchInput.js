@@ -1,6 +1,7 @@
 // A search box with a button that clears it. `label` is also its placeholder.
 import { useTranslation } from 'react-i18next';
 
+import { COMPACT_FONT_SCALE } from '../../theme';
 import { AppIconButton } from './AppIconButton';
 import { BoxedInput } from './BoxedInput';
 
@@ -15,6 +16,7 @@ export const SearchInput = ({ label, value, onChangeText, ...inputProps }) => {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       value={value}
       onChangeText={onChangeText}
       trailing={

@@ -5,11 +5,13 @@ import { heights, radii, shadows, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { PressableArea } from './PressableArea';
+import { useIsNarrow } from './useIsNarrow';
 
 const TRACK_PADDING = 3;
 
 export const SegmentedControl = ({ options, value, onChange, label }) => {
   const { colors, dark } = useAppTheme();
+  const widthStyle = useIsNarrow() ? styles.contentWidth : styles.equalWidth;
   const selectedStyle = [
     shadows.segment,
     { backgroundColor: dark ? colors.background : colors.surface },
@@ -29,7 +31,7 @@ export const SegmentedControl = ({ options, value, onChange, label }) => {
             aria-selected={isSelected}
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, widthStyle, isSelected && selectedStyle]}
             contentStyle={styles.content}
           >
             <AppText
@@ -60,7 +62,9 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: radii.card,
   },
-  segment: { flex: 1, justifyContent: 'center', borderRadius: radii.card - TRACK_PADDING },
+  segment: { justifyContent: 'center', borderRadius: radii.card - TRACK_PADDING },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   content: {
     flexDirection: 'row',
     flexWrap: 'wrap',

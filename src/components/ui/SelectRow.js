@@ -53,10 +53,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   texts: { flex: 1, gap: 3 },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   trailing: { paddingRight: spacing.lg },
-  message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  message: { marginTop: -2, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

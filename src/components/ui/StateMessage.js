@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   texts: { maxWidth: 320, gap: spacing.sm },
-  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.xs },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.xs, paddingHorizontal: spacing.sm },
 });

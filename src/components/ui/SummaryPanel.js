@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
+import { useIsNarrow } from './useIsNarrow';
 
 export const SummaryPanel = ({ items, valueVariant = 'number' }) => {
   const { colors } = useAppTheme();
+  const widthStyle = useIsNarrow() ? styles.contentWidth : styles.equalWidth;
   return (
     <View style={styles.panel}>
-      {items.map(({ label, value, color }, index) => (
+      {items.map(({ label, value, color }) => (
         <View
           key={label}
           accessible
-          style={[styles.cell, index > 0 && styles.dividedCell, { borderColor: colors.divider }]}
+          style={[styles.cell, widthStyle, { borderColor: colors.divider }]}
         >
           <AppText variant={valueVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
             {value}
@@ -27,7 +29,21 @@ export const SummaryPanel = ({ items, valueVariant = 'number' }) => {
 };
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', paddingVertical: 14 },
-  cell: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
-  dividedCell: { borderLeftWidth: 1 },
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingVertical: 14,
+    overflow: 'hidden',
+  },
+  // The negative margin hides the divider of the first cell in each row.
+  cell: {
+    alignItems: 'center',
+    gap: 2,
+    marginLeft: -1,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+  },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 // A small inline action, such as "See all", whose touch area extends to 44 dp.
 import { Pressable, StyleSheet } from 'react-native';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 const HIT_SLOP = 13;
@@ -10,21 +11,25 @@ export const TextLink = ({
   onPress,
   color = 'primaryText',
   variant = 'label',
+  hasChevron = false,
   ...pressableProps
 }) => (
   <Pressable
     role="button"
     hitSlop={HIT_SLOP}
     onPress={onPress}
-    style={({ pressed }) => pressed && styles.pressed}
+    style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     {...pressableProps}
   >
-    <AppText variant={variant} color={color}>
+    <AppText variant={variant} color={color} style={styles.label}>
       {label}
     </AppText>
+    {hasChevron && <AppIcon name="chevron-right" size={16} color={color} />}
   </Pressable>
 );
 
 const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center' },
+  label: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
 });
