@@ -28,9 +28,7 @@ export const listLayoutFindings = () => {
     const slop = getHitSlop(element);
     const width = element.offsetWidth + slop.width;
     const height = element.offsetHeight + slop.height;
-    // Seven days share one row, and 320 dp leave them less than 44 dp each.
-    const minWidth = Math.min(MIN_TARGET_SIZE, (window.innerWidth - 64) / 7);
-    return width < minWidth - TOLERANCE || height < MIN_TARGET_SIZE - TOLERANCE
+    return Math.min(width, height) < MIN_TARGET_SIZE - TOLERANCE
       ? [`target-size: "${element.ariaLabel ?? element.textContent}" is ${width} × ${height}`]
       : [];
   };

@@ -7,7 +7,7 @@ export const CalendarMark = ({ kind }) => {
   const { colors } = useAppTheme();
   const kindStyle = {
     approved: [styles.pill, { backgroundColor: colors.primary, borderColor: colors.bar }],
-    pending: [styles.pill, { borderColor: colors.bar }],
+    pending: [styles.pill, { borderColor: colors.primaryText }],
     holiday: [styles.dot, { backgroundColor: colors.accent }],
   }[kind];
   return <View style={kindStyle} />;

@@ -2,14 +2,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Card, SkeletonBlock, SkeletonGroup } from '../ui';
+import { SkeletonBlock, SkeletonGroup } from '../ui';
+import { CalendarCard } from './CalendarCard';
 
 const WEEK_INDEXES = [0, 1, 2, 3, 4];
 const DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 export const CalendarSkeleton = () => (
   <SkeletonGroup style={styles.page}>
-    <Card contentStyle={styles.card}>
+    <CalendarCard contentStyle={styles.card}>
       <SkeletonBlock width="36%" height={14} style={styles.title} />
       {WEEK_INDEXES.map(weekIndex => (
         <View key={weekIndex} style={styles.week}>
@@ -18,7 +19,7 @@ export const CalendarSkeleton = () => (
           ))}
         </View>
       ))}
-    </Card>
+    </CalendarCard>
   </SkeletonGroup>
 );
 

@@ -7,7 +7,8 @@ import { formatDate, formatMonth } from '../../i18n';
 import { addMonths, getMonth, MAX_DATE, MIN_DATE } from '../../rules/dates';
 import { buildMonthWeeks } from '../../rules/monthGrid';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
-import { AppIconButton, AppText, Card, RowDivider } from '../ui';
+import { AppIconButton, AppText, RowDivider } from '../ui';
+import { CalendarCard } from './CalendarCard';
 
 // A vertical drag fails the gesture, so that the page still scrolls.
 const SWIPE_SLOP = [-16, 16];
@@ -46,7 +47,7 @@ export const MonthCalendar = ({
   });
 
   return (
-    <Card isPadded={false}>
+    <CalendarCard isPadded={false}>
       <View style={styles.header}>
         <AppIconButton
           icon="chevron-left"
@@ -106,7 +107,7 @@ export const MonthCalendar = ({
       </GestureDetector>
       <RowDivider inset="none" />
       {footer}
-    </Card>
+    </CalendarCard>
   );
 };
 
@@ -116,7 +117,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
-  grid: { paddingHorizontal: spacing.sm, paddingBottom: 2 },
+  grid: { paddingHorizontal: 6, paddingBottom: 2 },
   week: { flexDirection: 'row' },
   weekdays: { paddingBottom: spacing.xs },
   cell: { flex: 1 },

@@ -9,7 +9,7 @@ import { CalendarMark } from '../calendar/CalendarMark';
 import { DayNumber } from '../calendar/DayNumber';
 import { PressableArea } from '../ui';
 
-// Also the diameter of an endpoint, which must fit a column of a 320 dp screen.
+// Also the diameter of an endpoint.
 const BAND_HEIGHT = 38;
 
 const getTextColor = ({ isEndpoint, isSelected, isCounted }) => {

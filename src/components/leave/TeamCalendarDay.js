@@ -1,17 +1,18 @@
 // One day of the team calendar, with a pill for each request that uses it.
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDate } from '../../i18n';
 import { getWeekday } from '../../rules/dates';
 import { listEmployees } from '../../rules/teamCalendar';
-import { radii, spacing, useAppTheme } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, spacing, useAppTheme } from '../../theme';
 import { CalendarMark } from '../calendar/CalendarMark';
 import { DayNumber } from '../calendar/DayNumber';
 import { AppText, getInitials, PressableArea } from '../ui';
 
 const MAX_PILL_COUNT = 3;
+const NUMBER_SIZE = 24;
 const WEEKEND = [0, 6];
 
 /** `status` is approved or pending; without it the pill is the count of further requests. */
@@ -23,7 +24,7 @@ const LeavePill = ({ label, status }) => {
     text,
   } = {
     approved: { fill: colors.primary, border: colors.bar, text: 'onPrimary' },
-    pending: { fill: colors.surface, border: colors.bar, text: 'primaryText' },
+    pending: { fill: colors.surface, border: colors.primaryText, text: 'primaryText' },
   }[status] ?? { fill: colors.track, text: 'textSecondary' };
   return (
     <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
@@ -38,6 +39,7 @@ export const TeamCalendarDay = memo(
   ({ date, leave, holidayName, isToday, isSelected, onSelect }) => {
     const { t } = useTranslation('leave');
     const { colors } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     const shownLeave = leave.length > MAX_PILL_COUNT ? leave.slice(0, MAX_PILL_COUNT - 1) : leave;
     const hiddenCount = leave.length - shownLeave.length;
     const numberColor = WEEKEND.includes(getWeekday(date)) ? 'caption' : 'text';
@@ -59,7 +61,7 @@ export const TeamCalendarDay = memo(
       >
         <DayNumber
           date={date}
-          size={24}
+          size={NUMBER_SIZE * Math.min(fontScale, COMPACT_FONT_SCALE)}
           isToday={isToday}
           fill={isSelected ? 'text' : undefined}
           variant={isSelected || isToday ? 'label' : 'status'}

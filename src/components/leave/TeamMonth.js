@@ -11,13 +11,13 @@ import { GroupedList, ListItem, ListSection, ListSkeleton } from '../ui';
 import { TeamCalendarDay } from './TeamCalendarDay';
 import { TeamLeaveRow } from './TeamLeaveRow';
 
-/** While `isLoading`, `calendar` is a month with no leave, and the day list is a skeleton. */
 const toAbsence = ({ absenceType, isOpenEnded, endDate, ...leave }) => ({
   ...leave,
   type: absenceType,
   endDate: isOpenEnded ? undefined : endDate,
 });
 
+/** While `isLoading`, `calendar` is a month with no leave, and the day list is a skeleton. */
 export const TeamMonth = ({
   calendar,
   isLoading,
