@@ -7,26 +7,35 @@ import {
   getMailSettings,
   listNotifications,
   markAllNotificationsRead,
-  markNotificationRead,
   updateMailSettings,
 } from '../services/notification.service';
+import { useOutbox, useOutboxItems } from './useOutbox';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
 const MAIL_SETTINGS_KEY = ['mailSettings'];
 const MUTATION_META = { invalidates: [NOTIFICATIONS_TOPIC] };
 
+/** An entry whose read mark is still in the outbox is already returned as read. */
 export const useNotifications = () => {
   const api = useApi();
-  return usePagedQuery({
+  const readIds = useOutboxItems('notificationRead').map(item => item.payload.notificationId);
+  const query = usePagedQuery({
     queryKey: [NOTIFICATIONS_TOPIC, 'list'],
     fetchPage: cursor => listNotifications(api, { cursor }),
     meta: { persist: true },
   });
+  const items = query.items.map(item =>
+    readIds.includes(item.id) ? { ...item, isUnread: false } : item,
+  );
+  return { ...query, items };
 };
 
 export const useMarkNotificationRead = () => {
-  const api = useApi();
-  return useMutation({ mutationFn: id => markNotificationRead(api, id), meta: MUTATION_META });
+  const { submitItem } = useOutbox();
+  return useMutation({
+    mutationFn: notificationId =>
+      submitItem({ kind: 'notificationRead', payload: { notificationId } }),
+  });
 };
 
 export const useMarkAllNotificationsRead = () => {

@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { getNotificationKind } from '../../config/notificationKinds';
 import { formatDateRange, formatTimestamp } from '../../i18n';
-import { radii, spacing, useAppTheme } from '../../theme';
-import { AppText, IconTile, PressableArea } from '../ui';
+import { spacing } from '../../theme';
+import { AppText, IconTile, PressableArea, UnreadDot } from '../ui';
 
 const formatDetail = ({ title, startDate, endDate }) =>
   startDate ? formatDateRange(startDate, endDate) : title;
 
 export const NotificationRow = ({ notification, timeFormat, onPress }) => {
   const { t } = useTranslation('notifications');
-  const { colors } = useAppTheme();
   const { kind, params, isUnread, createdAt } = notification;
   const { icon, tone } = getNotificationKind(kind);
   const title = t([`kinds.${kind}`, 'kinds.unknown'], { replace: params });
@@ -32,7 +31,7 @@ export const NotificationRow = ({ notification, timeFormat, onPress }) => {
           >
             {title}
           </AppText>
-          {isUnread && <View style={[styles.dot, { backgroundColor: colors.primaryText }]} />}
+          {isUnread && <UnreadDot label={t('unread')} />}
         </View>
         <View style={styles.line}>
           <AppText
@@ -63,5 +62,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.sm },
   lineText: { flex: 1 },
   time: { alignSelf: 'flex-end' },
-  dot: { width: 8, height: 8, marginTop: 7, borderRadius: radii.full },
 });

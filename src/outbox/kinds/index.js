@@ -3,9 +3,9 @@
 // `send(api, { payload, clientId, revision, isEditedAfterAttempt, photoUri, onProgress })`, which must
 // be safe to repeat. If `isEditedAfterAttempt`, the server may answer with an earlier version: `send`
 // then applies the edit or throws `already_sent`.
-import { announcementReadKind } from './announcementRead';
 import { expenseKind } from './expense';
 import { leaveKind } from './leave';
+import { announcementReadKind, notificationReadKind } from './readMarks';
 import { surveyKind } from './survey';
 
 export const outboxKinds = {
@@ -13,6 +13,7 @@ export const outboxKinds = {
   survey: surveyKind,
   expense: expenseKind,
   announcementRead: announcementReadKind,
+  notificationRead: notificationReadKind,
 };
 
 /** An item whose kind has no `editRoute` holds nothing that the user entered, and is never shown. */

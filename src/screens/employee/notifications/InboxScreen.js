@@ -11,6 +11,7 @@ import {
   TextLink,
 } from '../../../components/ui';
 import { getNotificationKind } from '../../../config/notificationKinds';
+import { useGoHome } from '../../../hooks/useGoHome';
 import { useHome } from '../../../hooks/useHome';
 import {
   useMarkAllNotificationsRead,
@@ -23,11 +24,16 @@ export const InboxScreen = ({ navigation }) => {
   const { t } = useTranslation('notifications');
   const query = useNotifications();
   const home = useHome().data;
+  const goHome = useGoHome();
   const markRead = useMarkNotificationRead();
   const markAllRead = useMarkAllNotificationsRead();
   // Home also knows of an unread one on a page that is not loaded.
   const hasUnread = home?.summary.hasUnreadNotifications || query.items.some(item => item.isUnread);
-  const mailAction = { label: t('mail.title'), onPress: () => navigation.navigate('MailSettings') };
+  const mailAction = {
+    icon: 'cog-outline',
+    label: t('mail.title'),
+    onPress: () => navigation.navigate('MailSettings'),
+  };
 
   const openNotification = ({ id, kind, itemId, isUnread }) => {
     if (isUnread) {
@@ -58,7 +64,7 @@ export const InboxScreen = ({ navigation }) => {
   }));
 
   return (
-    <PageLayout title={t('title')} action={{ ...mailAction, icon: 'cog-outline' }} scroll={false}>
+    <PageLayout title={t('title')} action={mailAction} scroll={false}>
       <QueryContent
         query={query}
         skeleton={<ListSkeleton rowCounts={[2, 4]} />}
@@ -75,7 +81,7 @@ export const InboxScreen = ({ navigation }) => {
                 badgeIcon="check"
                 title={t('empty.title')}
                 message={t('empty.message')}
-                action={{ ...mailAction, variant: 'secondary' }}
+                action={{ label: t('common:actions.backToHome'), onPress: goHome }}
               />
             }
             renderItem={({ item, section }) => (

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHome, pressButton, renderApp, renderRoute, respondWith } from '../../../testing';
+import {
+  buildHome,
+  pressButton,
+  renderApp,
+  renderRoute,
+  respondWith,
+  setOnline,
+} from '../../../testing';
 
 const READ_ROUTE = 'POST /notifications/n1/read';
 const READ_ALL_ROUTE = 'POST /notifications/read';
@@ -51,6 +58,30 @@ it('marks a pressed entry as read', async () => {
   await pressButton(/approved your holiday/);
 
   expect(server.getRequests(READ_ROUTE)).toHaveLength(1);
+});
+
+describe('an entry opened offline', () => {
+  const openEntryOffline = async () => {
+    const app = await openInbox();
+    await setOnline(app.platform, false);
+    await pressButton(/approved your holiday/);
+    await pressButton('Back');
+    return app;
+  };
+
+  it('shows as read', async () => {
+    await openEntryOffline();
+
+    expect(screen.getByRole('button', { name: /^Daniel Reid approved/ })).toBeOnTheScreen();
+  });
+
+  it('is marked as read on the server after reconnecting', async () => {
+    const { platform, server } = await openEntryOffline();
+
+    await setOnline(platform, true);
+
+    expect(server.getRequests(READ_ROUTE)).toHaveLength(1);
+  });
 });
 
 it('explains that the item no longer exists', async () => {
