@@ -2,20 +2,23 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText, PageLayout } from '../ui';
+import { AppText, PageLayout, useIsNarrow } from '../ui';
 
-export const AuthPage = ({ illustration, heading, subtitle, children, ...layoutProps }) => (
-  <PageLayout background="surface" contentStyle={styles.content} {...layoutProps}>
-    {illustration}
-    <View style={styles.texts}>
-      <AppText role="heading" variant="heading">
-        {heading}
-      </AppText>
-      <AppText color="textSecondary">{subtitle}</AppText>
-    </View>
-    {children}
-  </PageLayout>
-);
+export const AuthPage = ({ illustration, heading, subtitle, children, ...layoutProps }) => {
+  const isNarrow = useIsNarrow();
+  return (
+    <PageLayout background="surface" contentStyle={styles.content} {...layoutProps}>
+      {illustration}
+      <View style={styles.texts}>
+        <AppText role="heading" variant={isNarrow ? 'display' : 'heading'}>
+          {heading}
+        </AppText>
+        <AppText color="textSecondary">{subtitle}</AppText>
+      </View>
+      {children}
+    </PageLayout>
+  );
+};
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },

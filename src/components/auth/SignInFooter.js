@@ -1,16 +1,17 @@
-// The links under Sign-in to what needs no account.
+// The links to what needs no account. They are not pinned, which would hide Sign in on a small phone.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { TextLink } from '../ui';
 
 export const SignInFooter = () => {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   return (
-    <View style={styles.links}>
+    <View style={[styles.links, { borderColor: colors.border }]}>
       <TextLink
         variant="bodyStrong"
         label={t('whistle:followUp.link')}
@@ -31,6 +32,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingVertical: spacing.xs,
+    marginTop: 'auto',
+    marginHorizontal: -spacing.xl,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
   },
 });

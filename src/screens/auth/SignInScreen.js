@@ -15,6 +15,7 @@ import {
   InlineMessage,
   StaffnookMark,
   TextLink,
+  useIsNarrow,
   useNextInput,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
@@ -23,12 +24,15 @@ import { useRequestMagicLink, useSignIn } from '../../hooks/useSignIn';
 import { linkRequestSchema, signInSchema } from '../../rules/authForms';
 import { spacing } from '../../theme';
 
-const Wordmark = () => (
-  <View style={styles.wordmark}>
-    <StaffnookMark size={52} />
-    <AppText variant="display">Staffnook</AppText>
-  </View>
-);
+const Wordmark = () => {
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={[styles.wordmark, !isNarrow && styles.spaciousWordmark]}>
+      <StaffnookMark size={52} />
+      <AppText variant="display">Staffnook</AppText>
+    </View>
+  );
+};
 
 export const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation('auth');
@@ -58,7 +62,6 @@ export const SignInScreen = ({ navigation }) => {
         illustration={<Wordmark />}
         heading={t('signIn.title')}
         subtitle={t('signIn.subtitle')}
-        footer={<SignInFooter />}
       >
         {hasExpired && <InlineMessage message={t('signIn.sessionExpired')} />}
         <FormEmailInput {...nextKeyProps} />
@@ -86,6 +89,7 @@ export const SignInScreen = ({ navigation }) => {
           label={t('signIn.inviteCode')}
           onPress={() => navigation.navigate('AcceptInvite')}
         />
+        <SignInFooter />
       </AuthPage>
     </FormikProvider>
   );
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginVertical: spacing.xl,
   },
+  spaciousWordmark: { marginVertical: spacing.xl },
   forgotPassword: { alignItems: 'flex-end', marginTop: -spacing.xs },
 });
