@@ -1,27 +1,21 @@
 // A module's tile on Home: upright at half the width, or a full-width row with `isWide`.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { heights, spacing } from '../../theme';
-import { AppIcon, AppText, AvatarStack, Card, CountBadge, IconTile } from '../ui';
+import { AppIcon, AppText, AvatarStack, Card, CountBadge, IconTile, useIsNarrow } from '../ui';
 import { getTileSubtitle } from './tileSubtitles';
-
-// Below this width, in multiples of the text size, the requesters would squeeze the title.
-const MINIMUM_WIDTH_FOR_AVATARS = 360;
 
 export const ModuleTile = ({ module, home, isWide }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const title = t(`common:modules.${module.key}`);
   const subtitle = getTileSubtitle(module.key, home, t);
   const badgeCount = home.badges[module.badge];
   const isApprovals = module.key === 'approvals';
-  const requesters =
-    isApprovals && width / fontScale >= MINIMUM_WIDTH_FOR_AVATARS
-      ? home.summary.approvals?.requesters
-      : undefined;
+  const requesters = isApprovals && !isNarrow ? home.summary.approvals?.requesters : undefined;
 
   return (
     <Card

@@ -1,5 +1,4 @@
 // The card of figures that overlaps Home's header.
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shadows, spacing, useAppTheme } from '../../theme';
@@ -20,20 +19,25 @@ export const listSummaryCells = home =>
 
 export const SummaryCard = ({ home }) => {
   const { colors } = useAppTheme();
+  const dividerStyle = { backgroundColor: colors.divider };
   return (
     <Card isPadded={false} style={styles.card} contentStyle={styles.cells}>
       {listSummaryCells(home).map(({ Cell }, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
+        <View key={index} style={styles.cell}>
+          <View style={[styles.columnDivider, dividerStyle]} />
+          <View style={[styles.rowDivider, dividerStyle]} />
           <Cell home={home} />
-        </Fragment>
+        </View>
       ))}
     </Card>
   );
 };
 
+// A cell that does not fit starts a new row. The card clips the dividers along its edges.
 const styles = StyleSheet.create({
   card: { ...shadows.summary, marginTop: -SUMMARY_OVERLAP, marginHorizontal: spacing.lg },
-  cells: { flexDirection: 'row' },
-  divider: { width: 1, marginVertical: 14 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, flexShrink: 1 },
+  columnDivider: { position: 'absolute', top: 14, bottom: 14, left: -1, width: 1 },
+  rowDivider: { position: 'absolute', top: -1, right: 0, left: 0, height: 1 },
 });

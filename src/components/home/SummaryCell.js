@@ -1,26 +1,21 @@
 // One figure of Home's summary card. `caption` is text or an element.
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText, PressableArea } from '../ui';
-
-// Below this window width, three cells need less padding to fit an amount.
-const NARROW_WIDTH = 360;
+import { AppText, PressableArea, useIsNarrow } from '../ui';
 
 export const SummaryCell = ({ label, value, caption, ...pressableProps }) => {
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <PressableArea
       style={styles.cell}
       contentStyle={[styles.content, isNarrow && styles.narrowContent]}
       {...pressableProps}
     >
-      <AppText variant="caption" color="caption" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="caption" color="caption">
         {label}
       </AppText>
-      <AppText variant="number" numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </AppText>
+      <AppText variant="number">{value}</AppText>
       {typeof caption === 'string' ? (
         <AppText variant="caption" color="caption">
           {caption}
@@ -33,7 +28,7 @@ export const SummaryCell = ({ label, value, caption, ...pressableProps }) => {
 };
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexShrink: 1 },
-  content: { gap: 2, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: 14 },
-  narrowContent: { paddingLeft: 10, paddingRight: spacing.xs },
+  cell: { flexGrow: 1 },
+  content: { gap: 2, paddingLeft: 14, paddingRight: spacing.xs, paddingVertical: 14 },
+  narrowContent: { paddingLeft: 10 },
 });

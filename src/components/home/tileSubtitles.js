@@ -26,14 +26,7 @@ const TILE_SUBTITLES = {
   documents: ({ documents }, t) => formatCount(t, 'documents.pending', documents?.pendingCount),
   payslips: ({ payslips }, t) =>
     payslips && t('tiles.payslips.ready', { month: formatDate(payslips.periodEnd, 'month') }),
-  approvals: ({ approvals }, t) =>
-    [
-      formatCount(t, 'approvals.leave', approvals?.leaveCount),
-      formatCount(t, 'approvals.expense', approvals?.expenseCount),
-      formatCount(t, 'approvals.absence', approvals?.absenceCount),
-    ]
-      .filter(Boolean)
-      .join(', '),
+  approvals: ({ approvals }, t) => approvals && describeApprovals(approvals, t),
   admin: ({ cases }, t) => formatCount(t, 'admin.cases', cases?.newCount),
   surveys: ({ surveys }, t) =>
     surveys?.nextClosesOn &&
@@ -46,6 +39,18 @@ const TILE_SUBTITLES = {
 };
 
 const formatCount = (t, key, count) => (count > 0 ? t(`tiles.${key}`, { count }) : undefined);
+
+// Two kinds fit beside the requesters' avatars, and three do not.
+const describeApprovals = ({ leaveCount, expenseCount, absenceCount }, t) => {
+  const parts = [
+    formatCount(t, 'approvals.leave', leaveCount),
+    formatCount(t, 'approvals.expense', expenseCount),
+    formatCount(t, 'approvals.absence', absenceCount),
+  ].filter(Boolean);
+  return parts.length > 2
+    ? t('tiles.approvals.total', { total: leaveCount + expenseCount + absenceCount })
+    : parts.join(', ');
+};
 
 /** `t` translates the `home` namespace. */
 export const getTileSubtitle = (moduleKey, home, t) =>
