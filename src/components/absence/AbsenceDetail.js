@@ -1,14 +1,16 @@
 // The body of an absence: dates, the holiday days that it covers, its history and its note.
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { formatDate, formatDayCount, formatNumber, formatTimestamp } from '../../i18n';
+import { formatDayCount, formatTimestamp } from '../../i18n';
+import { spacing } from '../../theme';
 import { LeaveTimeline } from '../leave/LeaveTimeline';
 import {
-  HeadingCard,
+  AppText,
+  IconTile,
   ListItem,
   ListSection,
   PersonAvatar,
-  SummaryPanel,
   TextSection,
   ValueRow,
 } from '../ui';
@@ -21,26 +23,29 @@ export const AbsenceDetail = ({ absence, today, isOwn }) => {
   const { t } = useTranslation('absence');
   const { type, employee, endDate, days, createdAt } = absence;
   const holidayDayKeys = HOLIDAY_DAY_KEYS.filter(key => absence[key] > 0);
-  const figures = [
-    { label: t('leave:detail.workingDays', { count: days }), value: formatNumber(days) },
-    { label: t('leave:form.lastDay'), value: endDate ? formatDate(endDate) : t('detail.open') },
-  ];
+  const subject = isOwn
+    ? { leading: <IconTile icon={ABSENCE_ICONS[type]} />, title: formatAbsenceType(type) }
+    : {
+        leading: <PersonAvatar person={employee} />,
+        title: employee.fullName,
+        subtitle: formatAbsenceType(type),
+      };
   return (
     <>
-      <HeadingCard
-        icon={ABSENCE_ICONS[type]}
-        caption={formatAbsenceType(type)}
-        title={formatAbsencePeriod(absence, today)}
-        status={<AbsenceStatusLabel absence={absence} today={today} />}
-      >
-        <SummaryPanel items={figures} />
-        {!isOwn && (
-          <ListItem leading={<PersonAvatar person={employee} />} title={employee.fullName} />
-        )}
+      <ListSection dividerInset="none">
+        <ListItem {...subject} trailing={<AbsenceStatusLabel absence={absence} today={today} />} />
+        <View style={styles.period}>
+          <AppText role="heading" variant="display">
+            {formatAbsencePeriod(absence, today)}
+          </AppText>
+          <AppText color="textSecondary">
+            {t(endDate ? 'leave:form.workingDays' : 'detail.daysSoFar', { count: days })}
+          </AppText>
+        </View>
         {type === 'sickness' && (
           <ValueRow label={t('detail.reported')} value={formatTimestamp(createdAt)} />
         )}
-      </HeadingCard>
+      </ListSection>
       {holidayDayKeys.length > 0 && (
         <ListSection title={t('detail.duringHoliday')}>
           {holidayDayKeys.map(key => (
@@ -58,3 +63,7 @@ export const AbsenceDetail = ({ absence, today, isOwn }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  period: { gap: 2, padding: spacing.lg },
+});

@@ -27,6 +27,7 @@ export const AbsenceList = ({ query, scope, onOpen }) => {
       empty={
         <ListEmptyState
           icon={getModule('sickness').icon}
+          badgeIcon={scope === 'mine' ? 'plus' : 'check'}
           title={t(`${scope}.emptyTitle`)}
           message={t(`${scope}.emptyHint`)}
         />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDayCount } from '../../i18n';
 import { isCurrentAbsence } from '../../rules/absence';
-import { preventWrapping } from '../leave/leaveText';
 import { IconTile, ListItem, PersonAvatar, StatusLabel } from '../ui';
 import { AbsenceStatusLabel } from './AbsenceStatusLabel';
 import { ABSENCE_ICONS, formatAbsencePeriod, formatAbsenceType } from './absenceText';
@@ -19,12 +18,12 @@ export const AbsenceRow = memo(({ absence, scope, today, onOpen, hasChevron = fa
       ? {
           leading: <IconTile icon={ABSENCE_ICONS[type]} tone={tone} />,
           title: formatAbsenceType(type),
-          subtitle: endDate ? `${period} · ${preventWrapping(formatDayCount(days))}` : period,
+          subtitle: endDate ? [period, formatDayCount(days)] : period,
         }
       : {
           leading: <PersonAvatar person={employee} />,
           title: employee.fullName,
-          subtitle: `${formatAbsenceType(type)} · ${preventWrapping(period)}`,
+          subtitle: [formatAbsenceType(type), period],
         };
   return (
     <ListItem

@@ -25,7 +25,7 @@ const SelectableCard = ({ label, isSelected, onToggle, children }) => (
       <AppIcon
         name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
         size={24}
-        color={isSelected ? 'bar' : 'caption'}
+        color={isSelected ? 'primaryText' : 'caption'}
       />
     </PressableArea>
     <View style={styles.card}>{children}</View>

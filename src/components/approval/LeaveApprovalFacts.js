@@ -1,14 +1,13 @@
 // The balance, the overlaps and any past dates of a pending leave request.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getModule } from '../../config/modules';
 import { getFirstName } from '../../rules/names';
 import { listEmployees } from '../../rules/teamCalendar';
-import { spacing } from '../../theme';
 import { LeaveBalanceBar } from '../leave/LeaveBalanceBar';
 import { formatNameList } from '../leave/leaveText';
-import { AppText } from '../ui';
+import { AppText, useIsNarrow } from '../ui';
 import { ApprovalFact } from './ApprovalFact';
 
 const MAX_NAME_COUNT = 3;
@@ -25,12 +24,13 @@ const describeOverlaps = (t, overlaps) => {
 
 export const LeaveApprovalFacts = ({ leave: { request, balance, overlaps }, today }) => {
   const { t } = useTranslation('approvals');
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.facts}>
+    <>
       {/* Pending days are already subtracted from `remainingDays`. */}
       <ApprovalFact
         icon={getModule('leave').icon}
-        trailing={<LeaveBalanceBar balance={balance} height={6} style={styles.bar} />}
+        trailing={!isNarrow && <LeaveBalanceBar balance={balance} height={6} style={styles.bar} />}
       >
         <AppText variant="label">
           {t('common:units.days', { count: balance.remainingDays })}
@@ -51,11 +51,10 @@ export const LeaveApprovalFacts = ({ leave: { request, balance, overlaps }, toda
           {t('leave.pastDates')}
         </ApprovalFact>
       )}
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  facts: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   bar: { width: '28%' },
 });

@@ -34,6 +34,7 @@ export const AbsencesScreen = ({ navigation, route }) => {
   const footer = scope === 'mine' && (
     <>
       <AppButton
+        variant={query.isLoadingError ? 'secondary' : 'primary'}
         label={t(openSickness ? 'sickness.return.title' : 'sickness.report.title')}
         onPress={() =>
           navigation.navigate(
