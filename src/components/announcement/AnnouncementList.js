@@ -20,7 +20,7 @@ export const AnnouncementList = ({ onOpen, emptyState, footer }) => {
     <AnnouncementRow
       title={item.title}
       text={item.body}
-      caption={`${item.author.fullName} · ${formatTimestamp(item.createdAt, 'dayMonthShortYear')}`}
+      byline={[item.author.fullName, formatTimestamp(item.createdAt, 'dayMonthShortYear')]}
       isPinned={item.isPinned}
       isUnread={item.isUnread}
       onPress={() => onOpen(item)}

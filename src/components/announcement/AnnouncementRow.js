@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText, IconTile, PressableArea, TagLabel } from '../ui';
+import { AppText, IconTile, PhraseLine, PressableArea, UnreadDot } from '../ui';
 
 export const ANNOUNCEMENT_ICON = 'bullhorn-outline';
 
-export const AnnouncementRow = ({ title, text, caption, isPinned, isUnread, onPress }) => {
+export const AnnouncementRow = ({ title, text, byline, isPinned, isUnread, onPress }) => {
   const { t } = useTranslation('announcements');
   return (
     <PressableArea onPress={onPress} contentStyle={styles.row}>
@@ -20,16 +20,12 @@ export const AnnouncementRow = ({ title, text, caption, isPinned, isUnread, onPr
           <AppText variant={isUnread ? 'bodyStrong' : 'rowTitle'} style={styles.title}>
             {title}
           </AppText>
-          {isUnread && <TagLabel tone="brand" label={t('unread')} />}
+          {isUnread && <UnreadDot label={t('unread')} />}
         </View>
         <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
           {text.replace(/\s+/g, ' ')}
         </AppText>
-        {caption && (
-          <AppText variant="caption" color="caption">
-            {caption}
-          </AppText>
-        )}
+        {byline && <PhraseLine phrases={byline} variant="caption" color="caption" />}
       </View>
     </PressableArea>
   );

@@ -15,9 +15,10 @@ import {
   PressableArea,
   ThemedTextInput,
   useFormField,
+  useIsNarrow,
 } from '../ui';
 
-// Longer amounts use smaller type, so that they fit a 320 dp screen.
+// Longer amounts use smaller type, so that they fit beside the currency.
 const MAX_LARGE_LENGTH = 7;
 
 const listCurrencyOptions = companyCurrency =>
@@ -32,7 +33,9 @@ export const AmountCard = ({ companyCurrency }) => {
   const currency = useFormField('currency');
   const [isChoosing, setIsChoosing] = useState(false);
   const symbol = getCurrencySymbol(currency.value);
-  const variant = (symbol + amount.value).length > MAX_LARGE_LENGTH ? 'display' : 'displayLarge';
+  const isNarrow = useIsNarrow();
+  const variant =
+    isNarrow || (symbol + amount.value).length > MAX_LARGE_LENGTH ? 'display' : 'displayLarge';
 
   const chooseCurrency = code => {
     setIsChoosing(false);

@@ -100,6 +100,8 @@ export const ClaimForm = ({ claim, editedItem }) => {
             name="description"
             label={t('form.description')}
             placeholder={t('form.descriptionPlaceholder')}
+            multiline
+            submitBehavior="blurAndSubmit"
             returnKeyType="done"
           />
         </ListSection>

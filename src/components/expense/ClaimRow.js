@@ -23,14 +23,8 @@ const ClaimItem = ({ claim, status, subtitle = formatClaimSubtitle(claim), onPre
       leading={<IconTile tone="neutral" icon={getCategoryIcon(claim)} />}
       title={formatClaimTitle(claim)}
       subtitle={subtitle}
-      trailing={
-        <>
-          <AppText variant="bodyStrong" isTabular>
-            {formatClaimAmount(claim)}
-          </AppText>
-          {status}
-        </>
-      }
+      figure={formatClaimAmount(claim)}
+      trailing={status}
       hasChevron={false}
       onPress={onPress}
     />
@@ -46,7 +40,7 @@ const RefusalNotice = ({ message, onEdit }) => {
       icon={null}
       isAnnounced={false}
       message={message}
-      action={{ label: t('edit'), onPress: onEdit }}
+      action={{ label: t('edit'), hasChevron: true, onPress: onEdit }}
     />
   );
 };

@@ -7,7 +7,7 @@ import { useReceiptLink } from '../../hooks/useExpenses';
 import { formatDate } from '../../i18n';
 import { spacing } from '../../theme';
 import { PhotoThumbnail, PhotoViewer } from '../photo';
-import { AppText, IconTile, ListItem, ListSection, ValueRow } from '../ui';
+import { AppText, IconTile, ListItem, ListSection, ValueRow, useIsNarrow } from '../ui';
 import { ClaimStatusLabel } from './ClaimStatusLabel';
 import { formatCategory, formatClaimAmount, formatClaimTitle, getCategoryIcon } from './claimText';
 
@@ -15,6 +15,7 @@ import { formatCategory, formatClaimAmount, formatClaimTitle, getCategoryIcon } 
 export const ClaimSummary = ({ claim, header }) => {
   const { t } = useTranslation('expenses');
   const link = useReceiptLink(claim.id, claim.receiptId);
+  const amountVariant = useIsNarrow() ? 'display' : 'displayLarge';
   const [isReceiptOpen, setIsReceiptOpen] = useState(false);
   const receipt = { uri: link.data?.url, name: t('receipt.name') };
 
@@ -37,7 +38,7 @@ export const ClaimSummary = ({ claim, header }) => {
         )}
         <View style={styles.headline}>
           <View style={styles.texts}>
-            <AppText variant="displayLarge" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant={amountVariant} numberOfLines={1} adjustsFontSizeToFit>
               {formatClaimAmount(claim)}
             </AppText>
             <AppText selectable color="textSecondary">

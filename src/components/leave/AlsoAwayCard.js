@@ -8,13 +8,12 @@ import { doPeriodsOverlap } from '../../rules/leavePreview';
 import { getFirstName } from '../../rules/names';
 import { listEmployees } from '../../rules/teamCalendar';
 import { spacing } from '../../theme';
-import { AppText, AvatarStack, Card } from '../ui';
-import { preventWrapping } from './leaveText';
+import { AppText, AvatarStack, Card, PhraseLine } from '../ui';
 
 const MAX_NAMED_COUNT = 3;
 
 const describeAbsence = ({ employee, startDate, endDate }) =>
-  `${getFirstName(employee.fullName)} ${preventWrapping(formatDateRange(startDate, endDate, 'dayMonthShort'))}`;
+  `${getFirstName(employee.fullName)} ${formatDateRange(startDate, endDate, 'dayMonthShort')}`;
 
 export const AlsoAwayCard = memo(({ colleaguesAway, period }) => {
   const { t } = useTranslation('leave');
@@ -34,7 +33,7 @@ export const AlsoAwayCard = memo(({ colleaguesAway, period }) => {
         <AppText variant="caption" color="caption">
           {t('form.alsoAway')}
         </AppText>
-        <AppText variant="secondary">{descriptions.join(' · ')}</AppText>
+        <PhraseLine phrases={descriptions} color="text" />
       </View>
     </Card>
   );

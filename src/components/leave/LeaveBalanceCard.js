@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDayCount, formatNumber } from '../../i18n';
 import { heights, radii, spacing } from '../../theme';
-import { AppIcon, AppText, BottomSheet, Card, PressableArea, RadioRows } from '../ui';
+import { AppIcon, AppText, BottomSheet, Card, PressableArea, RadioRows, useIsNarrow } from '../ui';
 import { LeaveBalanceBar } from './LeaveBalanceBar';
 import { formatLeaveYear } from './leaveText';
 
@@ -13,6 +13,7 @@ export const LeaveBalanceCard = ({ balance, yearStarts, onYearChange }) => {
   const { t } = useTranslation('leave');
   const [isChoosingYear, setIsChoosingYear] = useState(false);
   const { yearStart, entitledDays, carriedDays, remainingDays } = balance;
+  const isNarrow = useIsNarrow();
   const year = formatLeaveYear(yearStart);
   const figure = formatNumber(remainingDays);
   const unit = t('balance.daysLeft', { count: remainingDays });
@@ -24,7 +25,7 @@ export const LeaveBalanceCard = ({ balance, yearStarts, onYearChange }) => {
 
   return (
     <Card contentStyle={styles.card}>
-      <View style={styles.header}>
+      <View style={!isNarrow && styles.header}>
         <View accessible role="summary" aria-label={`${figure} ${unit}`} style={styles.remaining}>
           <AppText variant="displayLarge">{figure}</AppText>
           <AppText variant="title">{unit}</AppText>
@@ -33,7 +34,7 @@ export const LeaveBalanceCard = ({ balance, yearStarts, onYearChange }) => {
           aria-label={t('balance.changeYear', { year })}
           onPress={() => setIsChoosingYear(true)}
           style={styles.yearButton}
-          contentStyle={styles.year}
+          contentStyle={[styles.year, isNarrow && styles.narrowYear]}
         >
           <View style={styles.yearTitle}>
             <AppText variant="label" color="primaryText">
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
   remaining: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   yearButton: { borderRadius: radii.tag },
   year: { minHeight: heights.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  narrowYear: { alignItems: 'flex-start' },
   yearTitle: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,6 +1,6 @@
 // The row of the Holidays list: date tile, dates, day count and status.
 import { formatDateRange, formatDayCount, formatWeekdayRange } from '../../i18n';
-import { ListItem } from '../ui';
+import { ListItem, useIsNarrow } from '../ui';
 import { DateTile } from './DateTile';
 
 export const LeavePeriodItem = ({
@@ -11,10 +11,11 @@ export const LeavePeriodItem = ({
   onPress,
 }) => {
   const weekdays = formatWeekdayRange(startDate, endDate);
+  const formatName = useIsNarrow() ? 'dayMonthShort' : 'dayMonth';
   return (
     <ListItem
       leading={<DateTile date={startDate} isHighlighted={isHighlighted} />}
-      title={formatDateRange(startDate, endDate)}
+      title={formatDateRange(startDate, endDate, formatName)}
       subtitle={days === undefined ? weekdays : `${weekdays} · ${formatDayCount(days)}`}
       trailing={status}
       hasChevron={false}

@@ -8,7 +8,7 @@ import { formatDate } from '../../i18n';
 import { isSingleDay, setEndDate, setStartDate } from '../../rules/leaveForm';
 import { getBookablePeriod, getInitialDate } from '../../rules/leavePreview';
 import { spacing } from '../../theme';
-import { InlineSwitch, RowDivider, SegmentedControl, SelectRow } from '../ui';
+import { InlineSwitch, RowDivider, SegmentedControl, SelectRow, useIsNarrow } from '../ui';
 
 const DATE_SETTERS = { startDate: setStartDate, endDate: setEndDate };
 
@@ -16,6 +16,7 @@ export const LeavePeriodRows = memo(({ planner, period, onChange, onDatePicked }
   const { t } = useTranslation('leave');
   const { DatePicker } = usePlatform().views;
   const [openField, setOpenField] = useState(null);
+  const formatName = useIsNarrow() ? 'weekdayShortDayMonthShort' : 'weekdayShortDayMonth';
   const bookablePeriod = getBookablePeriod(planner);
   const isOneDay = isSingleDay(period);
   const isRange = period.startDate < period.endDate;
@@ -30,7 +31,7 @@ export const LeavePeriodRows = memo(({ planner, period, onChange, onDatePicked }
   };
 
   const getRowProps = (field, noonKey) => {
-    const date = period[field] && formatDate(period[field], 'weekdayShortDayMonth');
+    const date = period[field] && formatDate(period[field], formatName);
     return {
       value: isRange && noonKey ? t(noonKey, { date }) : date,
       placeholder: t('form.chooseDate'),

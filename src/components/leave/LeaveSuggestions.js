@@ -1,7 +1,7 @@
 // A strip of dates that give the most time off. It makes way once other dates are selected.
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDateRange } from '../../i18n';
 import { suggestLeave } from '../../rules/leaveSuggestions';
@@ -11,6 +11,7 @@ import { AppText, Card, IconTile } from '../ui';
 export const LeaveSuggestions = memo(({ planner, period, onSelect }) => {
   const { t } = useTranslation('leave', { keyPrefix: 'suggestions' });
   const { colors } = useAppTheme();
+  const { width } = useWindowDimensions();
   const suggestions = useMemo(() => suggestLeave(planner), [planner]);
   const selected = suggestions.find(
     ({ period: { startDate, endDate } }) =>
@@ -38,7 +39,10 @@ export const LeaveSuggestions = memo(({ planner, period, onSelect }) => {
             key={timeOff.startDate}
             accessibilityHint={t('hint')}
             onPress={() => onSelect(suggestion.period)}
-            style={isSelected && { borderColor: colors.bar }}
+            style={[
+              { maxWidth: width - 2 * spacing.xl },
+              isSelected && { borderColor: colors.bar },
+            ]}
             contentStyle={styles.card}
           >
             <IconTile
@@ -46,14 +50,9 @@ export const LeaveSuggestions = memo(({ planner, period, onSelect }) => {
               tone={isSelected ? 'solid' : 'brand'}
               size={36}
             />
-            <View>
+            <View style={styles.texts}>
               <AppText variant="bodyStrong">{t('offer', { count: days, daysOff })}</AppText>
-              <AppText
-                variant="secondary"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.dates}
-              >
+              <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
                 {`${formatDateRange(timeOff.startDate, timeOff.endDate, 'dayMonthShort')} · ${holidayName}`}
               </AppText>
             </View>
@@ -74,5 +73,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  dates: { maxWidth: 220 },
+  texts: { flexShrink: 1 },
 });

@@ -59,7 +59,7 @@ describe('reading', () => {
   it('labels an unread announcement', async () => {
     await openList();
 
-    expect(screen.getByText('New')).toBeOnTheScreen();
+    expect(screen.getByLabelText('New')).toBeOnTheScreen();
   });
 
   it('shows a hint when there is none', async () => {
