@@ -1,4 +1,4 @@
-import { defineScreenshots, getButton, getDate, pressButton } from '../support';
+import { defineScreenshots, getButton, getDate, pressButton, setOffline } from '../support';
 import { selectDates } from '../support/leave';
 import { captureLoadStates } from '../support/loadStates';
 
@@ -14,10 +14,19 @@ defineScreenshots('absence', async ({ openAs, capture, t }) => {
   await capture(page, 'absence-report');
 
   await pressButton(page, t('absence:sickness.report.submit'));
-  await page.getByText(t('absence:sickness.report.done')).click();
+  await page.getByText(t('absence:sickness.report.done')).waitFor();
+  await capture(page, 'absence-reported');
+
   await getButton(page, new RegExp(`${t('absence:status.sick')}$`)).click();
   await getButton(page, t('absence:withdraw.report.action')).waitFor();
   await capture(page, 'absence-detail');
+
+  await pressButton(page, t('absence:withdraw.report.action'));
+  await capture(page, 'absence-withdraw');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('ui:back') })
+    .click();
 
   await pressButton(page, t('absence:sickness.return.title'));
   await capture(page, 'absence-return');
@@ -25,6 +34,11 @@ defineScreenshots('absence', async ({ openAs, capture, t }) => {
   const requestPage = await openAs('maya.okafor', `${LIST_LINK}/new`);
   await getButton(requestPage, t('leave:form.send')).waitFor();
   await capture(requestPage, 'absence-request');
+
+  await pressButton(requestPage, t('leave:form.send'));
+  await requestPage.getByRole('alert').first().waitFor();
+  await setOffline(requestPage, true);
+  await capture(requestPage, 'absence-request-errors');
 });
 
 defineScreenshots('absence approvers', async ({ openAs, capture, t }) => {

@@ -1,4 +1,5 @@
-import { defineScreenshots, openLink } from '../support';
+import { defineScreenshots, openLink, pressButton } from '../support';
+import { captureLoadStates } from '../support/loadStates';
 
 const TITLE = 'North car park closed next week';
 const LIST_LINK = '/open/announcements';
@@ -25,9 +26,19 @@ defineScreenshots('announcements', async ({ openAs, capture, t }) => {
 });
 
 defineScreenshots(
-  'announcements empty state',
+  'announcements states',
   async ({ openAs, capture, t }) => {
-    const page = await openAs('maya.okafor', LIST_LINK);
+    const page = await openAs('maya.okafor');
+    await captureLoadStates(page, {
+      capture,
+      name: 'announcements',
+      link: LIST_LINK,
+      apiPath: '/announcements',
+      errorTitle: t('announcements:errorTitle'),
+    });
+
+    await page.unrouteAll();
+    await pressButton(page, t('actions.retry'));
     await page.getByText(t('announcements:emptyHint')).waitFor();
     await capture(page, 'announcements-empty');
   },

@@ -5,6 +5,7 @@ import {
   fillField,
   openLink,
   pressButton,
+  setOffline,
 } from '../support';
 
 defineScreenshots('sign-in', async ({ openAs, capture, company, t }) => {
@@ -40,6 +41,15 @@ defineScreenshots('mail links', async ({ openAs, capture, t }) => {
   await openLink(page, '/link/sign-in#EXPIRED');
   await page.getByText(t('auth:link.expiredTitle')).waitFor();
   await capture(page, 'auth-link-expired');
+
+  await openLink(page, '/');
+  await pressButton(page, t('auth:signIn.submit'));
+  await page.getByText(t('auth:errors.email_required')).waitFor();
+  await capture(page, 'auth-sign-in-errors');
+
+  await pressButton(page, t('auth:signIn.inviteCode'));
+  await page.getByText(t('auth:setPassword.inviteSubtitle')).waitFor();
+  await capture(page, 'auth-invite-code');
 });
 
 defineScreenshots('session and guards', async ({ openAs, capture, t }) => {
@@ -50,6 +60,16 @@ defineScreenshots('session and guards', async ({ openAs, capture, t }) => {
   await openLink(page, '/open/approvals');
   await page.getByText(t('ui:accessDenied.title')).waitFor();
   await capture(page, 'auth-access-denied');
+
+  await openLink(page, '/open/unknown');
+  await page.getByText(t('states.notFoundTitle')).waitFor();
+  await capture(page, 'not-found');
+
+  await setOffline(page, true);
+  await openLink(page, '/open/announcements');
+  await page.getByText(t('states.offlineHint')).waitFor();
+  await capture(page, 'offline-without-copy');
+  await setOffline(page, false);
 
   await failRequests(page, '/home', 401, 'unauthenticated');
   await failRequests(page, '/auth/refresh', 401, 'unauthenticated');

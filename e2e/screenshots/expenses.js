@@ -27,6 +27,12 @@ defineScreenshots('expenses', async ({ openAs, capture, t }) => {
   await pressButton(page, t('photo:view', { name: t('expenses:receipt.name') }));
   await capture(page, 'expenses-receipt');
   await pressButton(page, t('ui:close'));
+  await pressButton(page, t('expenses:delete.action'));
+  await capture(page, 'expenses-delete');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('ui:back') })
+    .click();
   await pressButton(page, t('expenses:editAction'));
   await capture(page, 'expenses-edit-rejected');
 });
@@ -41,7 +47,12 @@ defineScreenshots('new claim', async ({ openAs, capture, t }) => {
   await pressButton(page, t('expenses:form.submit'));
   await capture(page, 'expenses-new-errors');
 
+  await pressButton(page, t('ui:close'));
+  await capture(page, 'expenses-new-discard');
+  await pressButton(page, t('discard.cancel'));
+
   await getButton(page, t('expenses:form.category')).click();
+  await capture(page, 'expenses-new-category');
   await pressButton(page, t('actions.done'));
   await fillField(page, t('expenses:form.description'), 'Taxi to supplier visit in Harrogate');
   await page.evaluate(() => localStorage.setItem('preview.isPermissionDenied', 'true'));

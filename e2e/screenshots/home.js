@@ -1,7 +1,9 @@
 // Home for an employee and a manager, and its states.
 import {
   defineScreenshots,
+  demoSeed,
   failRequests,
+  getButton,
   relaunchApp,
   setOffline,
   stallRequests,
@@ -12,6 +14,12 @@ defineScreenshots('home', async ({ openAs, capture, t }) => {
   await page.getByText(t('home:away.title')).waitFor();
   await capture(page, 'home-employee');
 
+  await getButton(page, t('payslips:home.lastPay')).click();
+  await capture(page, 'home-pay-shown');
+
+  await page.getByText(/^Jonas Berg/).scrollIntoViewIfNeeded();
+  await capture(page, 'home-away');
+
   await setOffline(page, true);
   await page.getByText(t('ui:offline.title')).waitFor();
   await capture(page, 'home-offline');
@@ -20,6 +28,16 @@ defineScreenshots('home', async ({ openAs, capture, t }) => {
   await managerPage.getByText(t('home:groups.manage')).waitFor();
   await capture(managerPage, 'home-manager');
 });
+
+defineScreenshots(
+  'home without modules',
+  async ({ openAs, capture, t }) => {
+    const page = await openAs('maya.okafor');
+    await page.getByText(t('home:empty.title')).waitFor();
+    await capture(page, 'home-empty');
+  },
+  { company: { ...demoSeed.company, enabledModules: [] } },
+);
 
 // The stored copy of Home would hide both states, so each launch starts without it.
 const relaunchWithoutCache = async page => {

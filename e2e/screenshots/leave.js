@@ -82,6 +82,13 @@ defineScreenshots(
     const page = await openAs('maya.okafor');
     await captureLoadStates(page, {
       capture,
+      name: 'holidays-new',
+      link: FORM_LINK,
+      apiPath: '/leave-planner',
+      errorTitle: t('leave:form.errorTitle'),
+    });
+    await captureLoadStates(page, {
+      capture,
       name: 'holidays',
       link: HOLIDAYS_LINK,
       apiPath: '/leave-requests',

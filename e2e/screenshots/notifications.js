@@ -1,4 +1,4 @@
-import { defineScreenshots, openLink } from '../support';
+import { defineScreenshots, failRequests, openLink } from '../support';
 import { captureLoadStates } from '../support/loadStates';
 
 const INBOX_LINK = '/open/notifications';
@@ -25,6 +25,11 @@ defineScreenshots('notifications', async ({ openAs, capture, t }) => {
     apiPath: '/notifications',
     errorTitle: t('notifications:errorTitle'),
   });
+
+  await failRequests(managerPage, '/me/mail-settings');
+  await managerPage.getByRole('button', { name: t('notifications:mail.title') }).click();
+  await managerPage.getByText(t('notifications:mail.errorTitle')).waitFor();
+  await capture(managerPage, 'notifications-mail-error');
 
   await managerPage.unrouteAll({ behavior: 'ignoreErrors' });
   await openLink(managerPage, INBOX_LINK);

@@ -10,6 +10,9 @@ defineScreenshots('profile', async ({ openAs, capture, company, t }) => {
   await page.getByText(email).waitFor();
   await capture(page, 'profile');
 
+  await page.getByRole('button', { name: t('profile:signOut.action') }).scrollIntoViewIfNeeded();
+  await capture(page, 'profile-account');
+
   await pressButton('language.title');
   await capture(page, 'profile-language');
   await page.getByRole('button', { name: t('ui:close') }).click();
