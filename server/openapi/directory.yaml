@@ -100,6 +100,24 @@ paths:
           content:
             { application/json: { schema: { $ref: '#/components/schemas/EmployeeContact' } } }
         default: { $ref: '#/components/responses/Error' }
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      summary: Returns an employee's current photo. Its link is the photoUrl of another response.
+      security: []
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - name: expires
+          in: query
+          required: true
+          schema: { type: integer, format: int64, minimum: 0, maximum: 253402300799 }
+        - { name: signature, in: query, required: true, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: The photo.
+          headers: { Cache-Control: { required: true, schema: { type: string } } }
+          content: { image/jpeg: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     PhoneNumber:

@@ -106,7 +106,7 @@ func registerFeatures(router *router, deps *dependencies) {
 		authHandler:         auth.NewHandler(deps.pool, deps.signIns, deps.passwords, deps.limiter, deps.mailer, deps.runner, deps.now),
 		profileHandler:      profile.NewHandler(deps.pool, deps.passwords, deps.limiter, deps.mailer),
 		employeeHandler:     employee.NewHandler(deps.pool, deps.publisher, deps.mailer, deps.now, employeeHooks),
-		directoryHandler:    directory.NewHandler(deps.pool, deps.files, deps.publisher, deps.now),
+		directoryHandler:    directory.NewHandler(deps.pool, deps.files, deps.publisher, deps.settings, deps.now),
 		dataExportHandler:   dataexport.NewHandler(deps.pool, deps.files, deps.limiter, deps.now),
 		setupHandler:        newSetupHandler(deps),
 		companyHandler:      company.NewHandler(deps.pool, deps.files, deps.publisher),

@@ -39,9 +39,7 @@ func (h *Handler) ListColleagues(ctx context.Context, request api.ListColleagues
 	}
 	items := make([]api.Colleague, len(rows))
 	for index, row := range rows {
-		if items[index], err = h.toAPIColleague(ctx, row.Colleague, row.IsAway); err != nil {
-			return nil, err
-		}
+		items[index] = h.toAPIColleague(row.Colleague, row.IsAway)
 	}
 	return api.ListColleagues200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
@@ -63,10 +61,7 @@ func (h *Handler) GetColleague(ctx context.Context, request api.GetColleagueRequ
 
 	detail := api.GetColleague200JSONResponse{Reports: []api.Colleague{}}
 	for _, row := range rows {
-		colleague, err := h.toAPIColleague(ctx, row.Colleague, row.IsAway)
-		if err != nil {
-			return nil, err
-		}
+		colleague := h.toAPIColleague(row.Colleague, row.IsAway)
 		switch {
 		case colleague.ID == request.ID:
 			detail.Colleague = colleague
@@ -100,10 +95,9 @@ func (h *Handler) queryColleagues(ctx context.Context, search *string, key listK
 	return rows, err
 }
 
-func (h *Handler) toAPIColleague(ctx context.Context, row db.Colleague, isAway bool) (api.Colleague, error) {
-	photoURL, err := h.photoLinks.getURL(ctx, row.CompanyID, row.PhotoID)
+func (h *Handler) toAPIColleague(row db.Colleague, isAway bool) api.Colleague {
 	return api.Colleague{
 		ID: row.ID, FullName: row.FullName, JobTitle: row.JobTitle, Email: row.Email,
-		Phone: row.Phone, PhotoURL: photoURL, IsAway: isAway,
-	}, err
+		Phone: row.Phone, PhotoURL: h.createPhotoURL(row.PhotoID), IsAway: isAway,
+	}
 }

@@ -88,15 +88,14 @@ func (h *Handler) loadContact(ctx context.Context, employeeID uuid.UUID) (api.Em
 	if err != nil {
 		return api.EmployeeContact{}, fmt.Errorf("get employee contact: %w", err)
 	}
-	contact := api.EmployeeContact{Phone: row.Phone}
+	contact := api.EmployeeContact{Phone: row.Phone, PhotoURL: h.createPhotoURL(row.PhotoID)}
 	if row.EmergencyName != nil {
 		contact.EmergencyContact = &api.EmergencyContact{Name: *row.EmergencyName, Phone: *row.EmergencyPhone}
 		if row.EmergencyRelationship != nil {
 			contact.EmergencyContact.Relationship = *row.EmergencyRelationship
 		}
 	}
-	contact.PhotoURL, err = h.photoLinks.getURL(ctx, companyID, row.PhotoID)
-	return contact, err
+	return contact, nil
 }
 
 // updateContact applies change to the caller's locked row, saves it, and notifies the caller and HR.

@@ -7,6 +7,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"staffnook/server/internal/config"
 	"staffnook/server/internal/db"
 	"staffnook/server/internal/events"
 	"staffnook/server/internal/files"
@@ -14,13 +15,19 @@ import (
 
 // Handler implements the operations of openapi/directory.yaml.
 type Handler struct {
-	pool       *pgxpool.Pool
-	queries    *db.Queries
-	photoLinks *photoLinkCache
-	publisher  *events.Publisher
+	pool      *pgxpool.Pool
+	queries   *db.Queries
+	store     *files.Store
+	publisher *events.Publisher
+	publicURL string
+	secret    []byte
+	now       func() time.Time
 }
 
-// NewHandler returns a Handler that reads employees from pool and links to photos in store.
-func NewHandler(pool *pgxpool.Pool, store *files.Store, publisher *events.Publisher, now func() time.Time) *Handler {
-	return &Handler{pool: pool, queries: db.New(pool), photoLinks: &photoLinkCache{store: store, now: now}, publisher: publisher}
+// NewHandler returns a Handler that reads employees from pool and their photos from store.
+func NewHandler(pool *pgxpool.Pool, store *files.Store, publisher *events.Publisher, settings config.Config, now func() time.Time) *Handler {
+	return &Handler{
+		pool: pool, queries: db.New(pool), store: store, publisher: publisher,
+		publicURL: settings.PublicURL, secret: []byte(settings.TokenSecret), now: now,
+	}
 }

@@ -1,49 +1,61 @@
 package directory
 
 import (
+	"bytes"
 	"context"
-	"sync"
+	"crypto/hmac"
+	"crypto/sha256"
+	"encoding/base64"
+	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
 
-	"staffnook/server/internal/files"
-	"staffnook/server/internal/storage"
+	"staffnook/server/internal/api"
+	"staffnook/server/internal/apperror"
 )
 
 const (
-	linkReusePeriod    = storage.CacheableLinkLifetime / 2
-	maxCachedLinkCount = 20_000
+	// A photo has one link throughout each period, on every instance, so that a phone can cache it.
+	// The link stays valid until the end of the next period.
+	linkPeriod        = time.Hour
+	photoCacheControl = "private, max-age=604800, immutable"
 )
 
-// photoLinkCache reuses signed links. An unchanged URL lets a phone show the photo from its own cache,
-// and a page of colleagues needs no signing.
-type photoLinkCache struct {
-	store *files.Store
-	now   func() time.Time
-
-	mutex        sync.Mutex
-	urlByPhotoID map[uuid.UUID]string
-	expiresAt    time.Time
-}
-
-// getURL returns a link to the photo, or nil if photoID is nil.
-func (c *photoLinkCache) getURL(ctx context.Context, companyID uuid.UUID, photoID *uuid.UUID) (*string, error) {
-	if photoID == nil {
-		return nil, nil
+// GetPhoto returns an employee's current photo to whoever holds an unexpired link to it.
+func (h *Handler) GetPhoto(ctx context.Context, request api.GetPhotoRequestObject) (api.GetPhotoResponseObject, error) {
+	expires, signature := request.Params.Expires, request.Params.Signature
+	if h.now().Unix() >= expires || !hmac.Equal([]byte(signature), []byte(h.signPhotoLink(request.ID, expires))) {
+		return nil, apperror.ErrNotFound
 	}
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	if now := c.now(); now.After(c.expiresAt) || len(c.urlByPhotoID) >= maxCachedLinkCount {
-		c.urlByPhotoID, c.expiresAt = map[uuid.UUID]string{}, now.Add(linkReusePeriod)
+	companyID, err := h.queries.GetCompanyIDByPhoto(ctx, request.ID)
+	if err != nil {
+		return nil, fmt.Errorf("get company by photo: %w", err)
 	}
-	if url, isCached := c.urlByPhotoID[*photoID]; isCached {
-		return &url, nil
-	}
-	url, err := c.store.CreateCacheableLink(ctx, companyID, *photoID)
+	content, err := h.store.Read(ctx, companyID, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	c.urlByPhotoID[*photoID] = url
-	return &url, nil
+	return api.GetPhoto200ImageJpegResponse{
+		Body:          bytes.NewReader(content),
+		ContentLength: int64(len(content)),
+		Headers:       api.GetPhoto200ResponseHeaders{CacheControl: photoCacheControl},
+	}, nil
+}
+
+// createPhotoURL returns nil if photoID is nil.
+func (h *Handler) createPhotoURL(photoID *uuid.UUID) *string {
+	if photoID == nil {
+		return nil
+	}
+	expires := h.now().Truncate(linkPeriod).Add(2 * linkPeriod).Unix()
+	return new(fmt.Sprintf("%s/photos/%s?expires=%d&signature=%s", h.publicURL, photoID, expires, h.signPhotoLink(*photoID, expires)))
+}
+
+// signPhotoLink shares its secret with the tokens, whose signed text never contains a space.
+func (h *Handler) signPhotoLink(photoID uuid.UUID, expires int64) string {
+	mac := hmac.New(sha256.New, h.secret)
+	mac.Write([]byte("photo " + photoID.String() + " " + strconv.FormatInt(expires, 10)))
+	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil))
 }

@@ -93,11 +93,6 @@ func (s *Store) CreateDownloadLink(ctx context.Context, companyID, fileID uuid.U
 	return api.FileLink{URL: url, ExpiresAt: s.now().Add(storage.LinkLifetime).UTC()}, nil
 }
 
-// CreateCacheableLink returns a longer-lived link to a file that a phone may keep, such as a profile photo.
-func (s *Store) CreateCacheableLink(ctx context.Context, companyID, fileID uuid.UUID) (string, error) {
-	return s.bucket.PresignCacheable(ctx, BuildObjectKey(companyID, fileID))
-}
-
 // DeleteUnused deletes released files, and pending files that have expired.
 func (s *Store) DeleteUnused(ctx context.Context) error {
 	// Releasing first means that a concurrent Attach either wins or fails, and never gets a deleted object.

@@ -20,9 +20,6 @@ import (
 // LinkLifetime is how long a signed link is valid.
 const LinkLifetime = 5 * time.Minute
 
-// CacheableLinkLifetime is how long a link from PresignCacheable is valid.
-const CacheableLinkLifetime = 2 * time.Hour
-
 const (
 	callTimeout = 5 * time.Second
 	getTimeout  = 30 * time.Second
@@ -108,17 +105,7 @@ func (b *Bucket) Presign(ctx context.Context, key, downloadName string) (string,
 	if downloadName != "" {
 		input.ResponseContentDisposition = new(mime.FormatMediaType("attachment", map[string]string{"filename": downloadName}))
 	}
-	return b.presign(ctx, input, LinkLifetime)
-}
-
-// PresignCacheable returns a URL that reads key for CacheableLinkLifetime, and whose response a client may keep for a week.
-func (b *Bucket) PresignCacheable(ctx context.Context, key string) (string, error) {
-	input := &s3.GetObjectInput{Bucket: &b.name, Key: &key, ResponseCacheControl: new("private, max-age=604800, immutable")}
-	return b.presign(ctx, input, CacheableLinkLifetime)
-}
-
-func (b *Bucket) presign(ctx context.Context, input *s3.GetObjectInput, lifetime time.Duration) (string, error) {
-	request, err := b.presigner.PresignGetObject(ctx, input, s3.WithPresignExpires(lifetime))
+	request, err := b.presigner.PresignGetObject(ctx, input, s3.WithPresignExpires(LinkLifetime))
 	if err != nil {
 		return "", fmt.Errorf("presign object: %w", err)
 	}

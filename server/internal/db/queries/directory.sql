@@ -59,3 +59,6 @@ UPDATE employee_contacts
 SET phone = @phone, photo_id = @photo_id, emergency_name = @emergency_name,
     emergency_relationship = @emergency_relationship, emergency_phone = @emergency_phone
 WHERE employee_id = @employee_id AND company_id = @company_id;
+
+-- name: GetCompanyIDByPhoto :one
+SELECT company_id FROM employee_contacts WHERE photo_id = @photo_id::uuid;
