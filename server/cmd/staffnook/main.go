@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime"
 	"strconv"
 	"syscall"
 	"time"
@@ -67,7 +68,10 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	if err != nil {
 		return err
 	}
-	reduceMemoryUse(settings, environment)
+	if settings.MetricsAddress == "" {
+		// Only the metrics listener serves the heap profile.
+		runtime.MemProfileRate = 0
+	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", ":"+strconv.Itoa(settings.Port))
 	if err != nil {
 		return fmt.Errorf("listen on PORT %d: %w", settings.Port, err)

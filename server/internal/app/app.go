@@ -33,7 +33,7 @@ type App struct {
 
 // New connects to the services in settings and registers every route. It does not migrate the database.
 func New(ctx context.Context, settings config.Config, logger *slog.Logger, now func() time.Time, poolOptions ...postgres.Option) (*App, error) {
-	operations, err := spec.Load()
+	operations, err := spec.LoadRequests()
 	if err != nil {
 		return nil, err
 	}

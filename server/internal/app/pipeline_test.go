@@ -2,6 +2,7 @@ package app_test
 
 import (
 	"net/http"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -32,6 +33,17 @@ func TestRouter_Returns405WithAllowedMethods(t *testing.T) {
 func TestRouter_AuthenticatesBeforeBindingParameters(t *testing.T) {
 	t.Parallel()
 	apitest.NewServer(t).Get(nil, "/leave-requests/not-an-id").RequireError(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestRouter_SendsContentLengthForLongJSON(t *testing.T) {
+	t.Parallel()
+	team := startTeam(t)
+	team.CreateLeave(team.Employee, apitest.Leave{Note: strings.Repeat("ü", 2000)})
+
+	response := team.Get(team.Employee, "/leave-requests")
+
+	assert.Greater(t, len(response.Body), 4000)
+	assert.Equal(t, strconv.Itoa(len(response.Body)), response.Header.Get("Content-Length"))
 }
 
 func TestValidation_ReturnsCodeForEachInvalidField(t *testing.T) {

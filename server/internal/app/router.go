@@ -91,7 +91,7 @@ func (rt *router) enforceContract(operation *spec.Operation, next http.HandlerFu
 			rt.writeError(w, r, err)
 			return
 		}
-		next(w, r)
+		next(&contentLengthWriter{ResponseWriter: w}, r)
 	}
 }
 

@@ -16,6 +16,8 @@ import (
 const (
 	redisTimeout = 2 * time.Second
 	workerCount  = 10
+	// Tasks are a few hundred bytes, and the default buffers would take 64 KiB a connection.
+	redisBufferBytes = 2048
 
 	urgentQueue  = "urgent"
 	defaultQueue = "default"
@@ -53,6 +55,7 @@ func NewRunner(redisURL string, logger *slog.Logger) (*Runner, error) {
 	options.ContextTimeoutEnabled = true
 	options.DialTimeout = redisTimeout
 	options.ReadTimeout = redisTimeout
+	options.ReadBufferSize, options.WriteBufferSize = redisBufferBytes, redisBufferBytes
 	redisClient := redis.NewClient(options)
 
 	return &Runner{

@@ -46,15 +46,25 @@ type extensions struct {
 }
 
 // Load returns the operations of the embedded contract by ServeMux pattern, such as "GET /home".
-var Load = sync.OnceValues(func() (map[string]*Operation, error) {
+var Load = sync.OnceValues(func() (map[string]*Operation, error) { return Parse(server.OpenAPI) })
+
+// LoadRequests is Load without Document and Responses, which only tests read and which take most of its memory.
+var LoadRequests = sync.OnceValues(func() (map[string]*Operation, error) {
+	operations, err := Parse(server.OpenAPI)
+	for _, operation := range operations {
+		operation.Document, operation.Responses = nil, nil
+	}
+	return operations, err
+})
+
+func init() {
 	// kin-openapi's own formats accept year 0000, 31 February and any uuid.
 	openapi3.DefineStringFormatValidator("date", openapi3.NewCallbackValidator(func(text string) error {
 		_, err := dates.Parse(text)
 		return err
 	}))
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
-	return Parse(server.OpenAPI)
-})
+}
 
 // Parse returns the operations of an OpenAPI document. It fails if one has no valid access rule.
 func Parse(content []byte) (map[string]*Operation, error) {
