@@ -206,7 +206,7 @@ BEGIN
         IF date_part('dow', day)::integer = ANY (employee.working_days) AND NOT EXISTS (
             SELECT FROM public_holidays h WHERE h.calendar_id = employee.holiday_calendar_id AND h.date = day
         ) THEN
-            away_until := max(upper(period)) FROM away_periods(team, modules, day, day, today) WHERE period @> half_day;
+            SELECT upper(period) INTO away_until FROM away_periods(team, modules, day, day, today) WHERE period @> half_day;
             EXIT WHEN away_until IS NULL;
             half_day := away_until;
         ELSE
@@ -252,10 +252,11 @@ $$;
 
 -- HomeTeamSummary
 CREATE FUNCTION home_team_json(team uuid[], modules text[], today date) RETURNS json LANGUAGE plpgsql STABLE AS $$
+DECLARE
+    -- For a join, the planner reads every employee.
+    away_ids uuid[] := ARRAY(SELECT employee_id FROM away_periods(team, modules, today, today, today));
 BEGIN
-    RETURN json_build_object('awayTodayCount', count(DISTINCT away.employee_id))
-    FROM away_periods(team, modules, today, today, today) away
-    JOIN employees e ON e.id = away.employee_id
-    WHERE e.status <> 'left' AND date_part('dow', today)::integer = ANY (e.working_days);
+    RETURN json_build_object('awayTodayCount', count(*)) FROM employees e
+    WHERE e.id = ANY (away_ids) AND e.status <> 'left' AND date_part('dow', today)::integer = ANY (e.working_days);
 END
 $$;
