@@ -137,6 +137,7 @@ func listFormRefusals(t *testing.T, admin client) []refusal {
 		{"case text", prepareReport(strings.Repeat("ä", 20_001)), http.StatusUnprocessableEntity, "description: maximum string length is 20000"},
 		{"case photo count", prepareReport("Text", make([][]byte, 6)...), http.StatusUnprocessableEntity, "more than 5 files"},
 		{"case photo megapixels", prepareReport("Text", buildJPEGHeader(t, 8000, 5001)), http.StatusUnprocessableEntity, "exceeds 40 megapixels"},
+		{"case photo edge", prepareReport("Text", buildJPEGHeader(t, 8000, 5000)), http.StatusUnprocessableEntity, "longer than 1600 px"},
 		{"receipt megapixels", prepareReceipt(buildJPEGHeader(t, 65_535, 65_535)), http.StatusUnprocessableEntity, "exceeds 40 megapixels"},
 		{"receipt edge", prepareReceipt(apitest.BuildJPEG(t, 1601, 8)), http.StatusUnprocessableEntity, "longer than 1600 px"},
 		{"receipt bytes", prepareReceipt(make([]byte, 15_000_000)), http.StatusRequestEntityTooLarge, "exceeds 999999 bytes"},

@@ -5,8 +5,8 @@ paths:
       summary: Files a report, and returns its code and PIN once.
       description: >-
         With `reportingKey` the report is anonymous, and the app sends no token. Without it the report is
-        named, and needs a token. Errors are 422 `invalid_reporting_key`, `no_recipient`, `too_many_files`
-        and `invalid_image`, and 413 `file_too_large`.
+        named, and needs a token. Errors are 422 `invalid_reporting_key`, `no_recipient`, `too_many_files`,
+        `invalid_image` and `image_too_large`, and 413 `file_too_large`.
       security: [{}, { bearerAuth: [] }]
       x-roles: [employee, manager, hr_admin]
       x-module: whistle

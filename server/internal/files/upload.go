@@ -2,8 +2,6 @@ package files
 
 import (
 	"context"
-	"fmt"
-	"strconv"
 
 	"staffnook/server/internal/access"
 	"staffnook/server/internal/api"
@@ -12,7 +10,6 @@ import (
 )
 
 const (
-	maxImageEdge  = 1600
 	maxImageBytes = 999_999
 	maxLogoEdge   = 512
 	maxAvatarEdge = 512
@@ -25,7 +22,7 @@ type uploadPolicy struct {
 
 var (
 	allRoles    = []api.Role{api.RoleEmployee, api.RoleManager, api.RoleHrAdmin}
-	photoOutput = images.Output{ContentType: images.ContentTypeJPEG, MaxEdge: maxImageEdge, MaxBytes: maxImageBytes}
+	photoOutput = images.Output{ContentType: images.ContentTypeJPEG, MaxEdge: images.MaxUploadEdge, MaxBytes: maxImageBytes}
 
 	// A purpose without an entry has the zero Rule, which admits nobody.
 	policyByPurpose = map[api.UploadPurpose]uploadPolicy{
@@ -41,9 +38,7 @@ var (
 		},
 	}
 
-	errFileRequired  = apperror.Invalid("file_required", `form has no part named "file"`)
-	errImageTooLarge = apperror.Invalid("image_too_large", fmt.Sprintf("image has an edge longer than %d px", maxImageEdge)).
-				WithParam("maxEdge", strconv.Itoa(maxImageEdge))
+	errFileRequired = apperror.Invalid("file_required", `form has no part named "file"`)
 )
 
 // Handler serves image uploads.
@@ -70,14 +65,7 @@ func (h *Handler) UploadImage(ctx context.Context, request api.UploadImageReques
 	if len(form.Files) == 0 {
 		return nil, errFileRequired
 	}
-	uploaded, err := images.Inspect(form.Files[0])
-	if err != nil {
-		return nil, err
-	}
-	if max(uploaded.Width, uploaded.Height) > maxImageEdge {
-		return nil, errImageTooLarge
-	}
-	stored, err := images.Reencode(ctx, uploaded, policy.output)
+	stored, err := images.ReencodeUpload(ctx, form.Files[0], policy.output)
 	if err != nil {
 		return nil, err
 	}

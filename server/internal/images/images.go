@@ -24,10 +24,13 @@ const (
 	ContentTypePNG  = "image/png"
 )
 
+// MaxUploadEdge is the longest edge of an upload in pixels. The app scales every photo to it.
+const MaxUploadEdge = 1600
+
 const (
 	maxMegapixels = 40
 	maxPixelCount = maxMegapixels * 1_000_000
-	// A receipt is about 2 megapixels, so four are decoded at once and a larger image alone.
+	// A photo is about 2 megapixels, so four are decoded at once.
 	concurrentPixelCount = 8_000_000
 )
 
@@ -35,6 +38,8 @@ var (
 	errInvalidImage  = apperror.Invalid("invalid_image", "file is not a complete JPEG or PNG image")
 	errTooManyPixels = apperror.Invalid("too_many_pixels", fmt.Sprintf("image exceeds %d megapixels", maxMegapixels)).
 				WithParam("maxMegapixels", strconv.Itoa(maxMegapixels))
+	errEdgeTooLong = apperror.Invalid("image_too_large", fmt.Sprintf("image has an edge longer than %d px", MaxUploadEdge)).
+			WithParam("maxEdge", strconv.Itoa(MaxUploadEdge))
 	errIncompressible = apperror.Invalid("invalid_image", "image cannot be compressed to the size limit")
 
 	jpegQualities = []int{85, 70, 55, 40, 25}
@@ -58,6 +63,19 @@ type Output struct {
 	MaxEdge int
 	// MaxBytes lowers a JPEG's quality until it fits. A PNG ignores it.
 	MaxBytes int
+}
+
+// ReencodeUpload checks and re-encodes a client's file. It refuses an edge over MaxUploadEdge before
+// decoding, because a PNG of 300 kB can decode to 320 MB.
+func ReencodeUpload(ctx context.Context, content []byte, output Output) (Image, error) {
+	source, err := Inspect(content)
+	if err != nil {
+		return Image{}, err
+	}
+	if max(source.Width, source.Height) > MaxUploadEdge {
+		return Image{}, errEdgeTooLong
+	}
+	return Reencode(ctx, source, output)
 }
 
 // Inspect reads the header of content without decoding it, and refuses more than 40 megapixels.

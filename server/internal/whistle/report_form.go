@@ -21,7 +21,7 @@ const (
 
 var (
 	reportFormLimits = files.FormLimits{FileFieldName: "photos", MaxFileCount: 5, MaxPartBytes: maxPhotoBytes}
-	photoOutput      = images.Output{ContentType: images.ContentTypeJPEG, MaxEdge: 1600, MaxBytes: maxPhotoBytes}
+	photoOutput      = images.Output{ContentType: images.ContentTypeJPEG, MaxEdge: images.MaxUploadEdge, MaxBytes: maxPhotoBytes}
 )
 
 type report struct {
@@ -49,11 +49,7 @@ func parseReport(ctx context.Context, form files.Form) (report, error) {
 		parsed.recipientIDs = append(parsed.recipientIDs, recipientID)
 	}
 	for _, content := range form.Files {
-		source, err := images.Inspect(content)
-		if err != nil {
-			return report{}, err
-		}
-		photo, err := images.Reencode(ctx, source, photoOutput)
+		photo, err := images.ReencodeUpload(ctx, content, photoOutput)
 		if err != nil {
 			return report{}, err
 		}

@@ -88,6 +88,12 @@ func TestCreateCase_Accepts20000CharactersOfAnyWidth(t *testing.T) {
 	assert.Equal(t, report.Description, f.lookUpCase().Description)
 }
 
+func TestCreateCase_RefusesPhotoWithEdgeOver1600Pixels(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+
+	team.SendReport(buildReport(team, apitest.BuildJPEG(t, 1601, 8))).RequireError(http.StatusUnprocessableEntity, "image_too_large")
+}
+
 func TestCreateCase_RefusesSixthPhoto(t *testing.T) {
 	f := newFixture(t)
 	photos := slices.Repeat([][]byte{apitest.BuildJPEG(t, 8, 8)}, 6)
