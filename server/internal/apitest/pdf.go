@@ -22,6 +22,18 @@ func BuildProtectedPDF(t testing.TB) []byte {
 	return writePDF(t, document, []string{"Protected"})
 }
 
+// BuildSlowPDF returns a small PDF whose first page takes minutes to render.
+func BuildSlowPDF(t testing.TB) []byte {
+	t.Helper()
+	document := fpdf.New("P", "mm", "A4", "")
+	document.AddPage()
+	document.SetAlpha(0.5, "Multiply")
+	for range 20_000 {
+		document.Circle(105, 148, 150, "F")
+	}
+	return writePDF(t, document, nil)
+}
+
 func writePDF(t testing.TB, document *fpdf.Fpdf, pageTexts []string) []byte {
 	t.Helper()
 	encodeText := document.UnicodeTranslatorFromDescriptor("")

@@ -116,7 +116,7 @@ func (e *Engine) withDocument(ctx context.Context, content []byte, use func(open
 	if err != nil {
 		return apperror.Unavailable(err)
 	}
-	documentCtx, cancel := context.WithTimeout(ctx, documentTimeout)
+	documentCtx, cancel := context.WithTimeout(ctx, e.timeout)
 	defer cancel()
 	// The instance is discarded either way, so an error of Kill or Close changes nothing.
 	cancelKill := context.AfterFunc(documentCtx, func() { _ = instance.Kill() })

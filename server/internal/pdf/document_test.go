@@ -6,6 +6,7 @@ import (
 	"image/jpeg"
 	"log/slog"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -83,4 +84,27 @@ func TestRenderPage_ReturnsNotFoundAfterLastPage(t *testing.T) {
 	_, err := createEngine(t).RenderPage(t.Context(), apitest.BuildPDF(t, "Text"), 1)
 
 	assert.ErrorIs(t, err, apperror.ErrNotFound)
+}
+
+func TestRenderPage_InterruptsPageAfterTimeout(t *testing.T) {
+	engine := createEngine(t)
+	engine.SetTimeout(500 * time.Millisecond)
+
+	_, err := engine.RenderPage(t.Context(), apitest.BuildSlowPDF(t), 0)
+
+	assert.ErrorIs(t, err, pdf.ErrTooComplex)
+}
+
+func TestRenderPage_ReleasesInstanceAfterTimeout(t *testing.T) {
+	engine, slowPDF := createEngine(t), apitest.BuildSlowPDF(t)
+	engine.SetTimeout(time.Millisecond)
+	for range pdf.MaxInstanceCount {
+		_, err := engine.RenderPage(t.Context(), slowPDF, 0)
+		require.ErrorIs(t, err, pdf.ErrTooComplex)
+	}
+	engine.SetTimeout(time.Minute)
+
+	_, err := engine.RenderPage(t.Context(), apitest.BuildPDF(t, "Text"), 0)
+
+	assert.NoError(t, err)
 }

@@ -10,6 +10,7 @@ import (
 	"os"
 	"path/filepath"
 	"sync"
+	"time"
 
 	"github.com/klippa-app/go-pdfium"
 	"github.com/klippa-app/go-pdfium/webassembly"
@@ -26,14 +27,15 @@ const (
 
 // Engine runs PDFium. It is safe for concurrent use, and must be closed.
 type Engine struct {
-	logger *slog.Logger
-	mutex  sync.Mutex
-	pool   pdfium.Pool
+	logger  *slog.Logger
+	timeout time.Duration
+	mutex   sync.Mutex
+	pool    pdfium.Pool
 }
 
 // NewEngine returns an Engine that starts PDFium on first use.
 func NewEngine(logger *slog.Logger) *Engine {
-	return &Engine{logger: logger}
+	return &Engine{logger: logger, timeout: documentTimeout}
 }
 
 // Close stops PDFium. Call it after every other call has returned.
