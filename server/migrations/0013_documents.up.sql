@@ -7,6 +7,8 @@ CREATE TABLE documents (
     requires_acknowledgement boolean NOT NULL,
     -- Rises when HR asks again. Only an acknowledgement of the current version counts.
     version                  integer NOT NULL DEFAULT 1,
+    -- The active employees who have acknowledged this version. The triggers below keep it exact.
+    acknowledged_count       integer NOT NULL DEFAULT 0,
     -- When the file was added or last replaced.
     published_at             timestamptz NOT NULL,
     CONSTRAINT documents_title_key UNIQUE (company_id, title),
@@ -25,6 +27,34 @@ CREATE TABLE document_acknowledgements (
     FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id)
 );
 CREATE INDEX document_acknowledgements_employee_idx ON document_acknowledgements (employee_id);
+
+CREATE FUNCTION count_acknowledgements() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE documents d SET acknowledged_count = d.acknowledged_count + added.row_count
+    FROM (
+        SELECT a.document_id, a.version, count(*) AS row_count FROM new_rows a
+        -- The lock orders this with a concurrent change of the employee's status.
+        WHERE (SELECT e.status FROM employees e WHERE e.id = a.employee_id FOR SHARE) = 'active'
+        GROUP BY a.document_id, a.version
+    ) added
+    WHERE d.id = added.document_id AND d.version = added.version;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER count_acknowledgements AFTER INSERT ON document_acknowledgements
+    REFERENCING NEW TABLE AS new_rows EXECUTE FUNCTION count_acknowledgements();
+
+CREATE FUNCTION recount_employee_acknowledgements() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE documents d SET acknowledged_count = d.acknowledged_count + CASE WHEN NEW.status = 'active' THEN 1 ELSE -1 END
+    FROM document_acknowledgements a
+    WHERE a.employee_id = NEW.id AND d.id = a.document_id AND d.version = a.version;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER recount_employee_acknowledgements AFTER UPDATE OF status ON employees
+    FOR EACH ROW WHEN ((OLD.status = 'active') <> (NEW.status = 'active'))
+    EXECUTE FUNCTION recount_employee_acknowledgements();
 
 -- HomeDocumentsSummary
 CREATE FUNCTION home_documents_json(company uuid, employee uuid) RETURNS json LANGUAGE plpgsql STABLE AS $$

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -53,6 +54,10 @@ func (s *scenario) listDocuments(caller *apitest.Employee) []api.Document {
 
 func (s *scenario) listReaders(query string) api.DocumentReaderList {
 	return apitest.Decode[api.DocumentReaderList](s.Get(s.Admin, s.path+"/readers"+query), http.StatusOK)
+}
+
+func (s *scenario) countAcknowledged() int {
+	return s.listReaders("").Counts.AcknowledgedCount
 }
 
 func (s *scenario) getBadge() int {
@@ -210,6 +215,57 @@ func TestListDocumentReaders_CountsOnlyActiveEmployees(t *testing.T) {
 	s.sendAcknowledgement().RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, &api.DocumentReaderCounts{EmployeeCount: 4, AcknowledgedCount: 1}, s.listReaders("").Counts)
+}
+
+func TestListDocumentReaders_CountsRepeatedAcknowledgementOnce(t *testing.T) {
+	s := newScenario(t)
+	s.sendAcknowledgement().RequireStatus(http.StatusNoContent)
+
+	s.sendAcknowledgement().RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, s.countAcknowledged())
+}
+
+func TestListDocumentReaders_CountFollowsEmployeeStatus(t *testing.T) {
+	s := newScenario(t)
+	s.sendAcknowledgement().RequireStatus(http.StatusNoContent)
+
+	var counts []int
+	for _, status := range []db.EmployeeStatus{db.EmployeeStatusLeft, db.EmployeeStatusInvited, db.EmployeeStatusActive} {
+		s.Exec(`UPDATE employees SET status = $2 WHERE id = $1`, s.Employee.ID, status)
+		counts = append(counts, s.countAcknowledged())
+	}
+
+	assert.Equal(t, []int{0, 0, 1}, counts)
+}
+
+func TestListDocumentReaders_CountRestartsOnlyWhenHRAsksAgain(t *testing.T) {
+	s := newScenario(t)
+	s.sendAcknowledgement().RequireStatus(http.StatusNoContent)
+
+	var counts []int
+	for _, shouldAskAgain := range []bool{false, true} {
+		s.replaceFile(shouldAskAgain)
+		counts = append(counts, s.countAcknowledged())
+	}
+
+	assert.Equal(t, []int{1, 0}, counts)
+}
+
+func TestListDocumentReaders_OmitsEmployeeWhoLeavesWhileAcknowledging(t *testing.T) {
+	s := newScenario(t)
+	response := make(chan *apitest.Response, 1)
+
+	err := pgx.BeginFunc(t.Context(), s.Pool, func(transaction pgx.Tx) error {
+		_, err := transaction.Exec(t.Context(), `UPDATE employees SET status = 'left' WHERE id = $1`, s.Employee.ID)
+		go func() { response <- s.sendAcknowledgement() }()
+		s.WaitUntilBlocked()
+		return err
+	})
+
+	require.NoError(t, err)
+	(<-response).RequireStatus(http.StatusNoContent)
+	assert.Zero(t, s.countAcknowledged())
 }
 
 func TestListDocumentReaders_ContinuesOnTheNextPage(t *testing.T) {

@@ -21,7 +21,8 @@ RETURNING id;
 -- name: UpdateDocument :exec
 UPDATE documents
 SET title = @title, file_id = @file_id, file_name = @file_name, requires_acknowledgement = @requires_acknowledgement,
-    version = @version, published_at = @published_at
+    version = @version, published_at = @published_at,
+    acknowledged_count = CASE WHEN version = @version THEN acknowledged_count ELSE 0 END
 WHERE id = @id AND company_id = @company_id;
 
 -- name: DeleteDocument :one
@@ -33,14 +34,8 @@ VALUES (@company_id, @document_id, @version, @employee_id, @acknowledged_at)
 ON CONFLICT DO NOTHING;
 
 -- name: CountDocumentReaders :one
--- Few employees are not active, so subtracting theirs avoids a join for every acknowledgement.
-SELECT count_active_employees(d.company_id)::bigint AS employee_count,
-       ((SELECT count(*) FROM document_acknowledgements a WHERE a.document_id = d.id AND a.version = d.version)
-        - (SELECT count(*) FROM employees e
-           JOIN document_acknowledgements a ON a.document_id = d.id AND a.version = d.version AND a.employee_id = e.id
-           WHERE e.company_id = d.company_id AND e.status IN ('invited', 'left')))::bigint AS acknowledged_count
-FROM documents d
-WHERE d.id = @id AND d.company_id = @company_id;
+SELECT count_active_employees(company_id)::integer AS employee_count, acknowledged_count
+FROM documents WHERE id = @id AND company_id = @company_id;
 
 -- name: ListDocumentReaders :many
 SELECT e.id, e.full_name, e.job_title, a.acknowledged_at
