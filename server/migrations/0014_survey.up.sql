@@ -35,6 +35,7 @@ CREATE TABLE survey_responses (
     FOREIGN KEY (company_id, survey_id) REFERENCES surveys (company_id, id),
     FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id)
 );
+CREATE INDEX survey_responses_employee_idx ON survey_responses (employee_id) WHERE employee_id IS NOT NULL;
 
 CREATE TABLE survey_completions (
     company_id  uuid NOT NULL,
@@ -44,6 +45,71 @@ CREATE TABLE survey_completions (
     FOREIGN KEY (company_id, survey_id) REFERENCES surveys (company_id, id),
     FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id)
 );
+CREATE INDEX survey_completions_survey_idx ON survey_completions (survey_id);
+
+-- Results are read from the next two tables, which tally_survey_responses fills.
+
+CREATE TABLE survey_totals (
+    company_id   uuid NOT NULL,
+    survey_id    uuid NOT NULL,
+    question_id  text NOT NULL,
+    -- An option's index or a rating. The row with NULL counts everyone who answered the question.
+    value        integer,
+    answer_count integer NOT NULL,
+    UNIQUE NULLS NOT DISTINCT (survey_id, question_id, value),
+    FOREIGN KEY (company_id, survey_id) REFERENCES surveys (company_id, id)
+);
+
+CREATE TABLE survey_texts (
+    company_id  uuid NOT NULL,
+    survey_id   uuid NOT NULL,
+    question_id text NOT NULL,
+    text        text NOT NULL,
+    -- NULL in an anonymous survey.
+    employee_id uuid,
+    FOREIGN KEY (company_id, survey_id) REFERENCES surveys (company_id, id)
+);
+-- A whole text can exceed the size of an index entry.
+CREATE INDEX survey_texts_order_idx ON survey_texts (survey_id, question_id, left(text, 100));
+
+CREATE FUNCTION tally_survey_responses(responses survey_responses[]) RETURNS void LANGUAGE sql AS $$
+    INSERT INTO survey_totals (company_id, survey_id, question_id, value, answer_count)
+    SELECT r.company_id, r.survey_id, answer.key, selected.value::integer, count(*)
+    FROM unnest(responses) r, jsonb_each(r.answers) answer, LATERAL (
+        SELECT NULL
+        UNION ALL
+        SELECT jsonb_array_elements_text(answer.value) WHERE jsonb_typeof(answer.value) = 'array'
+    ) selected (value)
+    GROUP BY 1, 2, 3, 4
+    ON CONFLICT (survey_id, question_id, value) DO UPDATE SET answer_count = survey_totals.answer_count + excluded.answer_count;
+
+    INSERT INTO survey_texts (company_id, survey_id, question_id, text, employee_id)
+    SELECT r.company_id, r.survey_id, answer.key, answer.value #>> '{}', r.employee_id
+    FROM unnest(responses) r, jsonb_each(r.answers) answer
+    WHERE jsonb_typeof(answer.value) = 'string'
+    ORDER BY 3, 4;
+$$;
+
+CREATE FUNCTION tally_named_response() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM tally_survey_responses(ARRAY[NEW]);
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER tally_named_response AFTER INSERT ON survey_responses
+    FOR EACH ROW WHEN (NEW.employee_id IS NOT NULL) EXECUTE FUNCTION tally_named_response();
+
+-- Anonymous responses are tallied together on closing: a row that a submission wrote would match its
+-- completion by xmin.
+CREATE FUNCTION tally_anonymous_survey() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM tally_survey_responses(ARRAY(SELECT r FROM survey_responses r WHERE r.survey_id = NEW.id));
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER tally_anonymous_survey AFTER UPDATE OF status ON surveys
+    FOR EACH ROW WHEN (NEW.anonymous AND OLD.status = 'open' AND NEW.status = 'closed')
+    EXECUTE FUNCTION tally_anonymous_survey();
 
 -- HomeSurveysSummary.
 CREATE FUNCTION home_surveys_json(employee employees, time_zone text)

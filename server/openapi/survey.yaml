@@ -88,6 +88,7 @@ paths:
       description: Refuses any other survey with 409 `survey_not_open`.
       x-roles: [hr_admin]
       x-module: surveys
+      x-timeout-seconds: 60
       parameters:
         - $ref: '#/components/parameters/ID'
       responses:

@@ -44,10 +44,11 @@ func (s *seeder) insertSurvey(ctx context.Context, entry surveyEntry) error {
 		entry.Questions[index].ID = strconv.Itoa(index + 1)
 		questions[index] = entry.Questions[index].SurveyQuestion
 	}
+	// An anonymous survey's results are tallied when it changes from open to closed.
 	err := s.exec(ctx, `
 		INSERT INTO surveys (id, company_id, title, anonymous, status, opens_at, closes_at, questions, response_count)
-		VALUES ($1, $2, $3, $4, $5, $6::date::timestamp AT TIME ZONE $8, ($7::date + time '23:59:59') AT TIME ZONE $8, $9, $10)`,
-		surveyID, s.ID, entry.Title, entry.Anonymous, entry.Status, entry.OpensOn.resolve(s.today), entry.ClosesOn.resolve(s.today),
+		VALUES ($1, $2, $3, $4, 'open', $5::date::timestamp AT TIME ZONE $7, ($6::date + time '23:59:59') AT TIME ZONE $7, $8, $9)`,
+		surveyID, s.ID, entry.Title, entry.Anonymous, entry.OpensOn.resolve(s.today), entry.ClosesOn.resolve(s.today),
 		s.location.String(), questions, len(entry.Respondents))
 	if err != nil {
 		return err
@@ -68,7 +69,7 @@ func (s *seeder) insertSurvey(ctx context.Context, entry surveyEntry) error {
 			return err
 		}
 	}
-	return nil
+	return s.exec(ctx, `UPDATE surveys SET status = $2 WHERE id = $1`, surveyID, entry.Status)
 }
 
 func buildSurveyAnswers(questions []surveyQuestionEntry, respondentIndex, respondentCount int) map[string]any {

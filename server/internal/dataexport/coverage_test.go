@@ -28,6 +28,7 @@ var exclusionReasonByTable = map[string]string{
 
 	"files":                 "exported through the records that refer to them",
 	"onboarding_checklists": "counts of the exported tasks",
+	"survey_texts":          "copies of the exported answers",
 	"mails":                 "delivery queue",
 	"sent_reminders":        "marks the exported notifications as sent",
 	"imported_employees":    "marks an import's rows until they are invited",

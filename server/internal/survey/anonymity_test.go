@@ -72,6 +72,31 @@ func TestAnonymousResponse_DoesNotKeepOrderOfSelection(t *testing.T) {
 	assert.JSONEq(t, `{"multiple":[0,2]}`, apitest.QueryValue[string](team.Server, `SELECT answers::text FROM survey_responses`))
 }
 
+func TestAnonymousResponse_WritesNoResultRow(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	path := createSurveyWith(team, singleQuestion, textQuestion)
+
+	team.AnswerSurvey(team.Employee, path, api.SurveyAnswer{QuestionID: "single", Values: []int{1}}, buildText("More light")).
+		RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, apitest.QueryValue[int](team.Server, `SELECT (SELECT count(*) FROM survey_totals) + (SELECT count(*) FROM survey_texts)`))
+}
+
+func TestAnonymousResponse_Rewrites200EarlierResponses(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	path := team.CreateSurvey(team.Admin, apitest.Survey{})
+	// The ids lie at both ends of their range, so the sample has to wrap around.
+	team.Exec(`
+		INSERT INTO survey_responses (id, company_id, survey_id, answers)
+		SELECT (lpad(index::text, 32, digit))::uuid, company_id, id, '{"rating":[1]}'
+		FROM surveys, generate_series(1, 150) AS index, unnest('{0,f}'::text[]) AS digit`)
+
+	submitRatings(team, path, 4)
+
+	assert.Equal(t, []int{100, 201}, apitest.QueryValue[[]int](team.Server,
+		`SELECT ARRAY(SELECT count(*) FROM survey_responses GROUP BY xmin::text ORDER BY 1)`))
+}
+
 func TestAnonymousResponse_WritesNoLogLine(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 

@@ -74,7 +74,7 @@ func (h *Handler) storeResponse(ctx context.Context, queries *db.Queries, survey
 	}
 	if survey.Anonymous {
 		return queries.CreateAnonymousSurveyResponse(ctx, db.CreateAnonymousSurveyResponseParams{
-			CompanyID: survey.CompanyID, SurveyID: survey.ID, Answers: encoded,
+			CompanyID: survey.CompanyID, SurveyID: survey.ID, Answers: encoded, StartID: uuid.New(),
 		})
 	}
 	return queries.CreateNamedSurveyResponse(ctx, db.CreateNamedSurveyResponseParams{

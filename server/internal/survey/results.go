@@ -2,7 +2,6 @@ package survey
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"staffnook/server/internal/apperror"
 	"staffnook/server/internal/cursor"
 	"staffnook/server/internal/db"
+	"staffnook/server/internal/text"
 )
 
 const (
@@ -93,11 +93,11 @@ func (h *Handler) loadSurveyWithVisibleResults(ctx context.Context, surveyID uui
 
 // loadTotals returns one entry for each question, with up to textLimit of its free-text answers.
 func (h *Handler) loadTotals(ctx context.Context, survey db.Survey, questions []api.SurveyQuestion, textLimit int32) ([]api.SurveyQuestionTotals, error) {
-	rows, err := h.queries.CountSurveyAnswers(ctx, db.CountSurveyAnswersParams{CompanyID: survey.CompanyID, SurveyID: survey.ID})
+	rows, err := h.queries.ListSurveyTotals(ctx, db.ListSurveyTotalsParams{CompanyID: survey.CompanyID, SurveyID: survey.ID})
 	if err != nil {
-		return nil, fmt.Errorf("count survey answers: %w", err)
+		return nil, fmt.Errorf("list survey totals: %w", err)
 	}
-	rowsByID := map[string][]db.CountSurveyAnswersRow{}
+	rowsByID := map[string][]db.ListSurveyTotalsRow{}
 	for _, row := range rows {
 		rowsByID[row.QuestionID] = append(rowsByID[row.QuestionID], row)
 	}
@@ -114,9 +114,7 @@ func (h *Handler) loadTotals(ctx context.Context, survey db.Survey, questions []
 
 	totals := make([]api.SurveyQuestionTotals, len(questions))
 	for index, question := range questions {
-		if totals[index], err = sumSelections(question, rowsByID[question.ID]); err != nil {
-			return nil, err
-		}
+		totals[index] = toAPITotals(question, rowsByID[question.ID])
 		totals[index].Texts = append([]api.SurveyText{}, textsByID[question.ID]...)
 	}
 	return totals, nil
@@ -135,29 +133,26 @@ func (h *Handler) loadTexts(ctx context.Context, survey db.Survey, questionIDs [
 		textsByID[questionID] = []api.SurveyText{}
 	}
 	for _, row := range rows {
-		textsByID[row.QuestionID] = append(textsByID[row.QuestionID], api.SurveyText{Text: row.Text, FullName: row.FullName})
+		textsByID[row.QuestionID] = append(textsByID[row.QuestionID], api.SurveyText{Text: row.Text, FullName: text.TrimToNil(row.FullName)})
 	}
 	return textsByID, nil
 }
 
-func sumSelections(question api.SurveyQuestion, rows []db.CountSurveyAnswersRow) (api.SurveyQuestionTotals, error) {
+func toAPITotals(question api.SurveyQuestion, rows []db.ListSurveyTotalsRow) api.SurveyQuestionTotals {
 	firstValue, valueCount := getValueRange(question)
 	totals := api.SurveyQuestionTotals{Counts: make([]int, valueCount)}
 	valueSum := 0
 	for _, row := range rows {
-		var values []int
-		if err := json.Unmarshal(row.Selection, &values); err != nil {
-			return totals, fmt.Errorf("decode selection of question %q: %w", question.ID, err)
+		if row.Value == nil {
+			totals.AnswerCount = int(row.AnswerCount)
+			continue
 		}
-		answerCount := int(row.AnswerCount)
-		totals.AnswerCount += answerCount
-		for _, value := range values {
-			totals.Counts[value-firstValue] += answerCount
-			valueSum += value * answerCount
-		}
+		value, answerCount := int(*row.Value), int(row.AnswerCount)
+		totals.Counts[value-firstValue] = answerCount
+		valueSum += value * answerCount
 	}
 	if question.Kind == api.SurveyQuestionKindScale && totals.AnswerCount > 0 {
 		totals.Average = new(float64(valueSum) / float64(totals.AnswerCount))
 	}
-	return totals, nil
+	return totals
 }

@@ -5,12 +5,14 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apitest"
 	"staffnook/server/internal/cursor"
+	"staffnook/server/internal/survey"
 )
 
 func assertHidden(t *testing.T, team *apitest.Team, path string, expected api.SurveyHiddenReason) {
@@ -54,6 +56,17 @@ func TestGetSurveyResults_TotalsScaleOfClosedSurveyWithFiveResponses(t *testing.
 	assert.Equal(t, expected, getResults(team, path).Totals[0])
 }
 
+func TestGetSurveyResults_TotalsAnonymousSurveyThatClosedOnItsDate(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	path := team.CreateSurvey(team.Admin, apitest.Survey{ClosesOn: "2027-03-01"})
+	submitRatings(team, path, 1, 4, 4, 5, 5)
+	team.Clock.Advance(24 * time.Hour)
+
+	team.RunJob(survey.ScheduleJobName)
+
+	assert.Equal(t, []int{1, 0, 0, 2, 2}, getResults(team, path).Totals[0].Counts)
+}
+
 func TestGetSurveyResults_CountsEachOptionOfMultipleChoice(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	path := team.CreateSurvey(team.Admin, apitest.Survey{IsNamed: true, Questions: []api.SurveyQuestion{multipleQuestion}})
@@ -70,6 +83,27 @@ func TestGetSurveyResults_NamesAuthorOfTextInNamedSurvey(t *testing.T) {
 	team.AnswerSurvey(team.Employee, path, buildText("Vegan")).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []api.SurveyText{{Text: "Vegan", FullName: &team.Employee.FullName}}, getResults(team, path).Totals[0].Texts)
+}
+
+func TestGetSurveyResults_CountsNamedResponseOnceAfterClosing(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	path := team.CreateSurvey(team.Admin, apitest.Survey{IsNamed: true})
+	submitRatings(team, path, 4)
+
+	closeSurvey(team, path)
+
+	assert.Equal(t, 1, getResults(team, path).Totals[0].AnswerCount)
+}
+
+func TestListSurveyTexts_SortsLongestTextsByTheirEnd(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	path := team.CreateSurvey(team.Admin, apitest.Survey{IsNamed: true, Questions: []api.SurveyQuestion{textQuestion}})
+	prefix := strings.Repeat("語", 1999)
+	submitResponses(team, path, buildText(prefix+"b"), buildText(prefix+"a"))
+
+	items := apitest.Decode[api.SurveyTextList](team.Get(team.Admin, path+"/texts?questionId=text"), http.StatusOK).Items
+
+	assert.Equal(t, []string{prefix + "a", prefix + "b"}, []string{items[0].Text, items[1].Text})
 }
 
 func TestGetSurveyResults_IgnoresJoinersAfterClosing(t *testing.T) {

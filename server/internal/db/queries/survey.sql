@@ -74,12 +74,17 @@ VALUES (@company_id, @survey_id, @employee_id::uuid, @answers, @submitted_at::ti
 
 -- name: CreateAnonymousSurveyResponse :exec
 -- A plain INSERT would match its completion by row order and by xmin. So 200 random responses are
--- written again with the new one, in one statement and in the order of new random ids.
+-- written again with the new one, in one statement and in the order of new random ids. Since ids are
+-- random, the 200 that follow start_id, wrapping around, are a random sample.
 WITH removed AS (
     DELETE FROM survey_responses r
     WHERE r.survey_id = @survey_id::uuid AND r.id = ANY (ARRAY(
-        SELECT sample.id FROM survey_responses sample
-        WHERE sample.survey_id = @survey_id::uuid ORDER BY random() LIMIT 200))
+        (SELECT later.id FROM survey_responses later
+         WHERE later.survey_id = @survey_id::uuid AND later.id >= @start_id::uuid ORDER BY later.id LIMIT 200)
+        UNION ALL
+        (SELECT earlier.id FROM survey_responses earlier
+         WHERE earlier.survey_id = @survey_id::uuid AND earlier.id < @start_id::uuid ORDER BY earlier.id LIMIT 200)
+        LIMIT 200))
     RETURNING r.answers
 )
 INSERT INTO survey_responses (id, company_id, survey_id, answers)
@@ -87,27 +92,21 @@ SELECT gen_random_uuid(), @company_id::uuid, @survey_id::uuid, batch.answers
 FROM (SELECT answers FROM removed UNION ALL SELECT @answers::jsonb) batch
 ORDER BY 1;
 
--- name: CountSurveyAnswers :many
--- One row for each distinct selection of a question. All free text counts as the empty selection.
-SELECT (answer.key)::text AS question_id,
-       (CASE WHEN jsonb_typeof(answer.value) = 'array' THEN answer.value ELSE '[]' END)::jsonb AS selection,
-       count(*)::integer AS answer_count
-FROM survey_responses r, jsonb_each(r.answers) answer
-WHERE r.company_id = @company_id AND r.survey_id = @survey_id
-GROUP BY 1, 2;
+-- name: ListSurveyTotals :many
+SELECT question_id, value, answer_count FROM survey_totals WHERE company_id = @company_id AND survey_id = @survey_id;
 
 -- name: ListSurveyTexts :many
 -- Sorted by text and without ids, so that one person's answers to two questions cannot be paired.
-SELECT question.id::text AS question_id, page.text::text AS text, e.full_name
+SELECT question.id::text AS question_id, page.text,
+       coalesce((SELECT e.full_name FROM employees e WHERE e.id = page.employee_id), '')::text AS full_name
 FROM unnest(@question_ids::text[]) AS question (id)
 CROSS JOIN LATERAL (
-    SELECT r.answers ->> question.id AS text, r.employee_id
-    FROM survey_responses r
-    WHERE r.company_id = @company_id AND r.survey_id = @survey_id AND jsonb_typeof(r.answers -> question.id) = 'string'
-    ORDER BY 1, 2 LIMIT @row_limit OFFSET @row_offset
+    SELECT t.text, t.employee_id
+    FROM survey_texts t
+    WHERE t.company_id = @company_id AND t.survey_id = @survey_id AND t.question_id = question.id
+    ORDER BY left(t.text, 100), t.text, t.employee_id LIMIT @row_limit OFFSET @row_offset
 ) page
-LEFT JOIN employees e ON e.id = page.employee_id
-ORDER BY page.text, page.employee_id;
+ORDER BY left(page.text, 100), page.text, page.employee_id;
 
 -- name: ListNamedSurveyResponses :many
 SELECT e.full_name, e.email, r.submitted_at, r.answers
