@@ -57,11 +57,19 @@ CREATE INDEX leave_requests_employee_idx ON leave_requests (employee_id, start_d
 -- Balances and calendars bound end_date from below, which skips the years of history.
 CREATE INDEX leave_requests_active_idx ON leave_requests (employee_id, end_date, start_date)
     INCLUDE (status, half_days, half_start, half_end) WHERE status IN ('pending', 'approved');
+CREATE INDEX leave_requests_company_active_idx ON leave_requests (company_id, end_date, start_date)
+    WHERE status IN ('pending', 'approved');
 CREATE INDEX leave_requests_pending_idx ON leave_requests (employee_id) WHERE status = 'pending';
 CREATE INDEX leave_requests_company_pending_idx ON leave_requests (company_id, start_date, id)
     INCLUDE (employee_id) WHERE status = 'pending';
 CREATE INDEX leave_requests_decided_idx ON leave_requests (decided_by, decided_at, id)
     WHERE decided_by IS NOT NULL;
+
+-- The key of an advisory lock. A change of public holidays holds it exclusively, and a transaction
+-- that counts an employee's leave holds it shared.
+CREATE FUNCTION public_holidays_lock_key(company uuid) RETURNS bigint LANGUAGE sql IMMUTABLE AS $$
+    SELECT hashtextextended('public_holidays:' || company::text, 0)
+$$;
 
 CREATE FUNCTION leave_year_start(day date, start_month integer)
 RETURNS date LANGUAGE sql IMMUTABLE AS $$

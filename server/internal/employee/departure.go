@@ -74,6 +74,9 @@ func (h *Handler) endEmployment(ctx context.Context, queries *db.Queries, leaver
 
 // removeLeaveAfter cancels the requests that start after endDate, and shortens one that runs past it.
 func (h *Handler) removeLeaveAfter(ctx context.Context, queries *db.Queries, leaver db.Employee, endDate time.Time) error {
+	if _, err := leave.LockEmployee(ctx, queries, leaver.CompanyID, leaver.ID); err != nil {
+		return err
+	}
 	if err := queries.CancelLeaveAfter(ctx, db.CancelLeaveAfterParams{EmployeeID: leaver.ID, Date: endDate, CancelledAt: h.now()}); err != nil {
 		return fmt.Errorf("cancel leave after endDate: %w", err)
 	}

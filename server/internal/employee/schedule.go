@@ -37,8 +37,8 @@ func (h *Handler) UpdateSchedule(ctx context.Context, request api.UpdateSchedule
 		if err != nil {
 			return ExplainWriteError(err)
 		}
-		scope := leave.RecountScope{CompanyID: principal.CompanyID, Today: principal.Today, EmployeeIDs: []uuid.UUID{request.ID}}
-		if recount, err = leave.RecountRequests(ctx, queries, scope); err != nil {
+		change := leave.EmployeeChange{CompanyID: principal.CompanyID, Today: principal.Today, EmployeeIDs: []uuid.UUID{request.ID}}
+		if recount, err = leave.RecountEmployees(ctx, queries, change); err != nil {
 			return err
 		}
 		return recordAction(ctx, queries, "employee.schedule_changed", request.ID)

@@ -57,23 +57,24 @@ func ImportCalendar(ctx context.Context, queries *db.Queries, calendar NewCalend
 	if calendar.RegionCode == "" {
 		return calendarID, nil
 	}
-	return calendarID, importYears(ctx, queries, calendar.CompanyID, calendarID, calendar.RegionCode, today.Year()-yearsBack, lastYear)
+	_, err = importYears(ctx, queries, calendar.CompanyID, calendarID, calendar.RegionCode, today.Year()-yearsBack, lastYear)
+	return calendarID, err
 }
 
-// importYears skips a date that the calendar already has.
-func importYears(ctx context.Context, queries *db.Queries, companyID, calendarID uuid.UUID, regionCode string, firstYear, lastYear int) error {
+// importYears returns the region's dates. It skips a date that the calendar already has.
+func importYears(ctx context.Context, queries *db.Queries, companyID, calendarID uuid.UUID, regionCode string, firstYear, lastYear int) ([]time.Time, error) {
 	region, ok := FindRegion(regionCode)
 	if !ok {
-		return errUnknownRegion
+		return nil, errUnknownRegion
 	}
 	params := db.ImportPublicHolidaysParams{CompanyID: companyID, CalendarID: calendarID}
 	for _, holiday := range region.ListHolidays(firstYear, lastYear) {
 		params.Dates, params.Names = append(params.Dates, holiday.Date), append(params.Names, holiday.Name)
 	}
 	if err := queries.ImportPublicHolidays(ctx, params); err != nil {
-		return fmt.Errorf("import public holidays of %s: %w", regionCode, err)
+		return nil, fmt.Errorf("import public holidays of %s: %w", regionCode, err)
 	}
-	return nil
+	return params.Dates, nil
 }
 
 // extendCalendars keeps every imported calendar yearsAhead of today. One failure does not stop the others.
@@ -112,11 +113,12 @@ func (h *Handler) extendCalendar(ctx context.Context, queries *db.Queries, calen
 		return nil // Another run has extended the calendar, or HR has deleted it.
 	}
 	firstYear := int(calendar.ImportedThroughYear) + 1
-	if err := importYears(ctx, queries, calendar.CompanyID, calendar.ID, calendar.RegionCode, firstYear, lastYear); err != nil {
+	importedDates, err := importYears(ctx, queries, calendar.CompanyID, calendar.ID, calendar.RegionCode, firstYear, lastYear)
+	if err != nil {
 		return err
 	}
-	scope := leave.RecountScope{CompanyID: calendar.CompanyID, Today: dates.FromInstant(h.now(), location), CalendarID: &calendar.ID}
-	if _, err := leave.RecountRequests(ctx, queries, scope); err != nil {
+	change := leave.CalendarChange{CompanyID: calendar.CompanyID, Today: dates.FromInstant(h.now(), location), CalendarID: calendar.ID, Dates: importedDates}
+	if _, err := leave.RecountCalendar(ctx, queries, change); err != nil {
 		return err
 	}
 	return audit.RecordWithoutActor(ctx, queries, calendar.CompanyID, audit.Entry{

@@ -63,7 +63,7 @@ func (h *Handler) DeletePublicHoliday(ctx context.Context, request api.DeletePub
 	return api.DeletePublicHoliday200JSONResponse(recount), err
 }
 
-// changeHoliday runs write and recounts the requests of everyone on the holiday's calendar.
+// changeHoliday runs write and recounts the requests that contain the holiday's new or previous date.
 func (h *Handler) changeHoliday(ctx context.Context, isPreview bool, action string, write func(*db.Queries) (holidayChange, error)) (api.LeaveRecount, error) {
 	principal := access.GetPrincipal(ctx)
 	var recount api.LeaveRecount
@@ -75,8 +75,8 @@ func (h *Handler) changeHoliday(ctx context.Context, isPreview bool, action stri
 		if err != nil {
 			return fmt.Errorf("change public holiday (%s): %w", action, err)
 		}
-		recount, err = leave.RecountRequests(ctx, queries, leave.RecountScope{
-			CompanyID: principal.CompanyID, Today: principal.Today, CalendarID: &change.CalendarID,
+		recount, err = leave.RecountCalendar(ctx, queries, leave.CalendarChange{
+			CompanyID: principal.CompanyID, Today: principal.Today, CalendarID: change.CalendarID,
 			Dates: []time.Time{change.Date, change.previousDate},
 		})
 		if err != nil {

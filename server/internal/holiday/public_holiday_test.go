@@ -5,9 +5,13 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"staffnook/server/internal/api"
 	"staffnook/server/internal/apitest"
+	"staffnook/server/internal/db"
+	"staffnook/server/internal/leave"
+	"staffnook/server/internal/postgres"
 )
 
 const wednesday = "2027-06-09"
@@ -81,6 +85,26 @@ func TestCreatePublicHoliday_IgnoresEmployeesOfAnotherCalendar(t *testing.T) {
 	team.CreateLeave(team.Employee, workWeek)
 
 	assert.Zero(t, decodeRecount(addHoliday(team, wednesday, "")).RequestCount)
+}
+
+func TestCreatePublicHoliday_RecountsBookingThatCommitsMeanwhile(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	period := leave.Period{StartDate: apitest.ParseDate(workWeek.StartDate).Time, EndDate: apitest.ParseDate(workWeek.EndDate).Time}
+	response := make(chan *apitest.Response, 1)
+
+	err := postgres.RunInTransaction(t.Context(), team.Pool, func(queries *db.Queries) error {
+		employee, err := leave.LockEmployee(t.Context(), queries, team.Company.ID, team.Employee.ID)
+		if err != nil {
+			return err
+		}
+		_, err = leave.CreateRequest(t.Context(), queries, employee, leave.NewRequest{Period: period, CreatedAt: apitest.DefaultNow})
+		go func() { response <- addHoliday(team, wednesday, "") }()
+		team.WaitUntilBlocked()
+		return err
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, 1, decodeRecount(<-response).RequestCount)
 }
 
 func TestCreatePublicHoliday_Returns422ForDuplicateDate(t *testing.T) {

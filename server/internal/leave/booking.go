@@ -80,7 +80,7 @@ func (h *Handler) CreateLeaveRequest(ctx context.Context, request api.CreateLeav
 }
 
 // LockEmployee locks the employee row until the transaction of queries ends, so that concurrent
-// writes cannot together exceed the allowance.
+// writes cannot together exceed the allowance. It also holds off a recount for a changed public holiday.
 func LockEmployee(ctx context.Context, queries *db.Queries, companyID, employeeID uuid.UUID) (LockedEmployee, error) {
 	row, err := queries.LockLeaveEmployee(ctx, db.LockLeaveEmployeeParams{CompanyID: companyID, ID: employeeID})
 	if err != nil {

@@ -15,28 +15,52 @@ import (
 
 const maxRecountItems = 50
 
-// RecountScope selects everyone on CalendarID if it is set, and otherwise EmployeeIDs.
-type RecountScope struct {
+// EmployeeChange names the employees whose calendar or working days have changed.
+type EmployeeChange struct {
 	CompanyID   uuid.UUID
 	Today       time.Time
-	CalendarID  *uuid.UUID
 	EmployeeIDs []uuid.UUID
-	// Dates, unless nil, narrows the recount to the requests that contain one of them.
-	Dates []time.Time
 }
 
-// RecountRequests stores the new count of the pending and approved requests that start after today,
-// and describes those that changed. Call it after changing a public holiday, an employee's calendar or
-// their working days, in the same transaction; postgres.RunOrPreview turns that into a preview.
+// CalendarChange names the dates that have become, or ceased to be, public holidays of a calendar.
+type CalendarChange struct {
+	CompanyID  uuid.UUID
+	Today      time.Time
+	CalendarID uuid.UUID
+	Dates      []time.Time
+}
+
+// RecountEmployees stores the new count of the pending and approved requests that start after today,
+// and describes those that changed. Call it after the change, in the same transaction;
+// postgres.RunOrPreview turns that into a preview.
 //
 // It never refuses or cancels: a request may fall to zero days, and a balance below zero.
-func RecountRequests(ctx context.Context, queries *db.Queries, scope RecountScope) (api.LeaveRecount, error) {
+func RecountEmployees(ctx context.Context, queries *db.Queries, change EmployeeChange) (api.LeaveRecount, error) {
 	// With the locks held, a concurrent booking is either listed below or counted after the commit.
-	employeeIDs, err := lockScope(ctx, queries, scope)
+	employeeIDs, err := queries.LockEmployeesByID(ctx, db.LockEmployeesByIDParams{CompanyID: change.CompanyID, Ids: change.EmployeeIDs})
 	if err != nil {
 		return api.LeaveRecount{}, fmt.Errorf("lock employees: %w", err)
 	}
-	requests, err := queries.ListUnstartedLeave(ctx, db.ListUnstartedLeaveParams{EmployeeIds: employeeIDs, Today: scope.Today, Dates: scope.Dates})
+	return recountRequests(ctx, queries, db.ListUnstartedLeaveParams{EmployeeIds: employeeIDs, Today: change.Today})
+}
+
+// RecountCalendar does the same for the requests that contain one of the changed dates.
+func RecountCalendar(ctx context.Context, queries *db.Queries, change CalendarChange) (api.LeaveRecount, error) {
+	// Every booking holds this lock shared, so no employee needs to be locked.
+	if err := queries.LockPublicHolidays(ctx, change.CompanyID); err != nil {
+		return api.LeaveRecount{}, fmt.Errorf("lock public holidays: %w", err)
+	}
+	employeeIDs, err := queries.ListCalendarEmployeesOnLeave(ctx, db.ListCalendarEmployeesOnLeaveParams{
+		CompanyID: change.CompanyID, CalendarID: change.CalendarID, Today: change.Today, Dates: change.Dates,
+	})
+	if err != nil {
+		return api.LeaveRecount{}, fmt.Errorf("list employees on leave: %w", err)
+	}
+	return recountRequests(ctx, queries, db.ListUnstartedLeaveParams{EmployeeIds: employeeIDs, Today: change.Today, Dates: change.Dates})
+}
+
+func recountRequests(ctx context.Context, queries *db.Queries, selection db.ListUnstartedLeaveParams) (api.LeaveRecount, error) {
+	requests, err := queries.ListUnstartedLeave(ctx, selection)
 	if err != nil {
 		return api.LeaveRecount{}, fmt.Errorf("list unstarted leave: %w", err)
 	}
@@ -65,13 +89,6 @@ func RecountRequests(ctx context.Context, queries *db.Queries, scope RecountScop
 // PublishCompanyChange announces a committed change that can alter anyone's balance or calendar.
 func PublishCompanyChange(ctx context.Context, publisher *events.Publisher, companyID uuid.UUID) {
 	publisher.Publish(ctx, companyID, events.Audience{Everyone: true}, Topic, events.TopicApprovals)
-}
-
-func lockScope(ctx context.Context, queries *db.Queries, scope RecountScope) ([]uuid.UUID, error) {
-	if scope.CalendarID != nil {
-		return queries.LockCalendarEmployees(ctx, db.LockCalendarEmployeesParams{CompanyID: scope.CompanyID, CalendarID: *scope.CalendarID})
-	}
-	return queries.LockEmployeesByID(ctx, db.LockEmployeesByIDParams{CompanyID: scope.CompanyID, Ids: scope.EmployeeIDs})
 }
 
 func toAPIRecount(rows []db.ListRecountedLeaveRow, previousHalfDaysByID map[uuid.UUID]int32) api.LeaveRecount {

@@ -161,7 +161,7 @@ func (h *Handler) previewRecount(ctx context.Context, grouped results) (recount 
 
 func recountLeave(ctx context.Context, queries *db.Queries, rescheduled []result) (api.LeaveRecount, error) {
 	admin := access.GetPrincipal(ctx)
-	return leave.RecountRequests(ctx, queries, leave.RecountScope{CompanyID: admin.CompanyID, Today: admin.Today, EmployeeIDs: listEmployeeIDs(rescheduled)})
+	return leave.RecountEmployees(ctx, queries, leave.EmployeeChange{CompanyID: admin.CompanyID, Today: admin.Today, EmployeeIDs: listEmployeeIDs(rescheduled)})
 }
 
 func (h *Handler) publishImport(ctx context.Context, grouped results) {

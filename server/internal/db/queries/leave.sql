@@ -2,8 +2,9 @@
 SELECT sqlc.embed(e), c.leave_year_start_month
 FROM employees e
 JOIN companies c ON c.id = e.company_id
+CROSS JOIN pg_advisory_xact_lock_shared(public_holidays_lock_key(@company_id))
 WHERE e.company_id = @company_id AND e.id = @id
--- The company's settings cannot change until the booking has committed.
+-- The company's settings and public holidays cannot change until the booking has committed.
 FOR KEY SHARE OF c FOR NO KEY UPDATE OF e;
 
 -- name: ListPublicHolidayDates :many

@@ -1,14 +1,23 @@
 -- name: LockEmployeesByID :many
-SELECT id FROM employees
-WHERE company_id = @company_id AND id = ANY (@ids::uuid[])
-ORDER BY id
-FOR NO KEY UPDATE;
+SELECT e.id FROM employees e
+CROSS JOIN pg_advisory_xact_lock_shared(public_holidays_lock_key(@company_id))
+WHERE e.company_id = @company_id AND e.id = ANY (@ids::uuid[])
+ORDER BY e.id
+FOR NO KEY UPDATE OF e;
 
--- name: LockCalendarEmployees :many
-SELECT id FROM employees
-WHERE company_id = @company_id AND holiday_calendar_id = @calendar_id
-ORDER BY id
-FOR NO KEY UPDATE;
+-- name: LockPublicHolidays :exec
+SELECT pg_advisory_xact_lock(public_holidays_lock_key(@company_id));
+
+-- name: ListCalendarEmployeesOnLeave :many
+-- Those with a request that starts after today and contains one of dates.
+SELECT DISTINCT away.employee_id
+FROM unnest(@dates::date[]) AS listed (date), LATERAL (
+    SELECT r.employee_id FROM leave_requests r
+    WHERE r.company_id = @company_id AND r.status IN ('pending', 'approved') AND listed.date > @today::date
+      AND r.end_date >= listed.date AND r.end_date <= listed.date + 366
+      AND r.start_date > @today::date AND r.start_date <= listed.date
+) away
+WHERE (SELECT e.holiday_calendar_id FROM employees e WHERE e.id = away.employee_id) = @calendar_id::uuid;
 
 -- name: ListUnstartedLeave :many
 SELECT r.id, r.start_date, r.end_date, r.half_start, r.half_end, r.half_days, e.working_days,
