@@ -612,7 +612,7 @@ components:
             $ref: "#/components/schemas/TeamLeave"
     ApprovalCounts:
       type: object
-      description: Pending requests in the scope, by kind.
+      description: Pending requests in the scope, by kind. In the company scope, 100 means 100 or more.
       required:
         - leave
         - expense
@@ -7540,6 +7540,7 @@ paths:
       x-roles:
         - hr_admin
       x-module: surveys
+      x-timeout-seconds: 60
       parameters:
         - $ref: "#/components/parameters/ID"
       responses:
@@ -7691,7 +7692,7 @@ paths:
     post:
       operationId: createCase
       summary: Files a report, and returns its code and PIN once.
-      description: With `reportingKey` the report is anonymous, and the app sends no token. Without it the report is named, and needs a token. Errors are 422 `invalid_reporting_key`, `no_recipient`, `too_many_files` and `invalid_image`, and 413 `file_too_large`.
+      description: With `reportingKey` the report is anonymous, and the app sends no token. Without it the report is named, and needs a token. Errors are 422 `invalid_reporting_key`, `no_recipient`, `too_many_files`, `invalid_image` and `image_too_large`, and 413 `file_too_large`.
       security:
         - {}
         - bearerAuth: []

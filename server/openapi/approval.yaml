@@ -106,7 +106,7 @@ components:
           items: { $ref: '#/components/schemas/TeamLeave' }
     ApprovalCounts:
       type: object
-      description: Pending requests in the scope, by kind.
+      description: Pending requests in the scope, by kind. In the company scope, 100 means 100 or more.
       required: [leave, expense]
       properties:
         leave: { type: integer }

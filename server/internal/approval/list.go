@@ -13,6 +13,9 @@ import (
 	"staffnook/server/internal/db"
 )
 
+// maxCompanyCount bounds the cost of counting a company's backlog. The app shows it as "99+".
+const maxCompanyCount = 100
+
 // ListApprovals returns a page of one kind, with the pending counts of all kinds.
 func (h *Handler) ListApprovals(ctx context.Context, request api.ListApprovalsRequestObject) (api.ListApprovalsResponseObject, error) {
 	principal, params := access.GetPrincipal(ctx), request.Params
@@ -55,6 +58,7 @@ func (h *Handler) countPending(ctx context.Context, principal *access.Principal,
 	if isCompanyScope {
 		encoded, err = h.queries.CountCompanyApprovals(ctx, db.CountCompanyApprovalsParams{
 			CompanyID: principal.CompanyID, ApproverID: principal.EmployeeID, Modules: modules,
+			Kinds: listKindNames(), MaxCount: maxCompanyCount,
 		})
 	} else {
 		encoded, err = h.queries.CountRoutedApprovals(ctx, db.CountRoutedApprovalsParams{
@@ -69,4 +73,12 @@ func (h *Handler) countPending(ctx context.Context, principal *access.Principal,
 		return counts, fmt.Errorf("decode approval counts: %w", err)
 	}
 	return counts, nil
+}
+
+func listKindNames() []string {
+	var names []string
+	for name := range kinds {
+		names = append(names, string(name))
+	}
+	return names
 }

@@ -71,6 +71,16 @@ func TestListApprovals_CountsPendingRequestsInScope(t *testing.T) {
 	assert.Equal(t, 2, listApprovals(team, team.Admin, "scope=company").Counts.Leave)
 }
 
+func TestListApprovals_StopsCountingCompanyRequestsAt100(t *testing.T) {
+	team := apitest.NewTeam(t, apitest.Company{})
+	team.Exec(`
+		INSERT INTO leave_requests (company_id, employee_id, start_date, end_date, half_days)
+		SELECT $1, $2, date '2027-06-01' + index, date '2027-06-01' + index, 0 FROM generate_series(1, 101) AS index`,
+		team.Company.ID, team.Employee.ID)
+
+	assert.Equal(t, 100, listApprovals(team, team.Admin, "scope=company").Counts.Leave)
+}
+
 func TestListApprovals_RoutesEmployeeWithoutManagerToOtherHRAdmins(t *testing.T) {
 	team := apitest.NewTeam(t, apitest.Company{})
 	secondAdmin := team.CreateEmployee(team.Company, apitest.Employee{Role: api.RoleHrAdmin})

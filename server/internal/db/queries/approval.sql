@@ -13,9 +13,11 @@ SELECT coalesce(json_object_agg(kind, pending_count), '{}')::json FROM (
 ) counts;
 
 -- name: CountCompanyApprovals :one
-SELECT coalesce(json_object_agg(kind, pending_count), '{}')::json FROM (
-    SELECT kind, count(*) AS pending_count FROM approval_requests
-    WHERE company_id = @company_id AND employee_id <> @approver_id::uuid
-      AND is_pending AND module = ANY (@modules::text[])
-    GROUP BY kind
-) counts;
+SELECT json_object_agg(listed.kind, (
+    SELECT count(*) FROM (
+        SELECT FROM approval_requests r
+        WHERE r.kind = listed.kind AND r.company_id = @company_id AND r.employee_id <> @approver_id::uuid
+          AND r.is_pending AND r.module = ANY (@modules::text[])
+        LIMIT @max_count::integer
+    ) pending))::json
+FROM unnest(@kinds::text[]) AS listed (kind);
