@@ -73,7 +73,8 @@ RETURNS SETOF date LANGUAGE sql STABLE AS $$
     FROM generate_series(0, last_date - first_date) AS day_offset
     WHERE date_part('dow', first_date + day_offset)::integer = ANY (employee.working_days)
       AND NOT EXISTS (SELECT FROM public_holidays h
-                      WHERE h.calendar_id = employee.holiday_calendar_id AND h.date = first_date + day_offset)
+                      WHERE h.calendar_id = employee.holiday_calendar_id AND h.date = first_date + day_offset
+                        AND h.date BETWEEN first_date AND last_date)
 $$;
 
 -- An open end counts as today.
@@ -97,7 +98,13 @@ $$;
 
 -- Absence
 CREATE FUNCTION absence_json(absence absences, today date) RETURNS json LANGUAGE plpgsql STABLE AS $$
+DECLARE
+    unreviewed_half_days integer;
 BEGIN
+    -- As a subquery below, its plan would be initialised for every absence.
+    IF absence.needs_review THEN
+        unreviewed_half_days := sum(half_days) FROM unreviewed_leave_days(absence);
+    END IF;
     RETURN json_build_object(
         'id', absence.id,
         'employee', json_build_object('id', e.id, 'fullName', e.full_name),
@@ -112,8 +119,7 @@ BEGIN
         'decisionReason', absence.decision_reason,
         'decidedAt', absence.decided_at,
         'createdAt', absence.created_at,
-        'unreviewedDays', CASE WHEN absence.needs_review THEN
-            (SELECT leave_days(sum(half_days)::integer) FROM unreviewed_leave_days(absence)) END,
+        'unreviewedDays', leave_days(unreviewed_half_days),
         'refundedDays', leave_days(reviewed.refunded_half_days),
         'retainedDays', leave_days(reviewed.retained_half_days))
     FROM employees e, (
