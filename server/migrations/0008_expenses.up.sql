@@ -45,6 +45,7 @@ CREATE INDEX expense_claims_company_approved_idx ON expense_claims (company_id, 
     WHERE status = 'approved';
 CREATE INDEX expense_claims_decided_idx ON expense_claims (decided_by, decided_at, id)
     WHERE decided_by IS NOT NULL;
+CREATE INDEX expense_claims_paid_by_idx ON expense_claims (paid_by) WHERE paid_by IS NOT NULL;
 CREATE INDEX expense_claims_receipt_idx ON expense_claims (receipt_id) WHERE receipt_id IS NOT NULL;
 
 -- A claim with what its responses add. Drafts are private, so they never count as the other claim.

@@ -15,6 +15,7 @@ CREATE TABLE upload_sessions (
     expires_at     timestamptz NOT NULL,
     FOREIGN KEY (company_id, created_by) REFERENCES employees (company_id, id) ON DELETE CASCADE
 );
+CREATE INDEX upload_sessions_created_by_idx ON upload_sessions (created_by);
 
 CREATE TABLE upload_session_files (
     file_id      uuid PRIMARY KEY REFERENCES files ON DELETE CASCADE,

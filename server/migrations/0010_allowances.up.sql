@@ -13,3 +13,4 @@ ALTER TABLE leave_requests
     ADD COLUMN cancelled_by        uuid,
     ADD COLUMN cancellation_reason text,
     ADD FOREIGN KEY (company_id, cancelled_by) REFERENCES employees (company_id, id);
+CREATE INDEX leave_requests_cancelled_by_idx ON leave_requests (cancelled_by) WHERE cancelled_by IS NOT NULL;

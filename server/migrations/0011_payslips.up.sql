@@ -64,7 +64,7 @@ CREATE TABLE payslip_batches (
     period_start         date NOT NULL,
     period_end           date NOT NULL,
     currency             text NOT NULL,
-    table_file_id        uuid REFERENCES files,
+    table_file_id        uuid UNIQUE REFERENCES files,
     -- PayslipTable: the name, columns and mapping of table_file_id.
     table_description    jsonb,
     skipped_employee_ids uuid[] NOT NULL DEFAULT '{}'
@@ -108,6 +108,7 @@ CREATE TABLE payslip_batch_rows (
     duplicate_action text NOT NULL DEFAULT '' CHECK (duplicate_action IN ('', 'replace', 'keep'))
 );
 CREATE INDEX payslip_batch_rows_batch_idx ON payslip_batch_rows (batch_id);
+CREATE INDEX payslip_batch_rows_employee_idx ON payslip_batch_rows (employee_id) WHERE employee_id IS NOT NULL;
 
 CREATE TABLE payslip_batch_files (
     id                    uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -130,3 +131,4 @@ CREATE TABLE payslip_batch_files (
     UNIQUE (batch_id, name)
 );
 CREATE INDEX payslip_batch_files_file_idx ON payslip_batch_files (file_id);
+CREATE INDEX payslip_batch_files_employee_idx ON payslip_batch_files (employee_id) WHERE employee_id IS NOT NULL;

@@ -26,6 +26,7 @@ CREATE TABLE whistle_cases (
     FOREIGN KEY (company_id, reporter_id) REFERENCES employees (company_id, id)
 );
 CREATE INDEX whistle_cases_new_idx ON whistle_cases (company_id) WHERE NOT is_acknowledged;
+CREATE INDEX whistle_cases_reporter_idx ON whistle_cases (reporter_id) WHERE reporter_id IS NOT NULL;
 
 CREATE TABLE case_recipients (
     company_id  uuid NOT NULL,
@@ -53,6 +54,8 @@ CREATE TABLE case_messages (
     UNIQUE (case_id, sequence),
     FOREIGN KEY (company_id, case_id) REFERENCES whistle_cases (company_id, id) ON DELETE CASCADE
 );
+CREATE INDEX case_messages_author_idx ON case_messages (author_id) WHERE author_id IS NOT NULL;
+CREATE INDEX case_messages_recipient_idx ON case_messages (recipient_id) WHERE recipient_id IS NOT NULL;
 
 CREATE TABLE case_photos (
     id         uuid PRIMARY KEY,

@@ -41,6 +41,7 @@ CREATE TABLE sent_reminders (
     PRIMARY KEY (item_id, employee_id, reference_time),
     FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id) ON DELETE CASCADE
 );
+CREATE INDEX sent_reminders_employee_idx ON sent_reminders (employee_id);
 
 -- Writes the notifications and mails of notices, an array of notification.encodedNotice. The loop
 -- keeps each step an index probe, whatever the planner estimates for the array's length.

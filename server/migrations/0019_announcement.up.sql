@@ -12,6 +12,7 @@ CREATE TABLE announcements (
 );
 CREATE INDEX announcements_list_idx ON announcements (company_id, is_pinned, created_at, id);
 CREATE INDEX announcements_recent_idx ON announcements (company_id, created_at);
+CREATE INDEX announcements_author_idx ON announcements (author_id);
 
 CREATE TABLE announcement_reads (
     company_id      uuid NOT NULL,
@@ -21,6 +22,7 @@ CREATE TABLE announcement_reads (
     FOREIGN KEY (company_id, announcement_id) REFERENCES announcements (company_id, id) ON DELETE CASCADE,
     FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id)
 );
+CREATE INDEX announcement_reads_employee_idx ON announcement_reads (employee_id, announcement_id);
 
 -- The one definition of "unread". The 30 days spare a joiner the company's history, and bound Home's scan.
 CREATE FUNCTION unread_announcements(company uuid, reader uuid, today date)
