@@ -24,7 +24,7 @@ type batchContent struct {
 	employees []db.ListPayrollEmployeesRow
 	rows      []db.PayslipBatchRow
 	files     []db.PayslipBatchFile
-	published []db.ListPayslipsPaidBetweenRow
+	published []db.ListPossibleDuplicatePayslipsRow
 }
 
 // item is one line of the review. It is ready to publish if problem is empty.
@@ -42,7 +42,7 @@ type item struct {
 type employeeShare struct {
 	rows      []*db.PayslipBatchRow
 	files     []*db.PayslipBatchFile
-	published []db.ListPayslipsPaidBetweenRow
+	published []db.ListPossibleDuplicatePayslipsRow
 	// hasDisputedFile is set if a listed file may be theirs, which makes "no PDF" a repetition.
 	hasDisputedFile bool
 }

@@ -108,16 +108,16 @@ func checkText(reviewed item) api.PayslipProblem {
 	}
 }
 
-func listDuplicates(share *employeeShare, planned payDates) []db.ListPayslipsPaidBetweenRow {
-	return slices.DeleteFunc(slices.Clone(share.published), func(payslip db.ListPayslipsPaidBetweenRow) bool {
+func listDuplicates(share *employeeShare, planned payDates) []db.ListPossibleDuplicatePayslipsRow {
+	return slices.DeleteFunc(slices.Clone(share.published), func(payslip db.ListPossibleDuplicatePayslipsRow) bool {
 		hasSamePeriod := payslip.PeriodStart.Equal(planned.periodStart) && payslip.PeriodEnd.Equal(planned.periodEnd)
 		return !hasSamePeriod && !payslip.PayDate.Equal(planned.payDate)
 	})
 }
 
 // isTableRowPublished lets HR upload a corrected table after publishing a part of it.
-func isTableRowPublished(row *db.PayslipBatchRow, duplicates []db.ListPayslipsPaidBetweenRow) bool {
-	return row.RowNumber > 0 && slices.ContainsFunc(duplicates, func(payslip db.ListPayslipsPaidBetweenRow) bool {
+func isTableRowPublished(row *db.PayslipBatchRow, duplicates []db.ListPossibleDuplicatePayslipsRow) bool {
+	return row.RowNumber > 0 && slices.ContainsFunc(duplicates, func(payslip db.ListPossibleDuplicatePayslipsRow) bool {
 		return payslip.GrossMinor == *row.GrossMinor && payslip.NetMinor == *row.NetMinor && payslip.Currency == row.Currency
 	})
 }

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -85,23 +86,26 @@ func loadContent(ctx context.Context, queries *db.Queries, batch db.PayslipBatch
 	if content.employees, err = queries.ListPayrollEmployees(ctx, batch.CompanyID); err != nil {
 		return content, fmt.Errorf("list payroll employees: %w", err)
 	}
-	firstDate, lastDate := batch.PayDate, batch.PayDate
-	for _, row := range content.rows {
-		if row.PayDate != nil && row.PayDate.Before(firstDate) {
-			firstDate = *row.PayDate
-		} else if row.PayDate != nil && row.PayDate.After(lastDate) {
-			lastDate = *row.PayDate
-		}
-	}
-	content.published, err = queries.ListPayslipsPaidBetween(ctx, db.ListPayslipsPaidBetweenParams{
-		CompanyID: batch.CompanyID,
-		FirstDate: firstDate.AddDate(0, -duplicateSearchMonthCount, 0),
-		LastDate:  lastDate.AddDate(0, duplicateSearchMonthCount, 0),
-	})
+	content.published, err = queries.ListPossibleDuplicatePayslips(ctx, buildDuplicateSearch(batch, content.rows))
 	if err != nil {
 		return content, fmt.Errorf("list published payslips: %w", err)
 	}
 	return content, nil
+}
+
+// buildDuplicateSearch selects the payslips that share a pay date or a period's end with the batch or one of its rows.
+func buildDuplicateSearch(batch db.PayslipBatch, rows []db.PayslipBatchRow) db.ListPossibleDuplicatePayslipsParams {
+	plannedDates := map[payDates]bool{getBatchDates(batch): true}
+	for index := range rows {
+		plannedDates[getRowDates(batch, &rows[index])] = true
+	}
+	search := db.ListPossibleDuplicatePayslipsParams{CompanyID: batch.CompanyID}
+	for planned := range plannedDates {
+		search.PayDates, search.PeriodEnds = append(search.PayDates, planned.payDate), append(search.PeriodEnds, planned.periodEnd)
+	}
+	search.FirstDate = slices.MinFunc(search.PayDates, time.Time.Compare).AddDate(0, -duplicateSearchMonthCount, 0)
+	search.LastDate = slices.MaxFunc(search.PayDates, time.Time.Compare).AddDate(0, duplicateSearchMonthCount, 0)
+	return search
 }
 
 func listReadyItems(items []item) []item {

@@ -45,7 +45,7 @@ func NewDirectory(employees []Employee) *Directory {
 		d.byNumber.add(buildNumberKey(splitWords(employee.Number)), employee.ID)
 		d.byEmail.add(strings.ToLower(employee.Email), employee.ID)
 		// Payroll systems write Müller as Muller or as Mueller.
-		for _, spelling := range []string{employee.FullName, expandUmlauts(employee.FullName)} {
+		for _, spelling := range slices.Compact([]string{strings.ToLower(employee.FullName), expandUmlauts(employee.FullName)}) {
 			d.addName(splitWords(spelling), employee.ID)
 		}
 	}

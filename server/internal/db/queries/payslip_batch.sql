@@ -36,9 +36,11 @@ FROM employees WHERE company_id = @company_id ORDER BY full_name, id;
 -- name: GetPayrollEmployeeID :one
 SELECT id FROM employees WHERE id = @id AND company_id = @company_id;
 
--- name: ListPayslipsPaidBetween :many
+-- name: ListPossibleDuplicatePayslips :many
 SELECT id, employee_id, pay_date, period_start, period_end, gross_minor, net_minor, currency
-FROM payslips WHERE company_id = @company_id AND pay_date BETWEEN @first_date AND @last_date;
+FROM payslips
+WHERE company_id = @company_id AND pay_date BETWEEN @first_date AND @last_date
+  AND (pay_date = ANY (@pay_dates::date[]) OR period_end = ANY (@period_ends::date[]));
 
 -- name: ListPayslipBatchRows :many
 SELECT * FROM payslip_batch_rows WHERE batch_id = @batch_id ORDER BY row_number, id;
