@@ -30,8 +30,9 @@ type client struct {
 
 // A response with status 0 is a connection error or a timeout.
 type response struct {
-	status int
-	body   []byte
+	status      int
+	contentType string
+	body        []byte
 }
 
 // send takes an object, an apitest.RawBody or nil as body.
@@ -62,7 +63,7 @@ func executeRequest(request *http.Request) response {
 	if err != nil {
 		return response{}
 	}
-	return response{status: result.StatusCode, body: content}
+	return response{status: result.StatusCode, contentType: result.Header.Get("Content-Type"), body: content}
 }
 
 func (r response) isSuccess() bool {

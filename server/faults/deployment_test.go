@@ -32,6 +32,7 @@ type deployment struct {
 	t                   *testing.T
 	postgres, redis, s3 *process
 	smtp                *fakes.SMTP
+	store               config.S3
 	instances           []*process
 	postgresURL         string
 	postgresDirectory   string
@@ -43,8 +44,8 @@ type deployment struct {
 func startDeployment(t *testing.T) *deployment {
 	t.Helper()
 	d := startServices(t)
-	first, firstURL := d.startInstance("postgres")
-	second, secondURL := d.startInstance("postgres")
+	first, firstURL := d.startInstance("postgres", bucketName)
+	second, secondURL := d.startInstance("postgres", bucketName)
 	d.instances = []*process{first, second}
 	d.url = startLoadBalancer(t, firstURL, secondURL)
 	return d
@@ -54,7 +55,8 @@ func startDeployment(t *testing.T) *deployment {
 func startServices(t *testing.T) *deployment {
 	t.Helper()
 	d := &deployment{t: t, binaryPath: filepath.Join(t.TempDir(), "staffnook")}
-	(&process{t: t}).runCommand("go", "build", "-o", d.binaryPath, "staffnook/server/cmd/staffnook")
+	// As in the Dockerfile. With -trimpath, the binary cannot find the source tree.
+	(&process{t: t, environment: []string{"CGO_ENABLED=0"}}).runCommand("go", "build", "-trimpath", "-o", d.binaryPath, "staffnook/server/cmd/staffnook")
 	d.settings = []string{
 		"PUBLIC_URL=" + publicURL,
 		"TOKEN_SECRET=" + rand.Text() + rand.Text(),
@@ -69,14 +71,14 @@ func startServices(t *testing.T) *deployment {
 }
 
 // startInstance migrates the database and serves it from an empty directory.
-func (d *deployment) startInstance(databaseName string) (instance *process, url string) {
+func (d *deployment) startInstance(databaseName, bucket string) (instance *process, url string) {
 	port := findFreePort(d.t)
 	url = "http://127.0.0.1:" + port
 	instance = &process{
 		t:           d.t,
 		directory:   d.t.TempDir(),
 		arguments:   []string{d.binaryPath, "serve"},
-		environment: append([]string{"PORT=" + port, "DATABASE_URL=" + d.buildDatabaseURL(databaseName)}, d.settings...),
+		environment: append([]string{"PORT=" + port, "DATABASE_URL=" + d.buildDatabaseURL(databaseName), "S3_BUCKET=" + bucket}, d.settings...),
 		isReady:     func() bool { return readStatus(url+"/readyz") == http.StatusNoContent },
 	}
 	instance.runCommand(d.binaryPath, "migrate")
@@ -146,21 +148,23 @@ func (d *deployment) startRedis() {
 func (d *deployment) startS3() {
 	port, secretKey := findFreePort(d.t), rand.Text()
 	endpoint := "http://127.0.0.1:" + port
-	store := config.S3{Endpoint: endpoint, Region: "us-east-1", Bucket: bucketName, AccessKeyID: s3AccessKey, SecretAccessKey: secretKey}
+	d.store = config.S3{Endpoint: endpoint, Region: "us-east-1", Bucket: bucketName, AccessKeyID: s3AccessKey, SecretAccessKey: secretKey}
 	d.s3 = &process{
 		t:         d.t,
 		directory: d.t.TempDir(),
 		arguments: []string{
 			"weed", "server", "-s3", "-dir=.", "-ip=127.0.0.1", "-master.telemetry=false", "-volume.preStopSeconds=0",
+			// Each bucket takes several volumes.
+			"-volume.max=100", "-master.volumeSizeLimitMB=64",
 			"-s3.port=" + port, "-s3.port.iceberg=0", "-master.port=" + findFreePort(d.t),
 			"-volume.port=" + findFreePort(d.t), "-filer.port=" + findFreePort(d.t),
 		},
 		environment: []string{"AWS_ACCESS_KEY_ID=" + s3AccessKey, "AWS_SECRET_ACCESS_KEY=" + secretKey},
-		isReady:     func() bool { return apitest.PrepareBucket(d.t.Context(), store) == nil },
+		isReady:     func() bool { return apitest.PrepareBucket(d.t.Context(), d.store) == nil },
 	}
 	d.s3.start()
 	d.settings = append(d.settings,
-		"S3_ENDPOINT="+endpoint, "S3_BUCKET="+bucketName, "S3_ACCESS_KEY_ID="+s3AccessKey, "S3_SECRET_ACCESS_KEY="+secretKey)
+		"S3_ENDPOINT="+endpoint, "S3_ACCESS_KEY_ID="+s3AccessKey, "S3_SECRET_ACCESS_KEY="+secretKey)
 }
 
 func (d *deployment) startSMTP() {

@@ -42,7 +42,7 @@ type refusal struct {
 
 func TestLimits(t *testing.T) {
 	d := startServices(t)
-	instance, url := d.startInstance("postgres")
+	instance, url := d.startInstance("postgres", bucketName)
 	d.url = url
 	pool, err := pgxpool.New(t.Context(), d.buildDatabaseURL("postgres"))
 	require.NoError(t, err)
