@@ -17,12 +17,13 @@ defineScreenshots('home', async ({ openAs, capture, t }) => {
   await getButton(page, t('payslips:home.lastPay')).click();
   await capture(page, 'home-pay-shown');
 
-  await page.getByText(/^Jonas Berg/).scrollIntoViewIfNeeded();
-  await capture(page, 'home-away');
-
   await setOffline(page, true);
   await page.getByText(t('ui:offline.title')).waitFor();
   await capture(page, 'home-offline');
+
+  await setOffline(page, false);
+  await page.getByText(/^Jonas Berg/).scrollIntoViewIfNeeded();
+  await capture(page, 'home-away');
 
   const managerPage = await openAs('daniel.reid');
   await managerPage.getByText(t('home:groups.manage')).waitFor();

@@ -22,8 +22,8 @@ export const sicknessSchema = requireOrderedDates(
 export const absenceRequestSchema = requireOrderedDates(
   z.object({
     type: z.enum(REQUESTED_TYPES),
-    startDate: z.string().min(1),
-    endDate: z.string().min(1),
+    startDate: z.string().min(1, 'start_date_required'),
+    endDate: z.string().min(1, 'end_date_required'),
     note: z.string().trim().max(2000),
   }),
 );

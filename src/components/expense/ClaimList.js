@@ -19,7 +19,7 @@ const ClaimTotals = ({ totals }) => {
       {sortTotals(totals, currencyDefault).map((total, index) => (
         <SummaryPanel
           key={total.currency}
-          valueVariant={index === 0 ? 'number' : 'bodyStrong'}
+          valueVariant={index > 0 ? 'bodyStrong' : undefined}
           items={SUMMED_STATUSES.map(status => ({
             label: t(`status.${status}`),
             value: formatAmount(total[`${status}Minor`], total.currency),

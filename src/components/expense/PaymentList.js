@@ -10,7 +10,6 @@ import { sumByCurrency } from '../../rules/claimList';
 import { displayErrorToast, QueryContent } from '../common';
 import {
   AppIcon,
-  AppText,
   CheckboxRow,
   GroupedList,
   InlineMessage,
@@ -34,24 +33,19 @@ const PaymentRow = ({ payment, isOwn, selection }) => {
   const { t } = useTranslation('expenses');
   const name = payment.employee.fullName;
   const amount = formatAmount(payment.totalMinor, payment.currency);
-  const trailing = (
-    <AppText variant="bodyStrong" isTabular>
-      {amount}
-    </AppText>
-  );
   return isOwn ? (
     <ListItem
       leading={<AppIcon name="lock-outline" size={24} color="caption" />}
       title={name}
       subtitle={t('pay.own')}
-      trailing={trailing}
+      figure={amount}
     />
   ) : (
     <CheckboxRow
       aria-label={`${name}, ${amount}`}
       label={name}
       hint={t('pay.claims', { count: payment.claimIds.length })}
-      trailing={trailing}
+      figure={amount}
       value={selection.isSelected(payment)}
       onChange={() => selection.toggleItem(payment)}
     />

@@ -53,7 +53,11 @@ export const LeavePreviewLine = memo(({ preview, submitError, today, ownerName }
 
   const { errorCode, boundaryDate, days, balance, remainingDays } = preview;
   if (errorCode) {
-    const shortfall = { days, available: balance?.remainingDays, name: ownerName };
+    const shortfall = {
+      days: i18n.t('units.days', { count: days }),
+      available: balance?.remainingDays,
+      name: ownerName,
+    };
     return (
       <RefusalLine
         message={describeRefusal(

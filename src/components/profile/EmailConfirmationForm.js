@@ -30,7 +30,7 @@ export const EmailConfirmationForm = ({ email, onStartOver }) => {
       title={t('changeEmail.title')}
       submitLabel={t('changeEmail.confirm')}
     >
-      <IconTile icon="email-fast-outline" tone="solid" size={56} isRound />
+      <IconTile icon="email-fast-outline" size={52} />
       <AppText role="heading" variant="display">
         {t('changeEmail.sentTitle')}
       </AppText>

@@ -5,9 +5,11 @@ import { spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { useIsNarrow } from './useIsNarrow';
 
-export const SummaryPanel = ({ items, valueVariant = 'number' }) => {
+export const SummaryPanel = ({ items, valueVariant }) => {
   const { colors } = useAppTheme();
-  const widthStyle = useIsNarrow() ? styles.contentWidth : styles.equalWidth;
+  const isNarrow = useIsNarrow();
+  const widthStyle = isNarrow ? styles.contentWidth : styles.equalWidth;
+  const variant = valueVariant ?? (isNarrow ? 'title' : 'number');
   return (
     <View style={styles.panel}>
       {items.map(({ label, value, color }) => (
@@ -16,7 +18,7 @@ export const SummaryPanel = ({ items, valueVariant = 'number' }) => {
           accessible
           style={[styles.cell, widthStyle, { borderColor: colors.divider }]}
         >
-          <AppText variant={valueVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
           <AppText variant="caption" color="caption" align="center">
