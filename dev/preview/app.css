@@ -36,24 +36,16 @@ select:focus,
   font-display: block;
 }
 
-/* react-native-web and Paper both list Roboto. Inter replaces it where it is installed. */
+/* react-native-web and Paper both list Roboto. Inter takes its name, so layout is the same on every computer. */
 @font-face {
   font-family: Roboto;
-  font-weight: 400;
-  src: local('Inter-Regular'), local('Roboto-Regular');
+  font-weight: 100 900;
+  font-display: block;
+  src: url('@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2');
 }
 @font-face {
   font-family: Roboto;
-  font-weight: 500;
-  src: local('Inter-Medium'), local('Roboto-Medium');
-}
-@font-face {
-  font-family: Roboto;
-  font-weight: 600;
-  src: local('Inter-SemiBold'), local('Roboto-SemiBold');
-}
-@font-face {
-  font-family: Roboto;
-  font-weight: 700;
-  src: local('Inter-Bold'), local('Roboto-Bold');
+  font-weight: 100 900;
+  font-display: block;
+  src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
 }

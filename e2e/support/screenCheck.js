@@ -19,6 +19,7 @@ const IDLE_FRAME_COUNT = 6;
 // React Native animates in JavaScript on the web, so an animation shows as changes to the DOM.
 const waitUntilSettled = page =>
   page.evaluate(async requiredFrameCount => {
+    await document.fonts.ready;
     let idleFrameCount = 0;
     const isSpinner = ({ target }) => target.parentElement?.closest('[role=progressbar]');
     const observer = new window.MutationObserver(mutations => {
