@@ -7,7 +7,7 @@ import { createAnnouncementRouter } from './routes/announcements';
 import { createApprovalRouter } from './routes/approvals';
 import { authenticate, createAuthRouter } from './routes/auth';
 import { createCompanyRouter, createLogoRouter } from './routes/company';
-import { createDirectoryRouter } from './routes/directory';
+import { createDirectoryRouter, createPhotoRouter } from './routes/directory';
 import { createDocumentRouter } from './routes/documents';
 import { createExpenseRouter } from './routes/expenses';
 import { createHomeRouter } from './routes/home';
@@ -28,6 +28,7 @@ const PUBLIC_ROUTERS = [
   createAuthRouter,
   createLogoRouter,
   createPdfViewerRouter,
+  createPhotoRouter,
   createReporterRouter,
   createSetupRouter,
 ];

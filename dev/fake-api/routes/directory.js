@@ -1,7 +1,7 @@
 // The directory and the seed's contact details, read-only and in one page.
 import { Router } from 'express';
 import { filterColleagues } from '../../../src/rules/directory';
-import { requireFound } from '../ApiError';
+import { ApiError, requireFound } from '../ApiError';
 import { findEmployee, requireHrAdmin, toEmployeeRef } from '../employees';
 import { isWithin } from '../leaveRequests';
 
@@ -31,6 +31,12 @@ const listColleagues = (state, isSelected = () => true) =>
     .map(employee => toColleague(state, employee));
 
 const getEmployee = (state, employeeId) => requireFound(findEmployee(state, employeeId));
+
+// The demo employees have no photos here, and none can be saved.
+export const createPhotoRouter = () =>
+  Router().get('/photos/:id', () => {
+    throw new ApiError(404, 'not_found');
+  });
 
 export const createDirectoryRouter = state =>
   Router()
