@@ -12,8 +12,8 @@ import { FakeWebSocket } from './FakeWebSocket';
 configure({ asyncUtilTimeout: 15_000 });
 
 // A toast hides after 4 s, which a busy machine can spend between an action and its assertion.
-const showToast = Toast.show;
-Toast.show = options => showToast({ ...options, autoHide: false });
+const originalToastShow = Toast.show;
+Toast.show = options => originalToastShow({ ...options, autoHide: false });
 
 global.WebSocket = FakeWebSocket;
 
