@@ -3,11 +3,14 @@ import {
   createApiClient,
   defineScreenshots,
   failRequests,
+  getButton,
   openLink,
   pressButton,
+  setOffline,
   stallRequests,
 } from '../support';
 import { choosePickerOption } from '../support/admin';
+import { captureLoadStates } from '../support/loadStates';
 
 const ADMIN = 'chloe.whitmore';
 
@@ -43,6 +46,33 @@ defineScreenshots('admin tabs', async ({ openAs, capture, t }) => {
   await capture(page, 'admin-error');
 });
 
+defineScreenshots(
+  'admin states',
+  async ({ openAs, capture, t }) => {
+    const page = await openAs(ADMIN, '/open/audit-log');
+    await page.getByText(t('admin:auditLog.emptyTitle')).waitFor();
+    await capture(page, 'admin-audit-log-empty');
+
+    await captureLoadStates(page, {
+      capture,
+      name: 'admin-people',
+      link: '/open/admin',
+      apiPath: '/employees',
+      errorTitle: t('people:errorTitle'),
+    });
+    await page.unrouteAll();
+    await pressButton(page, t('actions.retry'));
+    await page.getByText(/Aisha/).waitFor();
+    await setOffline(page, true);
+    await capture(page, 'admin-people-offline');
+
+    const employeePage = await openAs('maya.okafor', '/open/admin');
+    await employeePage.getByText(t('ui:accessDenied.title')).waitFor();
+    await capture(employeePage, 'admin-access-denied');
+  },
+  { auditEntries: [] },
+);
+
 defineScreenshots('admin people', async ({ openAs, capture, company, t }) => {
   const page = await openAs(ADMIN, `/open/people/${company.employees['daniel.reid'].id}`);
   const captureForm = async (buttonKey, readyKey, name) => {
@@ -57,17 +87,23 @@ defineScreenshots('admin people', async ({ openAs, capture, company, t }) => {
   await captureForm('people:schedule.title', 'actions.save', 'admin-person-schedule');
   await captureForm('people:departure.title', 'people:departure.endDate', 'admin-person-departure');
 
-  const { id } = company.employees['ben.adeyemi'];
+  const { id, email } = company.employees['ben.adeyemi'];
   const api = await createApiClient(company.employees[ADMIN]);
   await api.post(`/employees/${id}/invite`);
   await openLink(page, `/open/people/${id}`);
-  await page.getByText(t('people:detail.inviteOpen')).waitFor();
+  await page.getByText(t('people:detail.inviteOpen', { email })).waitFor();
   await capture(page, 'admin-person-invited');
+  await pressButton(page, t('people:actions.delete.label'));
+  await capture(page, 'admin-person-delete');
+
+  await openLink(page, `/open/people/${company.employees['freya.dunn'].id}`);
+  await getButton(page, t('people:actions.reinstate.label')).waitFor();
+  await capture(page, 'admin-person-left');
 
   await openLink(page, '/open/admin');
   await pressButton(page, t('people:invite.title'));
   await pressButton(page, t('people:invite.send'));
-  await page.getByText(t('errors.required')).waitFor();
+  await page.getByText(t('errors.required')).first().waitFor();
   await capture(page, 'admin-invite');
   await page.getByText(t('people:fields.entitledDays')).scrollIntoViewIfNeeded();
   await capture(page, 'admin-invite-allowance');

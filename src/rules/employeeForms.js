@@ -9,7 +9,8 @@ const employeeRefSchema = z.object({ id: z.string() }).nullable();
 
 const detailsShape = {
   fullName: buildRequiredTextSchema(200),
-  email: emailSchema,
+  // The schema's own message for an empty value addresses the owner of the email.
+  email: z.string().trim().min(1, 'required').pipe(emailSchema),
   jobTitle: buildOptionalTextSchema(200),
   employeeNumber: buildOptionalTextSchema(50),
   role: z.string(),

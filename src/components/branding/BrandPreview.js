@@ -6,23 +6,22 @@ import { ThemeProvider } from 'react-native-paper';
 
 import { useHome } from '../../hooks/useHome';
 import { getFirstName } from '../../rules/names';
-import { COMPACT_FONT_SCALE, createTheme, radii, spacing, useAppTheme } from '../../theme';
+import { createTheme, radii, spacing, useAppTheme } from '../../theme';
 import { CompanyLogo } from '../home/CompanyLogo';
 import { AppIcon, AppText, Card, CountBadge, IconTile, SectionHeader } from '../ui';
 
 const TILE_OVERLAP = 24;
 
-const PreviewTile = ({ icon, label }) => (
-  <Card isPadded={false} style={styles.grow} contentStyle={styles.tile}>
-    <IconTile icon={icon} size={28} />
-    <AppText
-      variant="label"
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      style={styles.grow}
-    >
+// The preview is a picture, so its text ignores the system's font scale.
+const PreviewText = props => <AppText numberOfLines={1} maxFontSizeMultiplier={1} {...props} />;
+
+const PreviewTile = ({ icon, label, badgeCount }) => (
+  <Card isPadded={false} style={styles.fill} contentStyle={styles.tile}>
+    <IconTile icon={icon} size={26} />
+    <PreviewText variant="label" style={styles.fill}>
       {label}
-    </AppText>
+    </PreviewText>
+    <CountBadge count={badgeCount} />
   </Card>
 );
 
@@ -44,21 +43,22 @@ export const BrandPreview = ({ name, logoUri, primaryColor, accentColor }) => {
           <View testID="brand-preview" style={[styles.header, { backgroundColor: colors.header }]}>
             <View style={styles.row}>
               <CompanyLogo name={name} uri={logoUri} size={28} />
-              <AppText variant="bodyStrong" color="onHeader" numberOfLines={1} style={styles.grow}>
+              <PreviewText variant="bodyStrong" color="onHeader" style={styles.fill}>
                 {name}
-              </AppText>
+              </PreviewText>
               <AppIcon name="bell-outline" size={20} color="onHeader" />
             </View>
-            <AppText variant="number" color="onHeader" numberOfLines={1}>
+            <PreviewText variant="number" color="onHeader">
               {t('home:greeting.morning', { name: getFirstName(employee.fullName) })}
-            </AppText>
+            </PreviewText>
           </View>
           <View style={[styles.row, styles.tiles]}>
             <PreviewTile icon="umbrella-beach-outline" label={t('moduleSwitches.leave.name')} />
-            <PreviewTile icon="receipt-text-outline" label={t('moduleSwitches.expenses.name')} />
-            <View style={styles.badge}>
-              <CountBadge count={1} />
-            </View>
+            <PreviewTile
+              icon="receipt-text-outline"
+              label={t('moduleSwitches.expenses.name')}
+              badgeCount={1}
+            />
           </View>
         </View>
       </ThemeProvider>
@@ -70,8 +70,7 @@ const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: radii.card, overflow: 'hidden' },
   header: { gap: spacing.md, padding: 14, paddingBottom: TILE_OVERLAP + spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  tiles: { marginTop: -TILE_OVERLAP, paddingHorizontal: 10, paddingBottom: 10 },
-  tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 9 },
-  badge: { position: 'absolute', top: -spacing.sm, right: spacing.xs },
-  grow: { flex: 1 },
+  tiles: { marginTop: -TILE_OVERLAP, padding: spacing.sm, paddingTop: 0 },
+  tile: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 7 },
+  fill: { flexGrow: 1, flexShrink: 1 },
 });

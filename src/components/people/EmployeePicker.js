@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useEmployees } from '../../hooks/useEmployees';
 import { QueryContent } from '../common';
 import { SearchModal } from '../common/SearchModal';
-import { GroupedList, IconTile, ListItem, ListSection, PersonAvatar, StateMessage } from '../ui';
+import {
+  AppText,
+  GroupedList,
+  IconTile,
+  ListItem,
+  ListSection,
+  PersonAvatar,
+  StateMessage,
+} from '../ui';
 
 /**
  * `onSelect` receives an EmployeeSummary, or null from the row that `noneLabel` adds.
@@ -37,7 +45,11 @@ export const EmployeePicker = ({
   const renderEmployee = ({ item }) => (
     <ListItem
       title={item.fullName}
-      subtitle={item.email}
+      subtitle={
+        <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          {item.email}
+        </AppText>
+      }
       leading={<PersonAvatar person={item} />}
       hasChevron={false}
       onPress={() => onSelect(item)}

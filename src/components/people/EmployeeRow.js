@@ -34,7 +34,7 @@ export const EmployeeRow = memo(({ employee, today }) => {
   return (
     <ListItem
       title={employee.fullName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts.filter(Boolean)}
       leading={<PersonAvatar person={employee} />}
       trailing={<EmployeeStatusLabel status={employee.status} />}
       onPress={() => navigation.navigate('Employee', { id: employee.id })}

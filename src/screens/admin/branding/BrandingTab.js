@@ -7,7 +7,7 @@ import { BrandPreview } from '../../../components/branding/BrandPreview';
 import { ColorFields } from '../../../components/branding/ColorFields';
 import { LogoField } from '../../../components/branding/LogoField';
 import { QueryContent } from '../../../components/common';
-import { FormTextInput, displayToast } from '../../../components/ui';
+import { FormTextInput, ListSkeleton, displayToast } from '../../../components/ui';
 import { useBranding, useLogoUri, useUpdateBranding } from '../../../hooks/useCompany';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { brandingSchema, hexColorSchema } from '../../../rules/companyForms';
@@ -59,8 +59,15 @@ const BrandingForm = ({ branding }) => {
   );
 };
 
-export const BrandingTab = () => (
-  <QueryContent query={useBranding()}>
-    {branding => <BrandingForm branding={branding} />}
-  </QueryContent>
-);
+export const BrandingTab = () => {
+  const { t } = useTranslation('admin');
+  return (
+    <QueryContent
+      query={useBranding()}
+      skeleton={<ListSkeleton hasSummary rowCounts={[1, 2]} />}
+      errorTitle={t('branding.errorTitle')}
+    >
+      {branding => <BrandingForm branding={branding} />}
+    </QueryContent>
+  );
+};

@@ -29,7 +29,7 @@ const ScheduleForm = ({ detail: { employee, workingDays, holidayCalendar }, cale
   return (
     <AdminFormPage
       form={form}
-      title={t('schedule.title')}
+      title={t('sections.schedule')}
       submit={{ label: t('common:actions.save') }}
     >
       <ScheduleFields
@@ -46,7 +46,7 @@ export const EmployeeScheduleScreen = ({ route }) => {
   const { t } = useTranslation('people');
   return (
     <AdminFormLoader
-      title={t('schedule.title')}
+      title={t('sections.schedule')}
       queries={[useEmployee(route.params.id), useCompanySettings()]}
     >
       {(detail, settings) => <ScheduleForm detail={detail} calendars={settings.holidayCalendars} />}

@@ -21,14 +21,17 @@ const StatusMessage = ({ detail: { employee, endDate, hasOpenInvite } }) => {
   const { t } = useTranslation('people');
   if (employee.status === 'invited') {
     return hasOpenInvite ? (
-      <InlineMessage icon="email-fast-outline" message={t('detail.inviteOpen')} />
+      <InlineMessage
+        icon="email-fast-outline"
+        message={t('detail.inviteOpen', { email: employee.email })}
+      />
     ) : (
       <InlineMessage tone="warning" message={t('detail.noInvite')} />
     );
   }
   return employee.status === 'left' && endDate ? (
     <InlineMessage
-      tone="neutral"
+      icon="lock-outline"
       message={t('detail.left', { date: formatDate(endDate, 'dayMonthYear') })}
     />
   ) : null;

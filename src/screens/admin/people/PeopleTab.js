@@ -8,13 +8,14 @@ import { QueryContent } from '../../../components/common';
 import { EmployeeRow } from '../../../components/people/EmployeeRow';
 import {
   AppButton,
-  ButtonRow,
   GroupedList,
   InlineMessage,
+  ListSkeleton,
   PageFooter,
   SearchInput,
   SegmentedControl,
   StateMessage,
+  useIsNarrow,
 } from '../../../components/ui';
 import { useEmployees } from '../../../hooks/useEmployees';
 import { useHome } from '../../../hooks/useHome';
@@ -27,6 +28,7 @@ export const PeopleTab = () => {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
   const { today } = useHome().data;
+  const isNarrow = useIsNarrow();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState('all');
   // Only the unfiltered list has the counts. Without a filter both hooks share one request.
@@ -41,62 +43,73 @@ export const PeopleTab = () => {
   }));
   const emptyKey = !search && ['invited', 'left'].includes(status) ? `empty.${status}` : 'noMatch';
 
+  // The states go below the header, so that a failed search or filter can be changed back.
   return (
     <>
-      <View style={styles.filters}>
-        <SearchInput label={t('search')} value={search} onChangeText={setSearch} maxLength={200} />
-        <SegmentedControl
-          label={t('filter')}
-          options={options}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
-      <View style={styles.list}>
-        <QueryContent query={query} errorTitle={t('errorTitle')}>
-          {() => (
-            <GroupedList
-              key={status}
-              sections={[{ key: 'people', data: query.items }]}
-              renderItem={({ item }) => <EmployeeRow employee={item} today={today} />}
-              footer={
-                countByFilter?.all === 1 &&
-                query.items.length === 1 && <InlineMessage tone="brand" message={t('onlyYou')} />
-              }
-              empty={
-                <StateMessage
-                  icon="account-search-outline"
-                  title={t(`${emptyKey}.title`)}
-                  message={t(`${emptyKey}.message`)}
-                />
-              }
-              paging={query}
-              onRefresh={query.refetch}
-              keyboardDismissMode="on-drag"
+      <GroupedList
+        header={
+          <>
+            <SearchInput
+              label={t('search')}
+              value={search}
+              onChangeText={setSearch}
+              maxLength={200}
             />
-          )}
-        </QueryContent>
-      </View>
+            <SegmentedControl
+              label={t('filter')}
+              options={options}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
+        }
+        sections={[{ key: 'people', data: query.error?.isRefusal ? [] : query.items }]}
+        renderItem={({ item }) => <EmployeeRow employee={item} today={today} />}
+        footer={
+          countByFilter?.all === 1 &&
+          query.items.length === 1 && <InlineMessage tone="brand" message={t('onlyYou')} />
+        }
+        empty={
+          <QueryContent
+            query={query}
+            skeleton={<ListSkeleton isPadded={false} rowCounts={[6]} />}
+            errorTitle={t('errorTitle')}
+          >
+            {() => (
+              <StateMessage
+                icon="account-search-outline"
+                title={t(`${emptyKey}.title`)}
+                message={t(`${emptyKey}.message`)}
+              />
+            )}
+          </QueryContent>
+        }
+        paging={query}
+        onRefresh={query.refetch}
+        keyboardDismissMode="on-drag"
+      />
       <PageFooter>
-        <ButtonRow>
+        <View style={styles.buttons}>
           <AppButton
             variant="secondary"
-            icon="tray-arrow-up"
             label={t('imports:open')}
             onPress={() => navigation.navigate('StaffImport')}
+            style={styles.importButton}
           />
           <AppButton
-            icon="account-plus-outline"
+            icon={isNarrow ? undefined : 'account-plus-outline'}
             label={t('invite.title')}
             onPress={() => navigation.navigate('InviteEmployee')}
+            style={styles.inviteButton}
           />
-        </ButtonRow>
+        </View>
       </PageFooter>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  list: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  importButton: { minWidth: 96 },
+  inviteButton: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { spacing } from '../../../theme';
 
 const ICONS_BY_NOUN = {
   employee: 'account-outline',
+  staff: 'account-multiple-outline',
   company: 'cog-outline',
   module: 'view-grid-outline',
   allowance: 'umbrella-beach-outline',
@@ -18,6 +19,13 @@ const ICONS_BY_NOUN = {
   calendar: 'calendar-outline',
   public_holiday: 'calendar-outline',
   expenses: 'receipt-text-outline',
+  absence: 'calendar-heart-outline',
+  payslip: 'wallet-outline',
+  onboarding_template: 'clipboard-check-outline',
+  onboarding_task: 'clipboard-check-outline',
+  survey: 'comment-question-outline',
+  announcement: 'bullhorn-outline',
+  document: 'folder-outline',
   case: 'shield-lock-outline',
 };
 
@@ -50,7 +58,7 @@ export const AuditLogScreen = () => {
   const query = useAuditEntries();
   return (
     <PageLayout title={t('title')} scroll={false}>
-      <QueryContent query={query}>
+      <QueryContent query={query} errorTitle={t('errorTitle')}>
         {() => (
           <GroupedList
             sections={groupByDay(query.items)}

@@ -16,6 +16,7 @@ import {
   IconTile,
   ListItem,
   ListSection,
+  ListSkeleton,
   SelectRow,
   displayToast,
 } from '../../../components/ui';
@@ -98,8 +99,15 @@ const SettingsForm = ({ settings }) => {
   );
 };
 
-export const SettingsTab = () => (
-  <QueryContent query={useCompanySettings()}>
-    {settings => <SettingsForm settings={settings} />}
-  </QueryContent>
-);
+export const SettingsTab = () => {
+  const { t } = useTranslation('admin');
+  return (
+    <QueryContent
+      query={useCompanySettings()}
+      skeleton={<ListSkeleton rowCounts={[2, 3]} />}
+      errorTitle={t('settings.errorTitle')}
+    >
+      {settings => <SettingsForm settings={settings} />}
+    </QueryContent>
+  );
+};
