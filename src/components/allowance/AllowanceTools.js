@@ -2,18 +2,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppIcon, AppText, Card, PressableArea } from '../ui';
+import { AppIcon, AppText, Card, PressableArea, useIsNarrow } from '../ui';
 import { ExportSheet } from './ExportSheet';
-
-const MIN_TOOL_WIDTH = 70;
 
 export const AllowanceTools = ({ yearStart }) => {
   const { t } = useTranslation('allowances', { keyPrefix: 'tools' });
   const { navigate } = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isExporting, setIsExporting] = useState(false);
 
   const tools = [
@@ -34,7 +32,7 @@ export const AllowanceTools = ({ yearStart }) => {
           key={key}
           aria-label={t(key)}
           onPress={onPress}
-          style={[styles.tool, { flexBasis: MIN_TOOL_WIDTH * fontScale }]}
+          style={isNarrow ? styles.halfWidthTool : styles.tool}
           contentStyle={styles.content}
         >
           <AppIcon name={icon} color="primaryText" />
@@ -51,9 +49,11 @@ export const AllowanceTools = ({ yearStart }) => {
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
   tool: { flexGrow: 1 },
+  halfWidthTool: { width: '50%' },
   content: {
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
 });

@@ -36,6 +36,7 @@ export const CancelOnBehalfFooter = ({ request, employee, onCancelled }) => {
         visible={isConfirming}
         title={t('title')}
         message={t('message', { period: formatPeriodWithDays(request) })}
+        placeholder={t('placeholder', { name })}
         requiredHint={t('hint', { name })}
         confirmLabel={t('confirm')}
         loading={cancellation.isPending}

@@ -1,7 +1,6 @@
 // One employee in a preview: a figure before and after, and a warning if their balance goes negative.
 import { useTranslation } from 'react-i18next';
 
-import { formatNumber } from '../../i18n';
 import { AppText, ListItem, PersonAvatar } from '../ui';
 
 /** `change` is an AllowanceChange or a RecountedLeave. */
@@ -21,12 +20,8 @@ export const DaysChangeRow = ({ change, subtitle }) => {
             t('leftAfter', { count: remainingDays })}
         </AppText>
       }
-      trailing={
-        <AppText color="textSecondary" aria-label={t('change', { previousDays, days })}>
-          {`${formatNumber(previousDays)} → `}
-          <AppText variant="bodyStrong">{t('common:units.days', { count: days })}</AppText>
-        </AppText>
-      }
+      figure={t('common:units.days', { count: days })}
+      trailing={t('previousDays', { previousDays })}
     />
   );
 };
