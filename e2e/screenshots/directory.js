@@ -1,4 +1,5 @@
-import { defineScreenshots, pressButton } from '../support';
+import { defineScreenshots, pressButton, setOffline } from '../support';
+import { captureLoadStates } from '../support/loadStates';
 
 defineScreenshots('directory', async ({ openAs, capture, t }) => {
   const page = await openAs('maya.okafor', '/open/directory');
@@ -13,6 +14,23 @@ defineScreenshots('directory', async ({ openAs, capture, t }) => {
   await page.getByRole('button', { name: /Daniel Reid/ }).click();
   await page.getByRole('button', { name: /Jonas Berg/ }).waitFor();
   await capture(page, 'directory-colleague');
+});
+
+defineScreenshots('directory states', async ({ openAs, capture, t }) => {
+  const page = await openAs('maya.okafor');
+  await captureLoadStates(page, {
+    capture,
+    name: 'directory',
+    link: '/open/directory',
+    apiPath: '/directory',
+    errorTitle: t('directory:errorTitle'),
+  });
+
+  await page.unrouteAll();
+  await pressButton(page, t('actions.retry'));
+  await page.getByRole('button', { name: /Aisha Khan/ }).waitFor();
+  await setOffline(page, true);
+  await capture(page, 'directory-offline');
 });
 
 defineScreenshots('contact details', async ({ openAs, capture, t }) => {

@@ -5,8 +5,15 @@ import { DiscardChangesGuard, QueryContent } from '../common';
 import { PageLayout } from '../ui';
 import { AdminSubmitButton } from './AdminSubmitButton';
 
-/** `submit` holds the button's props. */
-export const AdminFormPage = ({ form, title, submit, footerHint, children }) => (
+/** `submit` holds the button's props. `isDirty` replaces `form.dirty`. */
+export const AdminFormPage = ({
+  form,
+  title,
+  submit,
+  footerHint,
+  isDirty = form.dirty,
+  children,
+}) => (
   <FormikProvider value={form}>
     <PageLayout
       title={title}
@@ -16,7 +23,7 @@ export const AdminFormPage = ({ form, title, submit, footerHint, children }) => 
     >
       {children}
     </PageLayout>
-    <DiscardChangesGuard isDirty={form.dirty && !form.isSubmitting} />
+    <DiscardChangesGuard isDirty={isDirty && !form.isSubmitting} />
   </FormikProvider>
 );
 

@@ -17,6 +17,7 @@ export { CountBadge } from './CountBadge';
 export { ErrorState } from './ErrorState';
 export { FieldMessage } from './FieldMessage';
 export { FilterChips } from './FilterChips';
+export { FooterCheckbox } from './FooterCheckbox';
 export { Footnote } from './Footnote';
 export {
   FormCheckboxRow,

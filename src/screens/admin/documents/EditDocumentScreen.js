@@ -1,4 +1,5 @@
 // Adds a document, or renames, replaces or deletes the one in `route.params.document`.
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdminFormPage } from '../../../components/admin/AdminFormPage';
@@ -31,12 +32,20 @@ export const EditDocumentScreen = ({ navigation, route }) => {
   const { title, file, requiresAcknowledgement } = form.values;
   const isReplaced = Boolean(document) && file?.id !== document.file.id;
 
+  // An effect runs after the render that lifts the discard guard.
+  const isDeleted = deleteDocument.isSuccess;
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.popTo('Admin', { tab: 'documents' });
+    }
+  }, [isDeleted, navigation]);
+
   return (
     <AdminFormPage
       form={form}
       title={t(document ? 'edit' : 'add')}
       submit={{ label: t(document ? 'save' : 'publish') }}
-      isDirty={form.dirty && !deleteDocument.isPending && !deleteDocument.isSuccess}
+      isDirty={form.dirty && !isDeleted}
     >
       <FormPdfField
         name="file"
@@ -61,7 +70,6 @@ export const EditDocumentScreen = ({ navigation, route }) => {
             name={document.title}
             icon="trash-can-outline"
             mutation={deleteDocument}
-            onDone={() => navigation.popTo('Admin', { tab: 'documents' })}
           />
         </ListSection>
       )}

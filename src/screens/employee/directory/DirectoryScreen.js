@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../../components/common';
 import { ColleagueRow } from '../../../components/directory/ColleagueRow';
-import { GroupedList, PageLayout, SearchInput, StateMessage } from '../../../components/ui';
+import {
+  GroupedList,
+  ListSkeleton,
+  PageLayout,
+  SearchInput,
+  StateMessage,
+} from '../../../components/ui';
 import { useIsOnline } from '../../../context/deviceState';
 import { useColleagues } from '../../../hooks/useDirectory';
 import { spacing } from '../../../theme';
@@ -21,7 +27,11 @@ export const DirectoryScreen = () => {
       <View style={styles.search}>
         <SearchInput label={t('search')} value={search} onChangeText={setSearch} maxLength={200} />
       </View>
-      <QueryContent query={query} errorTitle={t('errorTitle')}>
+      <QueryContent
+        query={query}
+        skeleton={<ListSkeleton rowCounts={[8]} />}
+        errorTitle={t('errorTitle')}
+      >
         {() => (
           <GroupedList
             sections={[{ key: 'colleagues', data: query.items }]}

@@ -7,8 +7,8 @@ import { AcknowledgementStatus } from '../../../components/document/Acknowledgem
 import { DocumentHeading } from '../../../components/document/DocumentHeading';
 import {
   AppButton,
-  CheckboxRow,
   displayToast,
+  FooterCheckbox,
   InlineMessage,
   ListSection,
   PageLayout,
@@ -31,13 +31,11 @@ const AcknowledgeFooter = ({ document }) => {
       {acknowledgeDocument.error && (
         <InlineMessage tone="danger" message={translateError(acknowledgeDocument.error)} />
       )}
-      <ListSection>
-        <CheckboxRow
-          label={t('accept')}
-          value={isAccepted}
-          onChange={value => setAcceptedFileId(value ? document.file.id : null)}
-        />
-      </ListSection>
+      <FooterCheckbox
+        label={t('accept')}
+        value={isAccepted}
+        onChange={value => setAcceptedFileId(value ? document.file.id : null)}
+      />
       <AppButton
         label={t('acknowledge')}
         disabled={!isAccepted}

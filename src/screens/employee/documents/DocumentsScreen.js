@@ -14,11 +14,17 @@ export const DocumentsScreen = ({ navigation }) => {
   const query = useDocuments();
   const goHome = useGoHome();
 
+  // A document that asks for no acknowledgement has nothing to show but its PDF.
+  const openDocument = ({ id, title, requiresAcknowledgement }) =>
+    requiresAcknowledgement
+      ? navigation.navigate('Document', { id })
+      : navigation.navigate('PdfViewer', { title, linkPath: `/documents/${id}/pdf-link` });
+
   const renderDocument = ({ item }) => (
     <DocumentRow
       document={item}
       status={item.requiresAcknowledgement && <AcknowledgementStatus document={item} />}
-      onPress={() => navigation.navigate('Document', { id: item.id })}
+      onPress={() => openDocument(item)}
     />
   );
 

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildHome, enterText, pressButton, renderRoute, respondWith } from '../../../testing';
+import {
+  buildHome,
+  enterText,
+  neverRespond,
+  pressButton,
+  renderRoute,
+  respondWith,
+} from '../../../testing';
 
 const POLICY = {
   id: 'd1',
@@ -37,6 +44,18 @@ describe('an employee', () => {
     await openRoute('Documents', { items: [] });
 
     expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
+  });
+
+  it('opens the PDF at once when no acknowledgement is needed', async () => {
+    const linkRoute = 'GET /documents/d1/pdf-link';
+    const { server } = await openRoute('Documents', {
+      items: [{ ...POLICY, requiresAcknowledgement: false }],
+      routes: { [linkRoute]: neverRespond },
+    });
+
+    await pressButton(/^IT policy/);
+
+    expect(server.getRequests(linkRoute)).toHaveLength(1);
   });
 
   it('cannot acknowledge before ticking the box', async () => {
@@ -102,6 +121,20 @@ describe('an HR admin', () => {
       title: 'Security policy',
       file: POLICY.file,
     });
+  });
+
+  it('deletes an edited document without being asked about the edit', async () => {
+    await openRoute('EditDocument', {
+      role: 'hr_admin',
+      params: { document: POLICY },
+      routes: { 'DELETE /documents/d1': respondWith(204) },
+    });
+    await enterText('Title', 'Security policy');
+
+    await pressButton('Delete document');
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('tab', { name: 'Documents' })).toBeOnTheScreen();
   });
 
   it('cannot publish without a PDF', async () => {
