@@ -1,5 +1,6 @@
 // The upload page, and each step of the staff import.
 import { chooseUploadFiles, defineScreenshots, openUploadPage } from '../support';
+import { captureLoadStates } from '../support/loadStates';
 import { buildCsvFile, buildPeople } from '../support/staffFile';
 
 const HEADER = [
@@ -73,4 +74,14 @@ defineScreenshots('imports', async ({ openAs, capture, company, t }) => {
   await pressButton('imports:confirm', { count: 41 });
   await page.getByText(t('imports:invites.message')).waitFor();
   await capture(page, 'import-invites');
+});
+
+defineScreenshots('imports states', async ({ openAs, capture, t }) => {
+  await captureLoadStates(await openAs('chloe.whitmore'), {
+    capture,
+    name: 'import',
+    link: '/open/staff-import',
+    apiPath: '/staff-import',
+    errorTitle: t('imports:errorTitle'),
+  });
 });

@@ -1,4 +1,4 @@
-import { defineScreenshots, expect, openLink } from '../support';
+import { defineScreenshots, expect, openLink, setOffline } from '../support';
 import { captureLoadStates } from '../support/loadStates';
 import { buildCsv, uploadFiles } from '../support/payslips';
 
@@ -17,6 +17,10 @@ defineScreenshots('payslips', async ({ openAs, capture, t }) => {
   await capture(page, 'payslips-list');
   await pressFirst(page, /2.615/);
   await capture(page, 'payslips-detail');
+  await setOffline(page, true);
+  await page.getByText(t('payslips:pdfOffline')).waitFor();
+  await capture(page, 'payslips-offline');
+  await setOffline(page, false);
   await pressFirst(page, t('payslips:hideAmounts'));
   await capture(page, 'payslips-hidden');
 
@@ -60,6 +64,9 @@ defineScreenshots('payslip review', async ({ openAs, capture, t }) => {
   await pressFirst(page, t('payslips:published.title'));
   await page.getByText(t('payslips:published.find')).waitFor();
   await capture(page, 'payslips-published');
+  await pressFirst(page, /Maya Okafor/);
+  await pressFirst(page, t('payslips:withdraw.button'));
+  await capture(page, 'payslips-withdraw');
 });
 
 defineScreenshots(

@@ -1,6 +1,7 @@
 // The uploaded file: what it would do, and the way to its columns.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatNumber } from '../../i18n';
 import { AppIconButton, IconTile, ListItem, ListSection, SummaryPanel } from '../ui';
@@ -23,7 +24,14 @@ export const ImportFileCard = ({ draft, counts, onDiscard }) => {
         subtitle={[t('file.rows', { count: draft.rowCount }), sheet].filter(Boolean).join(' · ')}
         leading={<IconTile icon="file-table-outline" />}
         trailing={
-          <AppIconButton icon="trash-can-outline" label={t('discard.action')} onPress={onDiscard} />
+          <AppIconButton
+            icon="trash-can-outline"
+            size={22}
+            color="textSecondary"
+            style={styles.discardButton}
+            label={t('discard.action')}
+            onPress={onDiscard}
+          />
         }
       />
       {counts && (
@@ -46,3 +54,7 @@ export const ImportFileCard = ({ draft, counts, onDiscard }) => {
     </ListSection>
   );
 };
+
+const styles = StyleSheet.create({
+  discardButton: { marginRight: -10 },
+});

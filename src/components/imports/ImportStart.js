@@ -1,12 +1,11 @@
 // The first step: how an import works, and where its file comes from.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useDownloadTemplate } from '../../hooks/useStaffImport';
 import { translateError } from '../../i18n';
-import { spacing } from '../../theme';
+import { StepsCard } from '../admin/StepsCard';
 import { ChooseFiles } from '../common';
-import { AppButton, AppText, Card, IconTile, InlineMessage, PageScrollView } from '../ui';
+import { AppButton, InlineMessage, PageScrollView } from '../ui';
 
 const STEPS = ['upload', 'review', 'invite'];
 
@@ -16,26 +15,10 @@ export const ImportStart = ({ onUploaded }) => {
 
   return (
     <PageScrollView>
-      <Card contentStyle={styles.card}>
-        <AppText role="heading" variant="title">
-          {t('title')}
-        </AppText>
-        {STEPS.map((step, index) => (
-          <View key={step} accessible style={styles.step}>
-            <IconTile size={28} isRound>
-              <AppText variant="label" color="primaryText" maxFontSizeMultiplier={1}>
-                {index + 1}
-              </AppText>
-            </IconTile>
-            <View style={styles.texts}>
-              <AppText variant="rowTitle">{t(`${step}.title`)}</AppText>
-              <AppText variant="secondary" color="textSecondary">
-                {t(`${step}.hint`)}
-              </AppText>
-            </View>
-          </View>
-        ))}
-      </Card>
+      <StepsCard
+        title={t('title')}
+        steps={STEPS.map(step => ({ title: t(`${step}.title`), hint: t(`${step}.hint`) }))}
+      />
       <ChooseFiles
         purpose="staff_import"
         title={t('choose')}
@@ -53,9 +36,3 @@ export const ImportStart = ({ onUploaded }) => {
     </PageScrollView>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-  step: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1 },
-});

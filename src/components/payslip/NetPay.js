@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatAmount, formatDate } from '../../i18n';
 import { spacing } from '../../theme';
-import { AppText, TagLabel } from '../ui';
+import { AppText, TagLabel, useIsNarrow } from '../ui';
 import { formatPay, isMonthly } from './payText';
 
 const CHANGE_STYLES = {
@@ -28,17 +28,24 @@ const PayChange = ({ payslip }) => {
   return <TagLabel label={label} style={styles.change} {...CHANGE_STYLES[direction]} />;
 };
 
-export const NetPay = ({ payslip, label, isHidden }) => (
-  <View style={styles.netPay}>
-    <AppText variant="label" color="textSecondary" align="center">
-      {label}
-    </AppText>
-    <AppText variant="displayLarge" numberOfLines={1} adjustsFontSizeToFit>
-      {formatPay(payslip.netMinor, payslip.currency, isHidden)}
-    </AppText>
-    {payslip.previous && !isHidden && <PayChange payslip={payslip} />}
-  </View>
-);
+export const NetPay = ({ payslip, label, isHidden }) => {
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={styles.netPay}>
+      <AppText variant="label" color="textSecondary" align="center">
+        {label}
+      </AppText>
+      <AppText
+        variant={isNarrow ? 'heading' : 'displayLarge'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {formatPay(payslip.netMinor, payslip.currency, isHidden)}
+      </AppText>
+      {payslip.previous && !isHidden && <PayChange payslip={payslip} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   netPay: {

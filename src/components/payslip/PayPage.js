@@ -1,11 +1,11 @@
-// A private page whose header button hides and shows amounts.
+// A private page whose header button hides and shows amounts, if it has any.
 import { useTranslation } from 'react-i18next';
 
 import { useHiddenAmounts } from '../../hooks/usePayslips';
 import { PrivateScreen } from '../common';
 import { PageLayout } from '../ui';
 
-export const PayPage = pageProps => {
+export const PayPage = ({ hasAmounts = true, ...pageProps }) => {
   const { t } = useTranslation('payslips');
   const [areHidden, toggle] = useHiddenAmounts();
   const action = {
@@ -15,7 +15,7 @@ export const PayPage = pageProps => {
   };
   return (
     <PrivateScreen>
-      <PageLayout action={action} scroll={false} {...pageProps} />
+      <PageLayout action={hasAmounts && action} scroll={false} {...pageProps} />
     </PrivateScreen>
   );
 };

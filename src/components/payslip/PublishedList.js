@@ -7,7 +7,7 @@ import { useHiddenAmounts, usePublishedPayslips } from '../../hooks/usePayslips'
 import { formatDate } from '../../i18n';
 import { QueryContent } from '../common';
 import { EmployeePicker } from '../people/EmployeePicker';
-import { AppText, GroupedList, ListEmptyState, ListItem, PersonAvatar, TextLink } from '../ui';
+import { GroupedList, ListEmptyState, ListItem, PersonAvatar, TextLink } from '../ui';
 import { formatPay, formatPeriodTitle, groupByTitle } from './payText';
 
 export const PublishedList = () => {
@@ -27,9 +27,7 @@ export const PublishedList = () => {
       title={item.employee.fullName}
       subtitle={formatPeriodTitle(item)}
       leading={<PersonAvatar person={item.employee} />}
-      trailing={
-        <AppText variant="rowTitle">{formatPay(item.netMinor, item.currency, isHidden)}</AppText>
-      }
+      figure={formatPay(item.netMinor, item.currency, isHidden)}
       onPress={() => navigation.navigate('Payslip', { id: item.id })}
     />
   );

@@ -8,6 +8,7 @@ import { ChooseFiles } from '../common';
 import { GroupedList, InlineMessage, TextLink } from '../ui';
 import { BatchCard } from './BatchCard';
 import { BatchItemRow } from './BatchItemRow';
+import { BatchLinks } from './BatchLinks';
 import { PublishFooter } from './PublishFooter';
 
 const renderItem = ({ item }) => <BatchItemRow item={item} />;
@@ -58,6 +59,7 @@ export const BatchReview = ({ query }) => {
         header={header}
         sections={sections}
         renderItem={renderItem}
+        footer={<BatchLinks batchDates={batch.dates} />}
         paging={needsColumns ? undefined : query}
         onRefresh={query.refetch}
       />

@@ -72,7 +72,7 @@ export const ItemPage = ({ item, batch }) => {
       <ItemFacts item={item} {...handlers} />
       {removals.length > 0 && !needsUpload && <OwnerChoices item={item} onChoose={assignOwner} />}
       {removals.length > 0 && (
-        <ListSection>
+        <ListSection dividerInset="icon">
           {removals.map(({ name, send }) => (
             <ListItem
               key={name}

@@ -53,5 +53,9 @@ export const describeProblem = ({ problem, employee, file, row, suggestions }) =
     const { code, ...cell } = row.cellError;
     return { title, hint: translate(`cellErrors.${code}`, { ...cell, rowNumber: row.rowNumber }) };
   }
+  if (problem === 'sum_mismatch') {
+    const difference = formatAmount(row.grossMinor - row.deductionsMinor, row.currency);
+    return { title, hint: translate('problems.sum_mismatch.hint', { ...values, difference }) };
+  }
   return { title, hint: translate(`problems.${problem}.hint`, values) };
 };

@@ -2,24 +2,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { StepsCard } from '../../../components/admin/StepsCard';
 import { PrivateScreen, QueryContent } from '../../../components/common';
 import { BatchLinks } from '../../../components/payslipBatch/BatchLinks';
 import { BatchReview } from '../../../components/payslipBatch/BatchReview';
-import {
-  AppButton,
-  IconTile,
-  ListItem,
-  ListSection,
-  PageFooter,
-  PageScrollView,
-} from '../../../components/ui';
+import { AppButton, ListSkeleton, PageFooter, PageScrollView } from '../../../components/ui';
 import { usePayslipBatch } from '../../../hooks/usePayslips';
 
-const STEP_ICONS = {
-  upload: 'tray-arrow-up',
-  check: 'shield-check-outline',
-  publish: 'send-outline',
-};
+const STEPS = ['upload', 'check', 'publish'];
 
 const BatchIntroduction = () => {
   const { t } = useTranslation('payslipBatch');
@@ -27,16 +17,10 @@ const BatchIntroduction = () => {
   return (
     <>
       <PageScrollView>
-        <ListSection title={t('steps.title')} dividerInset="tile">
-          {Object.entries(STEP_ICONS).map(([step, icon]) => (
-            <ListItem
-              key={step}
-              title={t(`steps.${step}`)}
-              subtitle={t(`steps.${step}Hint`)}
-              leading={<IconTile isRound icon={icon} />}
-            />
-          ))}
-        </ListSection>
+        <StepsCard
+          title={t('steps.title')}
+          steps={STEPS.map(step => ({ title: t(`steps.${step}`), hint: t(`steps.${step}Hint`) }))}
+        />
         <BatchLinks />
       </PageScrollView>
       <PageFooter>
@@ -55,7 +39,11 @@ export const PayslipsTab = () => {
   const query = usePayslipBatch();
   return (
     <PrivateScreen>
-      <QueryContent query={query} errorTitle={t('errorTitle')}>
+      <QueryContent
+        query={query}
+        skeleton={<ListSkeleton hasSummary />}
+        errorTitle={t('errorTitle')}
+      >
         {() => (query.firstPage.batch ? <BatchReview query={query} /> : <BatchIntroduction />)}
       </QueryContent>
     </PrivateScreen>

@@ -6,7 +6,7 @@ import { PayPage } from '../../../components/payslip/PayPage';
 import { PayslipDetail } from '../../../components/payslip/PayslipDetail';
 import { formatPeriodTitle } from '../../../components/payslip/payText';
 import { WithdrawPayslip } from '../../../components/payslip/WithdrawPayslip';
-import { AppButton, PageScrollView } from '../../../components/ui';
+import { AppButton, ListSkeleton, PageScrollView } from '../../../components/ui';
 import { useIsOnline } from '../../../context/deviceState';
 import { useHome } from '../../../hooks/useHome';
 import { usePayslip } from '../../../hooks/usePayslips';
@@ -33,10 +33,15 @@ export const PayslipDetailScreen = ({ navigation, route }) => {
   return (
     <PayPage
       title={title}
+      hasAmounts={isShown}
       footer={isShown && openButton}
       footerHint={isShown && !isOnline && t('pdfOffline')}
     >
-      <QueryContent query={query} errorTitle={t('errorTitle')}>
+      <QueryContent
+        query={query}
+        skeleton={<ListSkeleton hasSummary rowCounts={[2]} />}
+        errorTitle={t('errorTitle')}
+      >
         {({ payslip, employee }) => (
           <PageScrollView onRefresh={query.refetch}>
             <PayslipDetail

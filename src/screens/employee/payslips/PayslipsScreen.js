@@ -6,12 +6,12 @@ import { NetPay } from '../../../components/payslip/NetPay';
 import { PayPage } from '../../../components/payslip/PayPage';
 import { formatPay, formatPeriodTitle, groupByTitle } from '../../../components/payslip/payText';
 import {
-  AppText,
   Card,
   GroupedList,
   IconTile,
   ListEmptyState,
   ListItem,
+  ListSkeleton,
 } from '../../../components/ui';
 import { useHiddenAmounts, usePayslips } from '../../../hooks/usePayslips';
 import { formatDate } from '../../../i18n';
@@ -29,9 +29,7 @@ export const PayslipsScreen = ({ navigation, route }) => {
       title={formatPeriodTitle(item)}
       subtitle={t('paidOn', { date: formatDate(item.payDate) })}
       leading={<IconTile icon="file-document-outline" />}
-      trailing={
-        <AppText variant="rowTitle">{formatPay(item.netMinor, item.currency, isHidden)}</AppText>
-      }
+      figure={formatPay(item.netMinor, item.currency, isHidden)}
       onPress={() => openPayslip(item)}
     />
   );
@@ -42,13 +40,27 @@ export const PayslipsScreen = ({ navigation, route }) => {
       badgeIcon="clock-outline"
       title={t('empty.title')}
       message={employee ? undefined : t('empty.hint')}
-      action={{ label: t('empty.action'), icon: 'refresh', onPress: () => query.refetch() }}
+      action={{
+        label: t('empty.action'),
+        icon: 'refresh',
+        loading: query.isFetching,
+        onPress: () => query.refetch(),
+      }}
     />
   );
 
   return (
-    <PayPage title={employee?.fullName ?? t('common:modules.payslips')}>
-      <QueryContent query={query} errorTitle={t('errorTitle')} isEmpty={!latest} empty={emptyState}>
+    <PayPage
+      title={employee?.fullName ?? t('common:modules.payslips')}
+      hasAmounts={Boolean(latest)}
+    >
+      <QueryContent
+        query={query}
+        skeleton={<ListSkeleton hasSummary rowCounts={[3]} />}
+        errorTitle={t('errorTitle')}
+        isEmpty={!latest}
+        empty={emptyState}
+      >
         {() => (
           <GroupedList
             header={
