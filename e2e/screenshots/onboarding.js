@@ -104,3 +104,17 @@ defineScreenshots('onboarding templates', async ({ openAs, capture, t }) => {
   await openRow(page, 'Relationship');
   await capture(page, 'onboarding-hr-editor-question');
 });
+
+defineScreenshots(
+  'onboarding console states',
+  async ({ openAs, capture, t }) => {
+    const page = await openAs('chloe.whitmore', TAB_LINK);
+    await page.getByText(t('onboarding:templates.emptyTitle')).waitFor();
+    await capture(page, 'onboarding-hr-templates-empty');
+
+    await page.getByRole('tab', { name: t('onboarding:views.open') }).click();
+    await page.getByText(t('onboarding:joiners.openEmpty')).waitFor();
+    await capture(page, 'onboarding-hr-joiners-empty');
+  },
+  { onboardingTemplates: [] },
+);

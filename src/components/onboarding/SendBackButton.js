@@ -40,6 +40,7 @@ export const SendBackButton = ({ detail: { task, employee } }) => {
         title={t('title')}
         message={t('message', { name })}
         placeholder={t('placeholder')}
+        cancelLabel={t('cancel')}
         confirmLabel={t('confirm')}
         loading={sendBackTask.isPending}
         error={sendBackTask.error && translateError(sendBackTask.error)}

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { MAX_PHOTO_COUNT } from '../../rules/onboardingForms';
 import { spacing } from '../../theme';
-import { PhotoSources, PhotoThumbnail } from '../photo';
-import { AppIconButton, FieldMessage, ListItem, ListSection, useFormField } from '../ui';
+import { PhotoRow, PhotoSources } from '../photo';
+import { FieldMessage, ListSection, useFormField } from '../ui';
 
 /** `storedPhotos` has the current links of the photos that are already on the server. */
 export const TaskPhotosField = ({ storedPhotos }) => {
@@ -27,27 +27,14 @@ export const TaskPhotosField = ({ storedPhotos }) => {
     setValue([...photos, { uri }]);
   };
 
-  const renderPhoto = (photo, index) => {
-    const name = t('task.photoName', { number: index + 1 });
-    const uri = photo.uri ?? storedPhotos.find(({ id }) => id === photo.id)?.url;
-    const removeButton = (
-      <AppIconButton
-        icon="trash-can-outline"
-        size={22}
-        color="textSecondary"
-        label={t('ui:reorder.remove', { name })}
-        onPress={() => setValue(photos.filter(other => other !== photo))}
-      />
-    );
-    return (
-      <ListItem
-        key={photo.id ?? photo.uri}
-        title={name}
-        leading={<PhotoThumbnail uri={uri} name={name} width={64} />}
-        trailing={removeButton}
-      />
-    );
-  };
+  const renderPhoto = (photo, index) => (
+    <PhotoRow
+      key={photo.id ?? photo.uri}
+      uri={photo.uri ?? storedPhotos.find(({ id }) => id === photo.id)?.url}
+      name={t('task.photoName', { number: index + 1 })}
+      onRemove={() => setValue(photos.filter(other => other !== photo))}
+    />
+  );
 
   return (
     <View style={styles.field}>

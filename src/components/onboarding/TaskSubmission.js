@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../i18n';
+import { getFirstName } from '../../rules/names';
 import { spacing } from '../../theme';
 import { PhotoThumbnail } from '../photo';
 import { AppText, ListSection } from '../ui';
@@ -17,12 +18,15 @@ const formatAnswer = ({ type }, answer, t) => {
   return type === 'yes_no' ? t(`task.${answer}`) : answer;
 };
 
-export const TaskSubmission = ({ detail: { fields, answers, photos } }) => {
+export const TaskSubmission = ({ detail: { employee, fields, answers, photos }, isOwner }) => {
   const { t } = useTranslation('onboarding');
+  const footnote = isOwner
+    ? t('task.private')
+    : t('task.privateOf', { name: getFirstName(employee.fullName) });
   return (
     <>
       {answers.length > 0 && (
-        <ListSection title={t('task.answers')} footnote={t('task.private')}>
+        <ListSection title={t('task.answers')} footnote={footnote}>
           {fields.map((field, index) => (
             <View key={index} style={styles.answer}>
               <AppText variant="secondary" color="textSecondary">
@@ -36,7 +40,7 @@ export const TaskSubmission = ({ detail: { fields, answers, photos } }) => {
         </ListSection>
       )}
       {photos.length > 0 && (
-        <ListSection title={t('task.photos')} footnote={t('task.private')}>
+        <ListSection title={t('task.photos')} footnote={footnote}>
           <View style={styles.photos}>
             {photos.map(({ id, url }, index) => (
               <PhotoThumbnail

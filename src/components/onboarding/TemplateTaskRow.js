@@ -14,7 +14,7 @@ export const TemplateTaskRow = ({ task, onPress }) => {
   return (
     <ListItem
       title={task.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean)}
       leading={<IconTile icon={TASK_ICONS[task.type]} />}
       onPress={onPress}
     />

@@ -38,7 +38,7 @@ export const OnboardingTaskScreen = ({ navigation, route }) => {
         {() => (
           <PageScrollView onRefresh={query.refetch}>
             <TaskContent detail={detail} />
-            <TaskSubmission detail={detail} />
+            <TaskSubmission detail={detail} isOwner={isOwner} />
             {!isDone && (
               <ListSection>
                 <ConfirmedActionRow
