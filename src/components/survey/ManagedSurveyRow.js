@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem, StatusLabel } from '../ui';
-import { formatSchedule, joinFacts, STATUS_TONES } from './surveyText';
+import { formatSchedule, STATUS_TONES } from './surveyText';
 
 export const ManagedSurveyRow = ({ survey }) => {
   const { t } = useTranslation('surveys');
@@ -16,7 +16,7 @@ export const ManagedSurveyRow = ({ survey }) => {
   return (
     <ListItem
       title={title}
-      subtitle={joinFacts(count, formatSchedule(survey, t))}
+      subtitle={[count, formatSchedule(survey, t)].filter(Boolean)}
       trailing={<StatusLabel tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
       onPress={() => navigation.navigate(hasOpened ? 'SurveyResults' : 'SurveyEditor', { id })}
     />

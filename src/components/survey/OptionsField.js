@@ -37,10 +37,11 @@ export const OptionsField = ({ name }) => {
       <FieldMessage error={error} />
       {options.length < MAX_OPTION_COUNT && (
         <AppButton
-          variant="secondary"
+          variant="text"
           icon="plus"
           label={t('addOption')}
           onPress={() => setValue([...options, ''])}
+          style={styles.addButton}
         />
       )}
     </View>
@@ -49,4 +50,5 @@ export const OptionsField = ({ name }) => {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.md },
+  addButton: { alignSelf: 'flex-start' },
 });

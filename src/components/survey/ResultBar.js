@@ -1,21 +1,25 @@
-// The share of one rating or option. A rating's short label fits beside its bar.
+// The share of one rating or option. A rating's short label fits beside its bar, except on a narrow screen.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../i18n';
 import { calculatePercent } from '../../rules/surveys';
-import { spacing } from '../../theme';
-import { AppText, ProgressTrack } from '../ui';
+import { spacing, useAppTheme } from '../../theme';
+import { AppText, ProgressTrack, useIsNarrow } from '../ui';
 
 export const ResultBar = ({ rating, label, count, total, isHighest }) => {
   const { t } = useTranslation('surveys');
+  const { dark } = useAppTheme();
+  const isInline = !useIsNarrow() && Boolean(rating);
+  // On a dark surface the lighter colour is the one that stands out.
+  const [highestColor, otherColor] = dark ? ['primaryText', 'primary'] : ['bar', 'barSecondary'];
   const percent = calculatePercent(count, total);
   const share = t('results.percent', { percent });
   const bar = (
-    <View aria-hidden style={rating && styles.inlineBar}>
+    <View aria-hidden style={isInline && styles.inlineBar}>
       <ProgressTrack
         progress={percent / 100}
-        color={isHighest ? 'bar' : 'barSecondary'}
+        color={isHighest ? highestColor : otherColor}
         height={8}
       />
     </View>
@@ -36,7 +40,7 @@ export const ResultBar = ({ rating, label, count, total, isHighest }) => {
         <AppText variant="secondary" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
-        {rating && bar}
+        {isInline && bar}
         <AppText variant="label" align="right" isTabular style={styles.share}>
           {share}
         </AppText>
@@ -44,7 +48,7 @@ export const ResultBar = ({ rating, label, count, total, isHighest }) => {
           {formatNumber(count)}
         </AppText>
       </View>
-      {!rating && bar}
+      {!isInline && bar}
     </View>
   );
 };

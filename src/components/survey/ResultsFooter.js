@@ -37,7 +37,13 @@ export const ResultsFooter = ({ survey, canExport }) => {
             onPress={exportResults}
           />
         )}
-        {isOpen && <AppButton label={t('close.action')} onPress={() => setIsConfirming(true)} />}
+        {isOpen && (
+          <AppButton
+            variant="secondary"
+            label={t('close.action')}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </ButtonRow>
       <ConfirmSheet
         visible={isConfirming && isOpen}

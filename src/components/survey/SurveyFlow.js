@@ -15,6 +15,7 @@ import {
   PageLayout,
   PageScrollView,
   useAnnouncement,
+  useIsNarrow,
 } from '../ui';
 import { AnonymityNote } from './AnonymityNote';
 import { AnswerInput } from './AnswerInput';
@@ -33,6 +34,7 @@ export const SurveyFlow = ({
   onSubmit,
 }) => {
   const { t } = useTranslation('surveys');
+  const isNarrow = useIsNarrow();
   const [progress, setProgress] = useState(initialProgress);
   const { index, answers } = progress;
   const question = questions[index];
@@ -89,7 +91,7 @@ export const SurveyFlow = ({
       <PageScrollView key={question.id} contentStyle={styles.content}>
         <SurveyProgress number={index + 1} count={questions.length} note={note} />
         <View style={styles.question}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant={isNarrow ? 'number' : 'display'}>
             {question.text}
           </AppText>
           {Boolean(hint) && <AppText color="textSecondary">{hint}</AppText>}

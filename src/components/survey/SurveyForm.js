@@ -10,7 +10,8 @@ import { useDeleteSurvey, useSaveSurvey } from '../../hooks/useSurveys';
 import { formatDateRange, translateError } from '../../i18n';
 import { buildSurveyValues, surveySchema } from '../../rules/surveyForm';
 import { MIN_ANONYMOUS_RESPONSES } from '../../rules/surveys';
-import { DeleteButton, DiscardChangesGuard, FormDateField, SubmitError } from '../common';
+import { DiscardChangesGuard, FormDateField, SubmitError } from '../common';
+import { ConfirmedActionRow } from '../people/ConfirmedActionRow';
 import {
   AppButton,
   ButtonRow,
@@ -18,6 +19,7 @@ import {
   displayToast,
   FormSwitchRow,
   FormTextInput,
+  ListItem,
   ListSection,
   PageLayout,
 } from '../ui';
@@ -51,13 +53,16 @@ export const SurveyForm = ({ survey }) => {
   });
   const openPreview = submitTo(input => navigation.navigate('SurveyPreview', { survey: input }));
 
-  const result = deletion.isSuccess ? 'deleted' : saving.data?.status;
+  const result = saving.data?.status;
+  const isDeleted = deletion.isSuccess;
   useEffect(() => {
-    if (result) {
+    if (result || isDeleted) {
       navigation.goBack();
+    }
+    if (result) {
       displayToast(t(`editor.results.${result}`));
     }
-  }, [result, navigation, t]);
+  }, [result, isDeleted, navigation, t]);
 
   const { anonymous, opensOn, closesOn, questions } = form.values;
   const hasQuestions = questions.length > 0;
@@ -112,18 +117,21 @@ export const SurveyForm = ({ survey }) => {
         </ListSection>
         <QuestionsField />
         {survey.id && (
-          <ButtonRow>
-            <AppButton
-              variant="secondary"
-              label={t('manage.duplicate')}
+          <ListSection dividerInset="icon">
+            <ListItem
+              title={t('manage.duplicate')}
+              icon="content-copy"
+              hasChevron={false}
               onPress={() => navigation.push('SurveyEditor', { source: buildCopy(form.values, t) })}
             />
-            <DeleteButton
-              title={t('editor.deleteTitle')}
-              message={t('editor.deleteMessage')}
+            <ConfirmedActionRow
+              isDestructive
+              namespace="surveys"
+              textKey="delete"
+              icon="trash-can-outline"
               mutation={deletion}
             />
-          </ButtonRow>
+          </ListSection>
         )}
         <ConfirmSheet
           visible={unconfirmedInput !== null && !result}
@@ -137,7 +145,7 @@ export const SurveyForm = ({ survey }) => {
           onConfirm={() => saving.mutate(unconfirmedInput)}
           onDismiss={() => setUnconfirmedInput(null)}
         />
-        <DiscardChangesGuard isDirty={form.dirty && !result} />
+        <DiscardChangesGuard isDirty={form.dirty && !result && !isDeleted} />
       </PageLayout>
     </FormikProvider>
   );

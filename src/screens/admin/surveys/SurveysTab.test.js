@@ -99,8 +99,8 @@ describe('editor', () => {
   it('deletes a draft after confirmation', async () => {
     const { server } = await openDraft({ 'DELETE /surveys/s1': respondWith(204) });
 
+    await pressButton('Delete survey');
     await pressButton('Delete');
-    await pressButton('Yes, delete');
 
     expect(server.getRequests('DELETE /surveys/s1')).toHaveLength(1);
   });
@@ -133,7 +133,7 @@ describe('results', () => {
   it('warns before closing with too few responses', async () => {
     await openResults({ status: 'open', responseCount: 4, hiddenReason: 'not_closed' });
 
-    await pressButton('Close now');
+    await pressButton('Close early');
 
     expect(screen.getByText(/you will never see its results/)).toBeOnTheScreen();
   });
