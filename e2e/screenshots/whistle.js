@@ -58,6 +58,8 @@ defineScreenshots('whistle follow-up', async ({ openAs, capture, company, t }) =
   };
   const [caseCode, lockedCode] = company.caseCodes;
   const page = await openAs(null, '/open/follow-up');
+  await page.getByText(t('whistle:followUp.intro')).waitFor();
+  await capture(page, 'whistle-follow-up');
   await submitLookup(page, { caseCode, pin: demoSeed.cases[0].pin }, labels);
   await capture(page, 'whistle-thread');
 
@@ -90,6 +92,12 @@ defineScreenshots('whistle cases', async ({ openAs, capture, t }) => {
   await pressButton(page, t('whistle:thread.send'));
   await response;
   await capture(page, 'whistle-case-thread');
+
+  await openLink(page, CASES_LINK);
+  await page.getByRole('tab', { name: t('whistle:cases.tabs.closed') }).click();
+  await page.getByText(t('whistle:categories.data')).click();
+  await page.getByRole('button', { name: t('whistle:case.reopen') }).waitFor();
+  await capture(page, 'whistle-case-closed');
 });
 
 defineScreenshots(

@@ -5,7 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../i18n';
 import { CASE_STATUSES, findCaseDeadline } from '../../rules/whistle';
 import { spacing } from '../../theme';
-import { AppIcon, AppText, Card, RowDivider, SegmentedBar, StatusLabel, TagLabel } from '../ui';
+import {
+  AppIcon,
+  AppText,
+  Card,
+  RowDivider,
+  SegmentedBar,
+  StatusLabel,
+  TagLabel,
+  useIsNarrow,
+} from '../ui';
 
 const STATUS_TONES = { received: 'warning', investigating: 'info', closed: 'neutral' };
 
@@ -17,11 +26,13 @@ const DeadlineRow = ({ kind, date, daysLeft, tone }) => {
   const daysKey = daysLeft < 0 ? 'daysOverdue' : 'daysLeft';
   return (
     <View style={styles.deadline}>
-      <AppIcon name="calendar-clock-outline" size={20} color="textSecondary" />
-      <AppText variant="secondary" color="textSecondary" style={styles.fill}>
-        {`${t(`deadline.${kind}`)} `}
-        <AppText variant="label">{formatUnbrokenDate(date, 'weekdayShortDayMonthShort')}</AppText>
-      </AppText>
+      <View style={styles.dueDate}>
+        <AppIcon name="calendar-clock-outline" size={20} color="textSecondary" />
+        <AppText variant="secondary" color="textSecondary" style={styles.dueText}>
+          {`${t(`deadline.${kind}`)} `}
+          <AppText variant="label">{formatUnbrokenDate(date, 'weekdayShortDayMonthShort')}</AppText>
+        </AppText>
+      </View>
       <TagLabel tone={tone} label={t(`deadline.${daysKey}`, { count: Math.abs(daysLeft) })} />
     </View>
   );
@@ -33,6 +44,8 @@ export const CaseProgressCard = ({ progress, today, children }) => {
   const { category, status, createdAt } = progress;
   const deadline = findCaseDeadline(progress, today);
   const stepIndex = CASE_STATUSES.indexOf(status);
+  // Three labels do not fit a narrow card, and the heading already has the status.
+  const labelledSteps = useIsNarrow() ? ['received'] : CASE_STATUSES;
 
   return (
     <Card isPadded={false}>
@@ -51,7 +64,7 @@ export const CaseProgressCard = ({ progress, today, children }) => {
           }))}
         />
         <View style={styles.steps}>
-          {CASE_STATUSES.map(step => (
+          {labelledSteps.map(step => (
             <AppText
               key={step}
               variant="caption"
@@ -88,8 +101,12 @@ const styles = StyleSheet.create({
     marginBottom: 6,
   },
   steps: { flexDirection: 'row', gap: 3 },
+  dueDate: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
+  dueText: { flexShrink: 1 },
   deadline: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,

@@ -1,19 +1,16 @@
 // A case code or PIN in groups of four, with a button that copies it.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../context/PlatformContext';
 import { formatCredential } from '../../rules/whistle';
 import { spacing } from '../../theme';
-import { AppIconButton, AppText, displayToast } from '../ui';
-
-// Below this width a PIN in the larger type would wrap.
-const MIN_WIDE_WIDTH = 360;
+import { AppIconButton, AppText, displayToast, useIsNarrow } from '../ui';
 
 export const CredentialRow = ({ label, value }) => {
   const { t } = useTranslation('whistle');
   const { clipboard } = usePlatform();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   const copyValue = () => {
     clipboard.setString(formatCredential(value));
@@ -28,7 +25,7 @@ export const CredentialRow = ({ label, value }) => {
         </AppText>
         <AppText
           isTabular
-          variant={width < MIN_WIDE_WIDTH ? 'title' : 'number'}
+          variant={isNarrow ? 'title' : 'number'}
           weight="700"
           accessibilityLabel={[...value].join(' ')}
           style={styles.value}

@@ -23,7 +23,12 @@ export const MessageBubble = ({ variant, author, body, createdAt }) => {
           {body}
         </AppText>
       </View>
-      <AppText variant="caption" color="caption" style={styles.caption}>
+      <AppText
+        variant="caption"
+        color="caption"
+        align={variant === 'other' ? 'left' : 'right'}
+        style={styles.caption}
+      >
         {`${author} · ${formatDate(createdAt, 'weekdayShortDayMonthShort')}`}
       </AppText>
     </View>

@@ -72,6 +72,11 @@ const styles = StyleSheet.create({
     borderRadius: heights.input / 2,
     borderWidth: 1,
   },
-  input: { maxHeight: 120, paddingTop: spacing.md, paddingBottom: spacing.md },
+  input: {
+    minHeight: heights.touchTarget,
+    maxHeight: 120,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
   button: { width: heights.input, height: heights.input },
 });

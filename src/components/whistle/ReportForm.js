@@ -73,6 +73,8 @@ export const ReportForm = ({ employee, summary, onSent }) => {
     <FormikProvider value={form}>
       <PageLayout
         title={t('report.title')}
+        leading="close"
+        footerHint={form.submitCount > 0 && !form.isValid && t('common:errors.validation_failed')}
         footer={
           <OnlineSubmitButton
             label={t(isAnonymous ? 'report.sendAnonymous' : 'report.sendNamed')}
@@ -103,6 +105,7 @@ export const ReportForm = ({ employee, summary, onSent }) => {
         <ReportPhotos {...photoState} />
         <ReaderSelection readers={readers} />
         <ConfirmSheet
+          isDestructive
           visible={isWarningOpen}
           title={t('ownName.title')}
           message={t('ownName.message')}

@@ -2,15 +2,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatDate } from '../../i18n';
 import { spacing } from '../../theme';
 import {
   AppButton,
   Card,
-  CheckboxRow,
   displayToast,
+  FooterCheckbox,
   InlineMessage,
   ListItem,
   ListSection,
@@ -30,9 +30,7 @@ export const ReportReceipt = ({ caseCode, pin, acknowledgeDueDate, isAnonymous }
 
   const footer = (
     <>
-      <View style={styles.confirmation}>
-        <CheckboxRow label={t('receipt.saved')} value={isSaved} onChange={setIsSaved} />
-      </View>
+      <FooterCheckbox label={t('receipt.saved')} value={isSaved} onChange={setIsSaved} />
       <AppButton
         label={t('common:actions.done')}
         disabled={!isSaved}
@@ -74,9 +72,4 @@ export const ReportReceipt = ({ caseCode, pin, acknowledgeDueDate, isAnonymous }
 
 const styles = StyleSheet.create({
   warning: { marginHorizontal: spacing.md, marginBottom: spacing.md },
-  confirmation: {
-    marginHorizontal: -spacing.lg,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.xs,
-  },
 });

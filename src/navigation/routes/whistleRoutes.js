@@ -13,7 +13,7 @@ export const followUpRoute = {
 
 export const whistleRoutes = [
   { name: 'Whistle', getComponent: () => WhistleScreen, path: 'whistle', module: 'whistle' },
-  { name: 'NewReport', getComponent: () => NewReportScreen, module: 'whistle' },
+  { name: 'NewReport', getComponent: () => NewReportScreen, module: 'whistle', isForm: true },
   {
     name: 'Case',
     getComponent: () => CaseScreen,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../../components/common';
-import { GroupedList, ListEmptyState, SegmentedControl } from '../../../components/ui';
+import { GroupedList, ListEmptyState, SegmentedControl, useIsNarrow } from '../../../components/ui';
 import { CaseRow } from '../../../components/whistle/CaseRow';
 import { ConfidentialScreen } from '../../../components/whistle/ConfidentialScreen';
 import { useCases } from '../../../hooks/useCases';
@@ -15,6 +15,7 @@ import { spacing } from '../../../theme';
 export const CasesTab = () => {
   const { t } = useTranslation('whistle');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [status, setStatus] = useState(CASE_STATUSES[0]);
   const query = useCases(status);
   const { counts, today } = query.firstPage ?? {};
@@ -22,7 +23,7 @@ export const CasesTab = () => {
   const options = CASE_STATUSES.map(value => ({
     value,
     label: t(`cases.tabs.${value}`),
-    count: counts?.[value],
+    count: isNarrow ? undefined : counts?.[value],
   }));
   const empty = (
     <ListEmptyState
@@ -33,6 +34,7 @@ export const CasesTab = () => {
       action={{
         label: t('cases.refresh'),
         icon: 'refresh',
+        loading: query.isFetching,
         onPress: () => query.refetch(),
       }}
     />

@@ -126,7 +126,7 @@ describe('sending', () => {
     queueUploadResponse(() => new Promise(resolve => (resolveRequest = resolve)));
     await pressButton('Send anonymously');
 
-    await pressButton('Back');
+    await pressButton('Close');
     resolveRequest({ status: 201, body: RECEIPT });
     await flushUpdates();
 
@@ -157,7 +157,7 @@ describe('anonymity', () => {
     const { stores } = await fillReport();
     await pressButton('Camera');
 
-    await pressButton('Back');
+    await pressButton('Close');
     await pressButton('Discard');
 
     expect(stores.files.size).toBe(0);
