@@ -46,7 +46,8 @@ func IsTransient(err error) bool {
 	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isConnectError || isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, io.ErrUnexpectedEOF)
+	isConnectionLost := errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
+	return isConnectError || isNetworkError || isConnectionLost || pgconn.SafeToRetry(err)
 }
 
 func getErrorCode(err error) string {
