@@ -7,8 +7,6 @@ CREATE TABLE documents (
     requires_acknowledgement boolean NOT NULL,
     -- Rises when HR asks again. Only an acknowledgement of the current version counts.
     version                  integer NOT NULL DEFAULT 1,
-    -- The active employees who have acknowledged this version. The triggers below keep it exact.
-    acknowledged_count       integer NOT NULL DEFAULT 0,
     -- When the file was added or last replaced.
     published_at             timestamptz NOT NULL,
     CONSTRAINT documents_title_key UNIQUE (company_id, title),
@@ -28,16 +26,31 @@ CREATE TABLE document_acknowledgements (
 );
 CREATE INDEX document_acknowledgements_employee_idx ON document_acknowledgements (employee_id);
 
+-- Sum employee_count for the active employees who have acknowledged a version. Each connection adds
+-- to one of 64 shards, so concurrent acknowledgements rarely wait for one another's commit.
+CREATE TABLE document_reader_counts (
+    document_id    uuid NOT NULL REFERENCES documents ON DELETE CASCADE,
+    version        integer NOT NULL,
+    shard          integer NOT NULL DEFAULT pg_backend_pid() % 64,
+    employee_count integer NOT NULL,
+    PRIMARY KEY (document_id, version, shard)
+);
+
+CREATE FUNCTION add_document_readers(document uuid, document_version integer, added_count bigint)
+RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO document_reader_counts AS counts (document_id, version, employee_count)
+    SELECT id, document_version, added_count FROM documents WHERE id = document FOR KEY SHARE
+    ON CONFLICT (document_id, version, shard) DO UPDATE SET employee_count = counts.employee_count + excluded.employee_count;
+END
+$$;
+
 CREATE FUNCTION count_acknowledgements() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE documents d SET acknowledged_count = d.acknowledged_count + added.row_count
-    FROM (
-        SELECT a.document_id, a.version, count(*) AS row_count FROM new_rows a
-        -- The lock orders this with a concurrent change of the employee's status.
-        WHERE (SELECT e.status FROM employees e WHERE e.id = a.employee_id FOR SHARE) = 'active'
-        GROUP BY a.document_id, a.version
-    ) added
-    WHERE d.id = added.document_id AND d.version = added.version;
+    PERFORM add_document_readers(a.document_id, a.version, count(*)) FROM new_rows a
+    -- The lock orders this with a concurrent change of the employee's status.
+    WHERE (SELECT e.status FROM employees e WHERE e.id = a.employee_id FOR SHARE) = 'active'
+    GROUP BY a.document_id, a.version;
     RETURN NULL;
 END
 $$;
@@ -46,9 +59,9 @@ CREATE TRIGGER count_acknowledgements AFTER INSERT ON document_acknowledgements
 
 CREATE FUNCTION recount_employee_acknowledgements() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE documents d SET acknowledged_count = d.acknowledged_count + CASE WHEN NEW.status = 'active' THEN 1 ELSE -1 END
-    FROM document_acknowledgements a
-    WHERE a.employee_id = NEW.id AND d.id = a.document_id AND d.version = a.version;
+    PERFORM add_document_readers(a.document_id, a.version, CASE WHEN NEW.status = 'active' THEN 1 ELSE -1 END)
+    FROM document_acknowledgements a WHERE a.employee_id = NEW.id
+    ORDER BY a.document_id, a.version;
     RETURN NULL;
 END
 $$;

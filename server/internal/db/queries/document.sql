@@ -21,8 +21,7 @@ RETURNING id;
 -- name: UpdateDocument :exec
 UPDATE documents
 SET title = @title, file_id = @file_id, file_name = @file_name, requires_acknowledgement = @requires_acknowledgement,
-    version = @version, published_at = @published_at,
-    acknowledged_count = CASE WHEN version = @version THEN acknowledged_count ELSE 0 END
+    version = @version, published_at = @published_at
 WHERE id = @id AND company_id = @company_id;
 
 -- name: DeleteDocument :one
@@ -34,8 +33,11 @@ VALUES (@company_id, @document_id, @version, @employee_id, @acknowledged_at)
 ON CONFLICT DO NOTHING;
 
 -- name: CountDocumentReaders :one
-SELECT count_active_employees(company_id)::integer AS employee_count, acknowledged_count
-FROM documents WHERE id = @id AND company_id = @company_id;
+SELECT count_active_employees(d.company_id)::integer AS employee_count,
+       (SELECT coalesce(sum(c.employee_count), 0) FROM document_reader_counts c
+        WHERE c.document_id = d.id AND c.version = d.version)::integer AS acknowledged_count
+FROM documents d
+WHERE d.id = @id AND d.company_id = @company_id;
 
 -- name: ListDocumentReaders :many
 SELECT e.id, e.full_name, e.job_title, a.acknowledged_at
