@@ -88,9 +88,11 @@ export const createSessionStore = platform => {
     const { outbox, drafts } = offlineData;
     // Restoring before the first render gives that frame the company's brand and cached content.
     await Promise.all([
-      persistence.start().catch(reportError).then(payPersistence.start),
+      persistence.restore().catch(reportError).then(payPersistence.start),
       offlineData.load().catch(reportError),
     ]);
+    // A restored Home lacks the function that omits pay, so restoring pay must not cause a write.
+    persistence.start();
     stopSync = startSessionSync({ api, queryClient, outbox, getIsQuiet });
     publishSession({
       employeeId,

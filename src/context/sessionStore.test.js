@@ -3,8 +3,10 @@ import { waitFor } from '@testing-library/react-native';
 import { TOKENS_KEY } from '../services/tokenStore';
 import { buildTokens, EMPLOYEE_ID } from '../testing/builders';
 import { createFakePlatform } from '../testing/createFakePlatform';
+import { flushUpdates } from '../testing/render';
 import { failWithNetworkError, installStubServer, respondWith } from '../testing/stubServer';
-import { QUERY_CACHE_KEY } from './queryPersistence';
+import { PAY_CACHE_KEY } from './payPersistence';
+import { MAX_STORED_LENGTH, MAX_STORED_PAGE_COUNT, QUERY_CACHE_KEY } from './queryPersistence';
 import { createSessionStore } from './sessionStore';
 
 const UNAUTHENTICATED = respondWith(401, { code: 'unauthenticated' });
@@ -143,6 +145,53 @@ describe('query persistence', () => {
     await waitUntilStored(stores, 'marker');
 
     expect(stores.storage.get(QUERY_CACHE_KEY).includes('leave')).toBe(expected);
+  });
+
+  it('writes no pay to storage while restoring it from the keychain', async () => {
+    const { store, stores } = await launchSignedIn();
+    await fetchQuery(store, 'home', { persist: true }, () => ({ summary: {} }));
+    await waitUntilStored(stores, 'home');
+    const pay = { employeeId: EMPLOYEE_ID, lastPay: { netMinor: 261540 } };
+    stores.keychain.set(PAY_CACHE_KEY, JSON.stringify(pay));
+
+    const { store: restarted } = await launchStore({ stores });
+    await flushUpdates();
+
+    expect(getCachedData(restarted, 'home').summary.payslips).toEqual(pay.lastPay);
+    expect(stores.storage.get(QUERY_CACHE_KEY)).not.toContain('261540');
+  });
+
+  it('writes nothing for a query that is not stored', async () => {
+    const { store, stores } = await launchSignedIn();
+
+    await fetchQuery(store, 'cases');
+    await flushUpdates();
+
+    expect(stores.storage.has(QUERY_CACHE_KEY)).toBe(false);
+  });
+
+  it('stores only the first pages of a long list', async () => {
+    const { store, stores } = await launchSignedIn();
+    const pages = Array.from({ length: MAX_STORED_PAGE_COUNT + 1 }, () => ({ items: [] }));
+    await fetchQuery(store, 'people', { persist: true }, () => ({
+      pages,
+      pageParams: [...pages.keys()],
+    }));
+    await waitUntilStored(stores, 'people');
+
+    const { store: restarted } = await launchStore({ stores });
+
+    expect(getCachedData(restarted, 'people').pages).toHaveLength(MAX_STORED_PAGE_COUNT);
+  });
+
+  it('leaves out the largest query when the total is too long', async () => {
+    const { store, stores } = await launchSignedIn();
+    await fetchQuery(store, 'large', { persist: true }, () => 'x'.repeat(MAX_STORED_LENGTH * 0.7));
+    await fetchQuery(store, 'small', { persist: true }, () => 'x'.repeat(MAX_STORED_LENGTH * 0.4));
+
+    await waitUntilStored(stores, 'small');
+
+    expect(stores.storage.get(QUERY_CACHE_KEY).includes('large')).toBe(false);
   });
 
   it('does not restore the queries of another employee', async () => {
