@@ -63,8 +63,14 @@ export const createLiveConnection = ({ api, onChange }) => {
 
   return {
     start: () => {
-      if (!connection) {
-        connect();
+      if (connection) {
+        return;
+      }
+      connect();
+      // TanStack Query refetches now too. Waiting for `ready` would repeat its requests.
+      if (hasMissedEvents) {
+        hasMissedEvents = false;
+        onChange([ALL_TOPICS]);
       }
     },
 

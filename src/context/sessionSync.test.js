@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, QueryClient } from '@tanstack/react-query';
 
 import { FakeWebSocket } from '../testing/FakeWebSocket';
 import { startSessionSync } from './sessionSync';
@@ -12,6 +12,7 @@ beforeEach(() => {
   focusManager.setFocused(false);
   stopSync = startSessionSync({
     api: { resolveUrl: path => `https://api.staffnook.test${path}`, getAccessToken: () => 'token' },
+    queryClient: new QueryClient(),
     outbox: { start: () => {}, stop: () => {}, sendAllItems: () => {} },
     getIsQuiet: () => isQuiet,
   });

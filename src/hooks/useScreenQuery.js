@@ -1,8 +1,15 @@
 // The query hooks for a screen's content. Both take TanStack Query's options, refetch stale data
 // when the screen regains focus, and report to the banner under the header.
 import { useFocusEffect } from '@react-navigation/native';
-import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useMemo } from 'react';
+import { hashKey, noop, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
 
 import { HOME_TOPIC } from '../context/queryClient';
 import { ScreenStatusContext } from '../context/ScreenStatusContext';
@@ -40,17 +47,33 @@ export const useScreenQuery = options => {
   return query;
 };
 
+// A refetch requests every cached page in sequence, but a list that opens at its top needs only
+// the first. A layout effect runs before the observer's own refetch, which then joins this one.
+const useFirstPageRefetch = options => {
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(options.queryKey);
+  const refetchFirstPage = useEffectEvent(() => {
+    const query = queryClient.getQueryCache().find({ queryKey: options.queryKey });
+    if (query?.state.data?.pages.length > 1 && !query.isActive()) {
+      queryClient.infiniteQuery({ ...options, pages: 1 }).catch(noop);
+    }
+  });
+  useLayoutEffect(() => refetchFirstPage(), [queryHash]);
+};
+
 /**
  * Loads a `{ items, nextCursor }` list. `fetchPage(cursor)` replaces `queryFn`. The result adds
  * `items` (of all loaded pages) and `firstPage` (for a list's summary).
  */
 export const usePagedQuery = ({ fetchPage, ...options }) => {
-  const query = useInfiniteQuery({
+  const pagedOptions = {
     ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-  });
+  };
+  const query = useInfiniteQuery(pagedOptions);
+  useFirstPageRefetch(pagedOptions);
   useScreenBinding(options.queryKey, query);
 
   const pages = query.data?.pages;
