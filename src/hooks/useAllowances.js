@@ -14,7 +14,6 @@ import {
   setAllowance,
   setAllowancesInBulk,
 } from '../services/allowance.service';
-import { useDebouncedValue } from './useDebouncedValue';
 import { useDownload } from './useDownload';
 import { useHome } from './useHome';
 import { LEAVE_TOPIC } from './useLeave';
@@ -27,9 +26,9 @@ export const useLeaveYearStarts = () => {
   return [-1, 0, 1].map(offset => getLeaveYearStart(today, company.leaveYearStartMonth, offset));
 };
 
-export const useAllowances = (yearStart, typedSearch) => {
+export const useAllowances = (yearStart, searchText) => {
   const api = useApi();
-  const search = useDebouncedValue(typedSearch.trim()) || undefined;
+  const search = searchText || undefined;
   return usePagedQuery({
     queryKey: [LEAVE_TOPIC, 'allowances', yearStart, search],
     fetchPage: cursor => listAllowances(api, { yearStart, search, cursor }),
@@ -46,6 +45,7 @@ export const useAllowance = (id, selectedYearStart) => {
   return useScreenQuery({
     queryKey: [LEAVE_TOPIC, 'allowance', id, yearStart],
     queryFn: () => getAllowance(api, id, { yearStart }),
+    meta: { persist: true },
   });
 };
 

@@ -52,7 +52,11 @@ export const useLogoUri = logoUrl => {
 
 export const useBranding = () => {
   const api = useApi();
-  return useScreenQuery({ queryKey: BRANDING_KEY, queryFn: () => getBranding(api) });
+  return useScreenQuery({
+    queryKey: BRANDING_KEY,
+    queryFn: () => getBranding(api),
+    meta: { persist: true },
+  });
 };
 
 export const useUpdateBranding = () => {
@@ -72,7 +76,11 @@ export const useUpdateBranding = () => {
 
 export const useCompanySettings = () => {
   const api = useApi();
-  return useScreenQuery({ queryKey: SETTINGS_KEY, queryFn: () => getCompanySettings(api) });
+  return useScreenQuery({
+    queryKey: SETTINGS_KEY,
+    queryFn: () => getCompanySettings(api),
+    meta: { persist: true },
+  });
 };
 
 export const useUpdateCompanySettings = () => {

@@ -18,7 +18,6 @@ import {
   setMyPhoto,
 } from '../services/directory.service';
 import { uploadImage } from '../services/upload.service';
-import { useDebouncedValue } from './useDebouncedValue';
 import { LEAVE_TOPIC } from './useLeave';
 import { useListedDetailQuery } from './useListedDetailQuery';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
@@ -28,20 +27,20 @@ const LIST_KEY = [DIRECTORY_TOPIC, 'list'];
 // Leave events reach only an employee's team and HR, so others learn of "Away" by polling.
 const AWAY_POLL_INTERVAL_MS = 60_000;
 
-/** `typedSearch` is the text as it is typed. Offline, it filters the colleagues that are stored. */
-export const useColleagues = typedSearch => {
+/** Offline, `searchText` filters the colleagues that are stored. */
+export const useColleagues = searchText => {
   const api = useApi();
   const isOnline = useIsOnline();
-  const debouncedSearch = useDebouncedValue(typedSearch.trim());
-  const search = (isOnline && debouncedSearch) || undefined;
+  const search = (isOnline && searchText) || undefined;
   const query = usePagedQuery({
     queryKey: [...LIST_KEY, search],
     fetchPage: cursor => listColleagues(api, { search, cursor }),
     placeholderData: keepPreviousData,
-    refetchInterval: AWAY_POLL_INTERVAL_MS,
+    // A poll requests every loaded page, so this averages one request in each interval.
+    refetchInterval: ({ state }) => AWAY_POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
     meta: { persist: !search, extraTopic: LEAVE_TOPIC },
   });
-  return isOnline ? query : { ...query, items: filterColleagues(query.items, typedSearch) };
+  return isOnline ? query : { ...query, items: filterColleagues(query.items, searchText) };
 };
 
 export const useColleague = id => {

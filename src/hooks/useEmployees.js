@@ -15,7 +15,6 @@ import {
   updateEmployee,
   updateSchedule,
 } from '../services/employee.service';
-import { useDebouncedValue } from './useDebouncedValue';
 import { LEAVE_TOPIC } from './useLeave';
 import { usePreviewedChange } from './useLeaveChange';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
@@ -26,10 +25,10 @@ const MUTATION_META = { invalidates: [PEOPLE_TOPIC, LEAVE_TOPIC, 'approvals', 'o
 // The detail has the leave balance. The server announces the leave topic with each change to a person.
 const getDetailKey = id => [LEAVE_TOPIC, 'employeeDetail', id];
 
-/** `status` is all, current, active, invited or left. `search` is the text as it is typed. */
-export const useEmployees = ({ status = 'all', search: typedSearch = '' } = {}) => {
+/** `status` is all, current, active, invited or left. */
+export const useEmployees = ({ status = 'all', search: searchText } = {}) => {
   const api = useApi();
-  const search = useDebouncedValue(typedSearch.trim()) || undefined;
+  const search = searchText || undefined;
   return usePagedQuery({
     queryKey: [PEOPLE_TOPIC, 'list', status, search],
     fetchPage: cursor => listEmployees(api, { status, search, cursor }),
@@ -40,7 +39,11 @@ export const useEmployees = ({ status = 'all', search: typedSearch = '' } = {}) 
 
 export const useEmployee = id => {
   const api = useApi();
-  return useScreenQuery({ queryKey: getDetailKey(id), queryFn: () => getEmployee(api, id) });
+  return useScreenQuery({
+    queryKey: getDetailKey(id),
+    queryFn: () => getEmployee(api, id),
+    meta: { persist: true },
+  });
 };
 
 export const useAllowanceSuggestion = ({ startDate, workingDays }) => {

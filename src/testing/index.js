@@ -3,4 +3,5 @@ export * from './builders';
 export * from './createFakePlatform';
 export * from './FakeWebSocket';
 export * from './render';
+export * from './rerenders';
 export * from './stubServer';

@@ -3,7 +3,7 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { useSetAllowance } from '../../hooks/useAllowances';
-import { useForm } from '../../hooks/useForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { formatDateRange, formatNumber } from '../../i18n';
 import { allowanceSchema } from '../../rules/allowanceForms';
 import { formatLeaveYear } from '../leave/leaveText';
@@ -23,7 +23,7 @@ import { SaveFooter } from './SaveFooter';
 export const AllowanceForm = ({ detail: { employee, balance, proRata }, onSaved }) => {
   const { t } = useTranslation('allowances', { keyPrefix: 'edit' });
   const setAllowance = useSetAllowance();
-  const form = useForm({
+  const form = useRecordForm({
     initialValues: {
       entitledDays: formatNumber(balance.entitledDays),
       carriedDays: formatNumber(balance.carriedDays),

@@ -1,5 +1,5 @@
 // The cards of one kind of request in one view: pending, company or decided.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,13 +13,13 @@ import { BulkApprovalFooter } from './BulkApprovalFooter';
 // A request that was edited after it was ticked has to be ticked again.
 const getSelectionKey = ({ id, version }) => `${id}:${version}`;
 
-const SelectableCard = ({ label, isSelected, onToggle, children }) => (
+const SelectableCard = memo(({ Card, approval, today, isSelected, onToggle }) => (
   <View style={styles.selectable}>
     <PressableArea
       role="checkbox"
-      aria-label={label}
+      aria-label={approval.employee.fullName}
       aria-checked={isSelected}
-      onPress={onToggle}
+      onPress={() => onToggle(approval)}
       style={styles.checkbox}
     >
       <AppIcon
@@ -28,9 +28,11 @@ const SelectableCard = ({ label, isSelected, onToggle, children }) => (
         color={isSelected ? 'primaryText' : 'caption'}
       />
     </PressableArea>
-    <View style={styles.card}>{children}</View>
+    <View style={styles.card}>
+      <Card approval={approval} today={today} onOpen={() => onToggle(approval)} isSelecting />
+    </View>
   </View>
-);
+));
 
 /** Give it a `key` for each kind and view, so that a selection does not outlive them. */
 export const ApprovalList = ({ query, kind, view, onViewChange, onOpen }) => {
@@ -47,15 +49,13 @@ export const ApprovalList = ({ query, kind, view, onViewChange, onOpen }) => {
 
   const renderCard = ({ item }) => {
     const cardProps = { approval: item, today: query.firstPage.today };
-    const toggleItem = () => selection.toggleItem(item);
     return isSelecting ? (
       <SelectableCard
-        label={item.employee.fullName}
+        {...cardProps}
+        Card={Card}
         isSelected={selection.isSelected(item)}
-        onToggle={toggleItem}
-      >
-        <Card {...cardProps} onOpen={toggleItem} isSelecting />
-      </SelectableCard>
+        onToggle={selection.toggleItem}
+      />
     ) : (
       <Card {...cardProps} onOpen={onOpen} />
     );

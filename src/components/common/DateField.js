@@ -1,5 +1,5 @@
 // A row that shows a `YYYY-MM-DD` date and opens the system date picker.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
@@ -20,6 +20,7 @@ export const DateField = ({
   const { t } = useTranslation();
   const { DatePicker } = usePlatform().views;
   const [isOpen, setIsOpen] = useState(false);
+  const openPicker = useCallback(() => setIsOpen(true), []);
 
   const handleChange = date => {
     setIsOpen(false);
@@ -32,7 +33,7 @@ export const DateField = ({
         icon="calendar-blank-outline"
         value={value && formatDate(value, formatName)}
         placeholder={t('fields.choose')}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         {...rowProps}
       />
       {isOpen && (

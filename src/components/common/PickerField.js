@@ -1,5 +1,5 @@
 // A row that shows the chosen option and opens the system picker in a sheet.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../context/PlatformContext';
@@ -27,6 +27,7 @@ export const PickerPanel = ({ label, options, initialValue, onConfirm, onDismiss
 export const PickerField = ({ label, options, value, onChange, ...rowProps }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const openPicker = useCallback(() => setIsOpen(true), []);
   const selectedOption = options.find(option => option.value === value);
 
   const handleConfirm = nextValue => {
@@ -41,7 +42,7 @@ export const PickerField = ({ label, options, value, onChange, ...rowProps }) =>
         value={selectedOption?.label}
         valueIcon={selectedOption?.icon}
         placeholder={t('fields.choose')}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         {...rowProps}
       />
       {isOpen && (

@@ -4,7 +4,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { PageLayout, PrivacyCover, SearchInput, ToastHost, useReducedMotion } from '../ui';
 
-export const SearchModal = ({ title, searchLabel, search, onSearch, onDismiss, children }) => (
+export const SearchModal = ({ title, searchLabel, onSearch, onDismiss, children }) => (
   <Modal
     statusBarTranslucent
     navigationBarTranslucent
@@ -14,7 +14,7 @@ export const SearchModal = ({ title, searchLabel, search, onSearch, onDismiss, c
   >
     <PageLayout title={title} leading="close" onBack={onDismiss} scroll={false}>
       <View style={styles.search}>
-        <SearchInput label={searchLabel} value={search} onChangeText={onSearch} maxLength={200} />
+        <SearchInput label={searchLabel} onSearch={onSearch} />
       </View>
       {children}
     </PageLayout>

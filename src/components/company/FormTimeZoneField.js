@@ -1,5 +1,5 @@
 // A form row that opens a searchable list of time zones.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTimeZones } from '../../hooks/useCompany';
@@ -13,13 +13,12 @@ const TimeZonePicker = ({ title, onSelect, onDismiss }) => {
   const { t } = useTranslation('admin');
   const [search, setSearch] = useState('');
   const query = useTimeZones();
-  const isMatch = name => formatZone(name).toLowerCase().includes(search.trim().toLowerCase());
+  const isMatch = name => formatZone(name).toLowerCase().includes(search.toLowerCase());
 
   return (
     <SearchModal
       title={title}
       searchLabel={t('settings.searchZones')}
-      search={search}
       onSearch={setSearch}
       onDismiss={onDismiss}
     >
@@ -54,6 +53,7 @@ export const FormTimeZoneField = ({ name, label }) => {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField(name);
   const [isOpen, setIsOpen] = useState(false);
+  const openPicker = useCallback(() => setIsOpen(true), []);
 
   const selectZone = zone => {
     setValue(zone);
@@ -67,7 +67,7 @@ export const FormTimeZoneField = ({ name, label }) => {
         value={formatZone(value)}
         placeholder={t('fields.choose')}
         error={error}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       />
       {isOpen && (
         <TimeZonePicker title={label} onSelect={selectZone} onDismiss={() => setIsOpen(false)} />

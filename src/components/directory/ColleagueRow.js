@@ -1,10 +1,11 @@
 // A colleague in a list. It opens their page.
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem, PersonAvatar, StatusLabel } from '../ui';
 
-export const ColleagueRow = ({ colleague }) => {
+export const ColleagueRow = memo(({ colleague }) => {
   const { t } = useTranslation('directory');
   const navigation = useNavigation();
   return (
@@ -16,4 +17,4 @@ export const ColleagueRow = ({ colleague }) => {
       onPress={() => navigation.push('Colleague', { id: colleague.id })}
     />
   );
-};
+});

@@ -1,5 +1,5 @@
 // "To pay": approved claims by person and currency, which HR exports and marks as paid.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExpensePayments, useExportClaims } from '../../hooks/useExpenses';
@@ -29,7 +29,7 @@ const MAX_TOTALS_IN_ROW = 2;
 const getPaymentKey = ({ employee, currency, totalMinor }) =>
   `${employee.id}:${currency}:${totalMinor}`;
 
-const PaymentRow = ({ payment, isOwn, selection }) => {
+const PaymentRow = memo(({ payment, isOwn, isSelected, onToggle }) => {
   const { t } = useTranslation('expenses');
   const name = payment.employee.fullName;
   const amount = formatAmount(payment.totalMinor, payment.currency);
@@ -46,11 +46,11 @@ const PaymentRow = ({ payment, isOwn, selection }) => {
       label={name}
       hint={t('pay.claims', { count: payment.claimIds.length })}
       figure={amount}
-      value={selection.isSelected(payment)}
-      onChange={() => selection.toggleItem(payment)}
+      value={isSelected}
+      onChange={() => onToggle(payment)}
     />
   );
-};
+});
 
 const PaymentTotals = ({ payments }) => {
   const { t } = useTranslation('expenses');
@@ -127,7 +127,12 @@ export const PaymentList = ({ onShowPending }) => {
             keyExtractor={getPaymentKey}
             dividerInset="icon"
             renderItem={({ item }) => (
-              <PaymentRow payment={item} isOwn={item.employee.id === ownId} selection={selection} />
+              <PaymentRow
+                payment={item}
+                isOwn={item.employee.id === ownId}
+                isSelected={selection.isSelected(item)}
+                onToggle={selection.toggleItem}
+              />
             )}
             empty={
               <ListEmptyState

@@ -57,13 +57,7 @@ export const EmployeePicker = ({
   );
 
   return (
-    <SearchModal
-      title={title}
-      searchLabel={t('search')}
-      search={search}
-      onSearch={setSearch}
-      onDismiss={onDismiss}
-    >
+    <SearchModal title={title} searchLabel={t('search')} onSearch={setSearch} onDismiss={onDismiss}>
       <QueryContent query={query} errorTitle={t('errorTitle')}>
         {() => (
           <GroupedList

@@ -1,5 +1,5 @@
 // A form row that opens the employee picker. Its value is `{ id, fullName }` or null.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectRow, useFormField } from '../ui';
@@ -9,6 +9,7 @@ export const FormEmployeeField = ({ name, label, noneLabel, ...pickerProps }) =>
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField(name);
   const [isOpen, setIsOpen] = useState(false);
+  const openPicker = useCallback(() => setIsOpen(true), []);
 
   const handleSelect = employee => {
     setIsOpen(false);
@@ -22,7 +23,7 @@ export const FormEmployeeField = ({ name, label, noneLabel, ...pickerProps }) =>
         value={value?.fullName ?? noneLabel}
         placeholder={t('fields.choose')}
         error={error}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       />
       {isOpen && (
         <EmployeePicker

@@ -1,4 +1,5 @@
 // The form section for an employee's working days and holiday calendar.
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +10,10 @@ import { WEEKDAYS, formatWeekday } from './weekdays';
 
 const DAY_GAP = 4;
 
-const WorkingDaysRow = ({ label }) => {
+const WorkingDaysRow = memo(({ label, value, error, onChange }) => {
   const { colors } = useAppTheme();
-  const { value, error, setValue } = useFormField('workingDays');
   const toggleDay = day =>
-    setValue(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
+    onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
@@ -48,13 +48,19 @@ const WorkingDaysRow = ({ label }) => {
       <FieldMessage error={error} />
     </View>
   );
-};
+});
 
 export const ScheduleFields = ({ calendars, ...sectionProps }) => {
   const { t } = useTranslation('people');
+  const { value, error, setValue } = useFormField('workingDays');
   return (
     <ListSection {...sectionProps}>
-      <WorkingDaysRow label={t('fields.workingDays')} />
+      <WorkingDaysRow
+        label={t('fields.workingDays')}
+        value={value}
+        error={error}
+        onChange={setValue}
+      />
       <FormPickerField
         name="holidayCalendarId"
         label={t('fields.holidayCalendar')}

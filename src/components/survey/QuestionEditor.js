@@ -1,4 +1,5 @@
 // One question of the editor: a row that expands into its fields.
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +19,20 @@ import {
 import { OptionsField } from './OptionsField';
 import { joinFacts } from './surveyText';
 
+const QuestionRow = memo(({ question, isExpanded, onToggle }) => {
+  const { t } = useTranslation('surveys');
+  return (
+    <ListItem
+      title={question.text || t('editor.untitled')}
+      subtitle={joinFacts(t(`kinds.${question.kind}`), question.isOptional && t('optional'))}
+      trailing={<AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="caption" />}
+      hasChevron={false}
+      aria-expanded={isExpanded}
+      onPress={() => onToggle(question.id)}
+    />
+  );
+});
+
 export const QuestionEditor = ({ index, isSelected, onToggle, onRemove }) => {
   const { t } = useTranslation('surveys');
   const name = `questions.${index}`;
@@ -26,14 +41,7 @@ export const QuestionEditor = ({ index, isSelected, onToggle, onRemove }) => {
 
   return (
     <>
-      <ListItem
-        title={question.text || t('editor.untitled')}
-        subtitle={joinFacts(t(`kinds.${question.kind}`), question.isOptional && t('optional'))}
-        trailing={<AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="caption" />}
-        hasChevron={false}
-        aria-expanded={isExpanded}
-        onPress={onToggle}
-      />
+      <QuestionRow question={question} isExpanded={isExpanded} onToggle={onToggle} />
       {isExpanded && (
         <View style={styles.fields}>
           <FormTextInput
@@ -41,7 +49,7 @@ export const QuestionEditor = ({ index, isSelected, onToggle, onRemove }) => {
             multiline
             label={t('editor.question')}
             hint={question.kind === 'scale' ? t('editor.scaleHint') : undefined}
-            onFocus={isSelected ? undefined : onToggle}
+            onFocus={isSelected ? undefined : () => onToggle(question.id)}
           />
           <Card isPadded={false}>
             <FormPickerField

@@ -1,5 +1,5 @@
 // The editor's list of questions, of which one is expanded at a time.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 
@@ -12,6 +12,10 @@ export const QuestionsField = () => {
   const { t } = useTranslation('surveys', { keyPrefix: 'editor' });
   const { value: questions, setValue } = useFormField('questions');
   const [selectedId, setSelectedId] = useState(null);
+  const toggleQuestion = useCallback(
+    id => setSelectedId(current => (current === id ? null : id)),
+    [],
+  );
 
   const addQuestion = () => {
     const question = buildQuestion({ id: uuid.v4() });
@@ -28,7 +32,7 @@ export const QuestionsField = () => {
         <QuestionEditor
           index={index}
           isSelected={item.id === selectedId}
-          onToggle={() => setSelectedId(item.id === selectedId ? null : item.id)}
+          onToggle={toggleQuestion}
           onRemove={() => setValue(questions.filter(question => question !== item))}
         />
       )}

@@ -34,12 +34,7 @@ export const AllowancesTab = () => {
     <GroupedList
       header={
         <>
-          <SearchInput
-            label={t('people:search')}
-            maxLength={200}
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchInput label={t('people:search')} onSearch={setSearch} />
           <SegmentedControl
             label={t('leave:balance.chooseYear')}
             options={yearStarts.map(value => ({ value, label: formatLeaveYear(value) }))}

@@ -9,8 +9,8 @@ import { ScheduleFields } from '../../../components/people/ScheduleFields';
 import { FormRowInput, ListSection, displayToast } from '../../../components/ui';
 import { useCompanySettings } from '../../../hooks/useCompany';
 import { useAllowanceSuggestion, useInviteEmployee } from '../../../hooks/useEmployees';
-import { useForm } from '../../../hooks/useForm';
 import { useHome } from '../../../hooks/useHome';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { formatDate, formatDayCount, formatNumber } from '../../../i18n';
 import { inviteSchema } from '../../../rules/employeeForms';
 
@@ -40,7 +40,7 @@ const InviteForm = ({ calendars }) => {
   const navigation = useNavigation();
   const { today, employee: admin, modules } = useHome().data;
   const inviteEmployee = useInviteEmployee();
-  const form = useForm({
+  const form = useRecordForm({
     initialValues: {
       fullName: '',
       email: '',

@@ -49,12 +49,7 @@ export const PeopleTab = () => {
       <GroupedList
         header={
           <>
-            <SearchInput
-              label={t('search')}
-              value={search}
-              onChangeText={setSearch}
-              maxLength={200}
-            />
+            <SearchInput label={t('search')} onSearch={setSearch} />
             <SegmentedControl
               label={t('filter')}
               options={options}

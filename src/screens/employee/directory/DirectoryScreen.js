@@ -25,7 +25,7 @@ export const DirectoryScreen = () => {
   return (
     <PageLayout title={t('common:modules.directory')} scroll={false}>
       <View style={styles.search}>
-        <SearchInput label={t('search')} value={search} onChangeText={setSearch} maxLength={200} />
+        <SearchInput label={t('search')} onSearch={setSearch} />
       </View>
       <QueryContent
         query={query}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildHome, enterText, pressButton, renderRoute, respondWith } from '../../../testing';
@@ -61,8 +61,8 @@ describe('list', () => {
 
     await enterText(SEARCH_LABEL, 'bak');
 
+    await waitFor(() => expect(screen.queryByText('Grace Lin')).toBeNull());
     expect(screen.getByText('Aisha Khan')).toBeOnTheScreen();
-    expect(screen.queryByText('Grace Lin')).toBeNull();
   });
 
   it('offers a retry after a failure', async () => {
