@@ -5,10 +5,13 @@ import {
   buildHome,
   flushUpdates,
   getLatestSocket,
+  neverRespond,
   pressButton,
   renderApp,
+  renderRoute,
   setOnline,
 } from './testing';
+import { buildAdminHome } from './testing/employeeBuilders';
 
 // Longer than the time for which live events are batched.
 const EVENT_BATCH_MS = 100;
@@ -146,4 +149,15 @@ it('sends one search for several keystrokes', async () => {
   ['a', 'ai', 'ais'].forEach(text => fireEvent.changeText(screen.getByRole('searchbox'), text));
 
   await waitFor(() => expect(listSearches()).toEqual(['ais']));
+});
+
+it('sends the requests of the invite form in one round', async () => {
+  const { server } = await renderRoute('InviteEmployee', {
+    home: buildAdminHome({ modules: ['leave', 'onboarding'] }),
+    routes: { 'GET /company/settings': neverRespond },
+  });
+
+  expect(server.getRequests().map(request => request.route)).toEqual(
+    expect.arrayContaining(['GET /onboarding-templates', 'GET /allowance-suggestion']),
+  );
 });

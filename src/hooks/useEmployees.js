@@ -46,13 +46,13 @@ export const useEmployee = id => {
   });
 };
 
-export const useAllowanceSuggestion = ({ startDate, workingDays }) => {
+export const useAllowanceSuggestion = ({ startDate, workingDays }, { isEnabled = true } = {}) => {
   const api = useApi();
   const params = { startDate, workingDayCount: workingDays.length };
   return useQuery({
     queryKey: [LEAVE_TOPIC, 'suggestion', params],
     queryFn: () => suggestAllowance(api, params),
-    enabled: params.workingDayCount > 0,
+    enabled: isEnabled && params.workingDayCount > 0,
   });
 };
 

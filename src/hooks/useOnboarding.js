@@ -61,11 +61,12 @@ export const useJoiners = isFinished => {
   });
 };
 
-export const useTemplates = () => {
+export const useTemplates = ({ isEnabled = true } = {}) => {
   const api = useApi();
   return useScreenQuery({
     queryKey: [TOPIC, 'templates'],
     queryFn: () => listOnboardingTemplates(api),
+    enabled: isEnabled,
     meta: PERSISTED,
   });
 };

@@ -69,8 +69,6 @@ export const GroupedList = ({
         </>
       }
       onEndReached={loadNextPage}
-      // A page of rows is under three screens long, so the default of 2 would load a second at once.
-      onEndReachedThreshold={1}
       refreshControl={useRefreshControl(onRefresh)}
       initialNumToRender={16}
       windowSize={11}

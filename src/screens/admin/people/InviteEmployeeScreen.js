@@ -10,9 +10,12 @@ import { FormRowInput, ListSection, displayToast } from '../../../components/ui'
 import { useCompanySettings } from '../../../hooks/useCompany';
 import { useAllowanceSuggestion, useInviteEmployee } from '../../../hooks/useEmployees';
 import { useHome } from '../../../hooks/useHome';
+import { useTemplates } from '../../../hooks/useOnboarding';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { formatDate, formatDayCount, formatNumber } from '../../../i18n';
 import { inviteSchema } from '../../../rules/employeeForms';
+
+const DEFAULT_WORKING_DAYS = [1, 2, 3, 4, 5];
 
 const AllowanceSection = ({ values }) => {
   const { t } = useTranslation('people');
@@ -50,7 +53,7 @@ const InviteForm = ({ calendars }) => {
       startDate: today,
       manager: null,
       role: 'employee',
-      workingDays: [1, 2, 3, 4, 5],
+      workingDays: DEFAULT_WORKING_DAYS,
       holidayCalendarId: calendars[0].id,
       entitledDays: '',
       onboardingTemplateId: '',
@@ -76,6 +79,13 @@ const InviteForm = ({ calendars }) => {
 
 export const InviteEmployeeScreen = () => {
   const { t } = useTranslation('people');
+  const { today, modules } = useHome().data;
+  // The form's own queries start here, so that they do not wait for the settings.
+  useTemplates({ isEnabled: modules.includes('onboarding') });
+  useAllowanceSuggestion(
+    { startDate: today, workingDays: DEFAULT_WORKING_DAYS },
+    { isEnabled: modules.includes('leave') },
+  );
   return (
     <AdminFormLoader title={t('invite.title')} queries={[useCompanySettings()]}>
       {settings => <InviteForm calendars={settings.holidayCalendars} />}
