@@ -17,6 +17,8 @@ import (
 const (
 	maxSeedBytes      = 10 << 20
 	readHeaderTimeout = 10 * time.Second
+	// A company of this size is queried at once by the app benchmark, before autovacuum has statistics for it.
+	minAnalyzedHeadcount = 1000
 )
 
 // controlServer is the development-only listener: the mail page and the routes for browser tests.
@@ -64,6 +66,12 @@ func (c *controlServer) createCompany(writer http.ResponseWriter, request *http.
 	if err != nil {
 		http.Error(writer, err.Error(), http.StatusUnprocessableEntity)
 		return
+	}
+	if len(company.Employees) >= minAnalyzedHeadcount {
+		if _, err := seedOptions.Pool.Exec(request.Context(), "ANALYZE"); err != nil {
+			http.Error(writer, err.Error(), http.StatusInternalServerError)
+			return
+		}
 	}
 	writeJSON(writer, company)
 }

@@ -8,6 +8,7 @@ type notificationsEntry struct {
 }
 
 // insertNotifications writes what the seeded records would have caused in the last 30 days, without mail.
+// MATERIALIZED runs approver_ids once for each cause, and not again for each employee.
 func (s *seeder) insertNotifications(ctx context.Context, entry notificationsEntry) error {
 	return s.exec(ctx, `
 		WITH leave AS (
@@ -15,7 +16,7 @@ func (s *seeder) insertNotifications(ctx context.Context, entry notificationsEnt
 			FROM leave_requests WHERE company_id = $1
 		), claims AS (
 			SELECT *, jsonb_build_object('title', description) AS params FROM expense_claims WHERE company_id = $1
-		), causes (kind, item_id, params, actor_id, recipient_ids, created_at) AS (
+		), causes (kind, item_id, params, actor_id, recipient_ids, created_at) AS MATERIALIZED (
 			SELECT 'leave_requested', id, params, employee_id, approver_ids(employee_id), created_at
 			FROM leave WHERE status = 'pending'
 			UNION ALL
