@@ -1,16 +1,20 @@
 // Creates an isolated company through the development server's control listener.
 import { resolveDate } from '../../dev/demo/dates';
-import demoSeed from '../../dev/seed.json';
+import seedFile from '../../dev/seed.json';
 import { getDateInTimeZone } from '../../src/rules/dates';
 import { controlUrl } from './settings';
 
-export { demoSeed };
-
-const DEMO_PASSWORD = demoSeed.employees[0].password;
+const DEMO_PASSWORD = seedFile.employees[0].password;
 
 /** Resolves a seed date (-3, 'wed+2') to YYYY-MM-DD in the demo company's time zone. */
 export const getDate = value =>
-  resolveDate(value, getDateInTimeZone(new Date(), demoSeed.company.timeZone));
+  resolveDate(value, getDateInTimeZone(new Date(), seedFile.company.timeZone));
+
+/** dev/seed.json with a leave year that starts this month, so no test crosses its boundary. */
+export const demoSeed = {
+  ...seedFile,
+  company: { ...seedFile.company, leaveYearStartMonth: Number(getDate(0).slice(5, 7)) },
+};
 
 /** Builds a seed entry for an employee whose key is the name in lower case: 'maya.okafor'. */
 export const buildEmployee = (fullName, overrides) => ({

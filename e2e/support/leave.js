@@ -6,13 +6,9 @@ import { buildTeam, createTeam, getDate } from './company';
 const PREVIOUS_MONTH_PATTERN = /^(Previous month|Vorheriger Monat)$/;
 const NEXT_MONTH_PATTERN = /^(Next month|Nächster Monat)$/;
 
-/** Creates Maya's team. The leave year starts this month, so no test crosses its boundary. */
+/** Creates Maya's team, in which she has 20 days. */
 export const createLeaveTeam = (mayaOverrides, seed) =>
-  createTeam({
-    employees: buildTeam({ entitledDays: 20, ...mayaOverrides }),
-    ...seed,
-    company: { leaveYearStartMonth: Number(getDate(0).slice(5, 7)), ...seed?.company },
-  });
+  createTeam({ employees: buildTeam({ entitledDays: 20, ...mayaOverrides }), ...seed });
 
 /** Taps `dates` on a calendar that shows the current month. */
 export const selectDates = async (page, dates) => {
