@@ -34,7 +34,7 @@ defineScreenshots('holidays', async ({ openAs, capture, t }) => {
   await capture(page, 'holidays-detail-pending');
 
   await openLink(page, HOLIDAYS_LINK);
-  await getButton(page, t('leave:balance.changeYear', { year: getDate(0).slice(0, 4) })).click();
+  await getButton(page, new RegExp(t('leave:balance.changeYear', { year: '.+' }))).click();
   await capture(page, 'holidays-year');
 });
 
