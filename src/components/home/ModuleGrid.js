@@ -1,13 +1,11 @@
 // The tiles of the modules that the employee can open, with management tools in a group above.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listAvailableModules } from '../../config/modules';
 import { spacing } from '../../theme';
-import { SectionHeader, StateMessage } from '../ui';
+import { SectionHeader, StateMessage, useIsNarrow } from '../ui';
 import { ModuleTile } from './ModuleTile';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 // Approvals has a row to itself. So does a last tile without a neighbour, which avoids a gap.
 const arrangeRows = (modules, columnCount) => {
@@ -20,7 +18,7 @@ const arrangeRows = (modules, columnCount) => {
 };
 
 const TileGroup = ({ title, modules, home }) => {
-  const { fontScale } = useWindowDimensions();
+  const columnCount = useIsNarrow() ? 1 : 2;
   if (modules.length === 0) {
     return null;
   }
@@ -28,7 +26,7 @@ const TileGroup = ({ title, modules, home }) => {
     <View>
       {title && <SectionHeader title={title} />}
       <View style={styles.rows}>
-        {arrangeRows(modules, fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2).map(row => (
+        {arrangeRows(modules, columnCount).map(row => (
           <View key={row[0].key} style={styles.row}>
             {row.map(module => (
               <ModuleTile key={module.key} module={module} home={home} isWide={row.length === 1} />

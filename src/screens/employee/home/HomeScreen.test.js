@@ -92,6 +92,18 @@ describe('tiles', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows one total when three kinds of request are pending', async () => {
+    await renderHome({
+      employee: { role: 'manager' },
+      badges: { approvals: 4 },
+      summary: { approvals: { leaveCount: 2, expenseCount: 1, absenceCount: 1, requesters: [] } },
+    });
+
+    expect(
+      screen.getByRole('button', { name: 'Approvals, 4 requests waiting, 4 need action' }),
+    ).toBeOnTheScreen();
+  });
+
   it('hides the tile of a disabled module', async () => {
     await renderHome({ modules: [] });
 
