@@ -23,10 +23,7 @@ defineScreenshots('absence', async ({ openAs, capture, t }) => {
 
   await pressButton(page, t('absence:withdraw.report.action'));
   await capture(page, 'absence-withdraw');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('ui:back') })
-    .click();
+  await pressButton(page.getByRole('dialog'), t('ui:dismissSheet'));
 
   await pressButton(page, t('absence:sickness.return.title'));
   await capture(page, 'absence-return');

@@ -29,10 +29,7 @@ defineScreenshots('expenses', async ({ openAs, capture, t }) => {
   await pressButton(page, t('ui:close'));
   await pressButton(page, t('expenses:delete.action'));
   await capture(page, 'expenses-delete');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('ui:back') })
-    .click();
+  await pressButton(page.getByRole('dialog'), t('ui:dismissSheet'));
   await pressButton(page, t('expenses:editAction'));
   await capture(page, 'expenses-edit-rejected');
 });

@@ -30,12 +30,13 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.xl,
+    justifyContent: 'space-evenly',
+    columnGap: spacing.lg,
+    rowGap: spacing.xl,
     marginTop: 'auto',
     marginHorizontal: -spacing.xl,
     paddingTop: spacing.lg,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderTopWidth: 1,
   },
 });

@@ -34,7 +34,7 @@ export const ConfirmSheet = ({
           <ButtonRow>
             <AppButton
               variant="secondary"
-              label={cancelLabel ?? t('back')}
+              label={cancelLabel ?? t('dismissSheet')}
               onPress={handleDismiss}
             />
             <AppButton

@@ -11,7 +11,7 @@ export const Footnote = ({ text, icon, isCentered = false, style }) => (
     <AppText
       variant="caption"
       color="caption"
-      align={isCentered ? 'center' : undefined}
+      align={isCentered && !icon ? 'center' : undefined}
       style={styles.text}
     >
       {text}

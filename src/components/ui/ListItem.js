@@ -37,7 +37,7 @@ export const ListItem = ({
   ...pressableProps
 }) => {
   const { fontScale } = useWindowDimensions();
-  const isFigureBelow = useIsNarrow() && Boolean(figure);
+  const isFigureBelow = useIsNarrow() && Boolean(figure && trailing);
   return (
     <PressableArea onPress={onPress} {...pressableProps}>
       <View style={[styles.row, Boolean(subtitle) && styles.twoLineRow]}>

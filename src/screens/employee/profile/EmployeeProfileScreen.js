@@ -9,6 +9,7 @@ import { LanguageRow } from '../../../components/profile/LanguageRow';
 import { SignOutButton } from '../../../components/profile/SignOutButton';
 import { WorkSection } from '../../../components/profile/WorkSection';
 import {
+  AppText,
   ListItem,
   ListSection,
   ListSkeleton,
@@ -45,7 +46,16 @@ export const EmployeeProfileScreen = ({ navigation }) => {
               <ListItem
                 icon="email-outline"
                 title={t('account.email')}
-                subtitle={employee.email}
+                subtitle={
+                  <AppText
+                    variant="secondary"
+                    color="textSecondary"
+                    numberOfLines={1}
+                    ellipsizeMode="middle"
+                  >
+                    {employee.email}
+                  </AppText>
+                }
                 onPress={() => navigation.navigate('ChangeEmail')}
               />
               <ListItem
