@@ -35,6 +35,13 @@ module.exports = defineConfig({
     { ...screenScripts, name: 'accessibility', grep: /\(light\)/ },
     { ...screenScripts, name: 'screenshots', metadata: { writesImages: true } },
     { name: 'readme', testDir: 'e2e/readme', testMatch: '*.js' },
+    {
+      name: 'bench',
+      testDir: 'e2e/bench',
+      testMatch: '*.bench.js',
+      timeout: 900_000,
+      use: { navigationTimeout: 30_000 },
+    },
   ],
   webServer: [
     {
