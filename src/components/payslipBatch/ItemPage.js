@@ -1,5 +1,6 @@
 // A review item: what is wrong with it, what it holds, and every way to resolve it.
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBatchChange } from '../../hooks/usePayslips';
@@ -10,7 +11,7 @@ import {
   deletePayslipRow,
 } from '../../services/payslip.service';
 import { ChooseFiles, displayErrorToast } from '../common';
-import { AppButton, InlineMessage, ListItem, ListSection, PageLayout } from '../ui';
+import { AppButton, ConfirmSheet, InlineMessage, ListItem, ListSection, PageLayout } from '../ui';
 import { ItemFacts } from './ItemFacts';
 import { OwnerChoices } from './OwnerChoices';
 import { describeProblem, getItemTitle, PROBLEMS } from './problems';
@@ -20,6 +21,7 @@ export const ItemPage = ({ item, batch }) => {
   const { t } = useTranslation('payslipBatch');
   const navigation = useNavigation();
   const change = useBatchChange();
+  const [pendingRemovalName, setPendingRemovalName] = useState(null);
   const { problem, employee, file, row } = item;
   const needsUpload = PROBLEMS[problem]?.needsUpload;
   const { title, hint } = problem
@@ -73,18 +75,33 @@ export const ItemPage = ({ item, batch }) => {
       {removals.length > 0 && !needsUpload && <OwnerChoices item={item} onChoose={assignOwner} />}
       {removals.length > 0 && (
         <ListSection dividerInset="icon">
-          {removals.map(({ name, send }) => (
+          {removals.map(({ name }) => (
             <ListItem
               key={name}
               title={t(`item.${name}`)}
               titleColor="danger"
               icon="trash-can-outline"
               hasChevron={false}
-              onPress={() => applyChange(send)}
+              onPress={() => setPendingRemovalName(name)}
             />
           ))}
         </ListSection>
       )}
+      {removals.map(({ name, send }) => (
+        <ConfirmSheet
+          key={name}
+          visible={name === pendingRemovalName}
+          isDestructive
+          title={t(`item.${name}Title`)}
+          message={t('item.removeHint')}
+          confirmLabel={t('item.confirmRemove')}
+          onConfirm={() => {
+            setPendingRemovalName(null);
+            applyChange(send);
+          }}
+          onDismiss={() => setPendingRemovalName(null)}
+        />
+      ))}
     </PageLayout>
   );
 };

@@ -129,3 +129,16 @@ it('replaces a payslip that is already published', async () => {
 
   expect(listBodies()).toEqual([{ action: 'replace' }]);
 });
+
+it.each([
+  ['Remove this file', 'DELETE /payslip-batch/files/f1'],
+  ['Remove these figures', 'DELETE /payslip-batch/rows/r1'],
+])('sends "%s" only after a confirmation', async (label, route) => {
+  const listBodies = await openItem({}, route);
+
+  await pressButton(label);
+  expect(listBodies()).toHaveLength(0);
+  await pressButton('Remove');
+
+  expect(listBodies()).toHaveLength(1);
+});
