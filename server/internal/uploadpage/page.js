@@ -37,6 +37,9 @@ const setRowState = (row, state, message = form.dataset[state]) => {
   row.querySelector('.result').textContent = message;
   row.querySelector('progress').hidden = state !== 'uploading';
   row.querySelector('button').hidden = state !== 'failed';
+  if (state === 'refused') {
+    row.scrollIntoView({ block: 'nearest' });
+  }
 };
 
 const uploadFile = async ({ file, row }) => {
