@@ -36,14 +36,16 @@ defineScreenshots('admin tabs', async ({ openAs, capture, t }) => {
   await page.getByText(/Samir/).first().waitFor();
   await capture(page, 'admin-audit-log');
 
-  await stallRequests(page, '/company/settings');
-  await openLink(page, '/open/admin/settings');
-  await page.getByRole('tab').first().waitFor();
-  await capture(page, 'admin-loading');
-  await failRequests(page, '/company/branding');
-  await page.getByRole('tab', { name: t('admin:tabs.branding') }).click();
-  await page.getByText(t('errors.internal')).waitFor();
-  await capture(page, 'admin-error');
+  // A new phone, because this one has cached both tabs.
+  const newPage = await openAs(ADMIN);
+  await stallRequests(newPage, '/company/settings');
+  await openLink(newPage, '/open/admin/settings');
+  await newPage.getByRole('tab').first().waitFor();
+  await capture(newPage, 'admin-loading');
+  await failRequests(newPage, '/company/branding');
+  await newPage.getByRole('tab', { name: t('admin:tabs.branding') }).click();
+  await newPage.getByText(t('errors.internal')).waitFor();
+  await capture(newPage, 'admin-error');
 });
 
 defineScreenshots(
